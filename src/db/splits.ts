@@ -1,0 +1,54 @@
+import type { Split } from '../domain/workout';
+import type { SqlDatabase, SqlStatement } from './SqlDatabase';
+import { WORKOUT_ROW_ID } from './workoutRow';
+
+type SplitRow = Omit<Split, 'isRest' | 'isTargetMet'> & {
+  isRest: number;
+  isTargetMet: number | null;
+};
+
+/** Inserts `splits`, replacing any stored split with the same index. */
+export function buildUpsertSplits(workoutId: string, splits: Split[]): SqlStatement[] {
+  return splits.map(split => ({
+    sql: `INSERT OR REPLACE INTO splits (workout_row_id, split_index, is_rest, role, time_tenths,
+      distance_m, avg_pace_500_tenths, avg_watts, spm, hr, target_type, target_value, is_target_met)
+      VALUES (${WORKOUT_ROW_ID}, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    params: [
+      workoutId,
+      split.index,
+      Number(split.isRest),
+      split.role,
+      split.timeTenths,
+      split.distanceM,
+      split.avgPace500Tenths,
+      split.avgWatts,
+      split.spm,
+      split.hr,
+      split.targetType,
+      split.targetValue,
+      split.isTargetMet === null ? null : Number(split.isTargetMet),
+    ],
+  }));
+}
+
+export function buildDeleteSplits(workoutId: string, firstIndex: number = 0): SqlStatement {
+  return {
+    sql: `DELETE FROM splits WHERE workout_row_id = ${WORKOUT_ROW_ID} AND split_index >= ?`,
+    params: [workoutId, firstIndex],
+  };
+}
+
+export async function getSplits(database: SqlDatabase, workoutId: string): Promise<Split[]> {
+  const rows = await database.executeQuery<SplitRow>(
+    `SELECT split_index AS "index", is_rest AS isRest, role, time_tenths AS timeTenths,
+      distance_m AS distanceM, avg_pace_500_tenths AS avgPace500Tenths, avg_watts AS avgWatts, spm,
+      hr, target_type AS targetType, target_value AS targetValue, is_target_met AS isTargetMet
+      FROM splits WHERE workout_row_id = ${WORKOUT_ROW_ID} ORDER BY split_index`,
+    [workoutId],
+  );
+  return rows.map(row => ({
+    ...row,
+    isRest: row.isRest === 1,
+    isTargetMet: row.isTargetMet === null ? null : row.isTargetMet === 1,
+  }));
+}

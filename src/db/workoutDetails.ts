@@ -1,0 +1,43 @@
+import type { WorkoutDetail } from '../domain/workout';
+import { buildDeleteSamples, buildInsertSamples, getSamples } from './samples';
+import { buildDeleteSplits, buildUpsertSplits, getSplits } from './splits';
+import type { SqlDatabase, SqlStatement } from './SqlDatabase';
+import { mapWorkoutData, SELECT_WORKOUTS, type WorkoutRow } from './workoutRow';
+import { buildUpsertWorkout } from './workouts';
+
+/** Stores a workout whose id is not in the database yet, with its personal-best efforts. */
+export function buildInsertDetail({ workout, splits, samples }: WorkoutDetail): SqlStatement[] {
+  return [
+    buildUpsertWorkout(workout),
+    ...buildUpsertSplits(workout.id, splits),
+    ...(samples.length > 0 ? [buildInsertSamples(workout.id, 0, samples)] : []),
+  ];
+}
+
+/** Like `buildInsertDetail`, but replaces whatever is stored under the workout's id. */
+export function buildReplaceDetail(detail: WorkoutDetail): SqlStatement[] {
+  const { id } = detail.workout;
+  return [buildDeleteSplits(id), buildDeleteSamples(id), ...buildInsertDetail(detail)];
+}
+
+/** Like `buildReplaceDetail`, for a recorded workout whose `samples` are stored already. */
+export function buildCloseRecording({ workout, splits }: WorkoutDetail): SqlStatement[] {
+  return [
+    buildUpsertWorkout(workout),
+    buildDeleteSplits(workout.id),
+    ...buildUpsertSplits(workout.id, splits),
+  ];
+}
+
+export async function getWorkoutDetail(
+  database: SqlDatabase,
+  id: string,
+): Promise<WorkoutDetail | null> {
+  // The three reads are queued together, so that no write falls between them.
+  const [[row], splits, samples] = await Promise.all([
+    database.executeQuery<WorkoutRow>(`${SELECT_WORKOUTS} WHERE id = ?`, [id]),
+    getSplits(database, id),
+    getSamples(database, id),
+  ]);
+  return row ? { workout: mapWorkoutData(row), splits, samples } : null;
+}

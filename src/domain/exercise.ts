@@ -1,0 +1,49 @@
+import type { GhostTarget, SplitRole, TargetType } from './workout';
+
+export interface Goal {
+  type: TargetType;
+  /** Seconds for `time`, metres for `distance`. */
+  value: number;
+}
+
+export interface Interval extends Goal {
+  restSec: number;
+  targetPace500Tenths: number | null;
+}
+
+/** One interval on the monitor. A warm-up and a cool-down are steps too. */
+export interface ExerciseStep extends Interval {
+  role: SplitRole;
+}
+
+/** A position of a recorded ghost; both values ascend along a trace. */
+export interface GhostPoint {
+  elapsedTenths: number;
+  distanceDm: number;
+}
+
+interface ExerciseBase {
+  planId: string | null;
+  /** Becomes the workout's name; empty if unnamed. */
+  name: string;
+}
+
+export interface IntervalExercise extends ExerciseBase {
+  type: 'intervals';
+  steps: ExerciseStep[];
+}
+
+export interface PieceExercise extends ExerciseBase {
+  type: 'piece';
+  goal: Goal;
+}
+
+export interface GhostExercise extends ExerciseBase {
+  type: 'ghost';
+  target: GhostTarget;
+  /** A past effort, from 0 to `target`; null for a ghost at even pace. */
+  trace: GhostPoint[] | null;
+}
+
+/** What the app programs on the monitor and then guides. */
+export type Exercise = IntervalExercise | PieceExercise | GhostExercise;

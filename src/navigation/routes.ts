@@ -1,0 +1,48 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EffortLengthId } from '../domain/efforts';
+import type { Exercise } from '../domain/exercise';
+import type { MachineType } from '../domain/workout';
+
+/** The part of a past workout to race, on its work clock. */
+export interface GhostStretch {
+  startElapsedTenths: number;
+  timeTenths: number;
+  distanceM: number;
+}
+
+export type RootStackParams = {
+  Home: undefined;
+  /** `next` is what happens once connected; without it, the screen manages the monitor. */
+  Connect: { next: 'live' | 'back' } | undefined;
+  Live: undefined;
+  Summary: { workoutId: string };
+  Strokes: { workoutId: string };
+  History: undefined;
+  Exercises: undefined;
+  IntervalEditor: { planId?: string; programmeSessionId?: string } | undefined;
+  GhostEditor: { planId?: string } | undefined;
+  PlanImport: undefined;
+  StartExercise: { exercise: Exercise } | { ghostWorkoutId: string; stretch?: GhostStretch };
+  Programme: undefined;
+  Progress: undefined;
+  Efforts: { machineType: MachineType; lengthId: EffortLengthId };
+  Import: undefined;
+  Data: undefined;
+  Settings: undefined;
+  HeartRateSettings: undefined;
+  Language: undefined;
+  Logbook: undefined;
+  About: undefined;
+  Help: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,3 @@
+export function EffortsScreen(): null {
+  return null;
+}

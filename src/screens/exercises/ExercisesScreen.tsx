@@ -1,0 +1,3 @@
+export function ExercisesScreen(): null {
+  return null;
+}

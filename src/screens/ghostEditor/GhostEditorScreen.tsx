@@ -1,0 +1,3 @@
+export function GhostEditorScreen(): null {
+  return null;
+}

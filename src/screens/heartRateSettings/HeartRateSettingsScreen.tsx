@@ -1,0 +1,3 @@
+export function HeartRateSettingsScreen(): null {
+  return null;
+}

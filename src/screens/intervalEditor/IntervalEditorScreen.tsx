@@ -1,0 +1,3 @@
+export function IntervalEditorScreen(): null {
+  return null;
+}

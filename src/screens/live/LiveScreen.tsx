@@ -1,0 +1,3 @@
+export function LiveScreen(): null {
+  return null;
+}

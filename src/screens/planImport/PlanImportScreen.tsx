@@ -1,0 +1,3 @@
+export function PlanImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgrammeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StartExerciseScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StrokesScreen(): null {
+  return null;
+}
