@@ -13,8 +13,8 @@ import type { RootStackParams } from './routes';
 const REPLACEABLE_SCREENS: (keyof RootStackParams)[] = ['Home', 'Live', 'Summary'];
 
 function openSummary(navigation: NavigationContainerRef<ParamListBase>, workoutId: string): void {
-  const { routes } = navigation.getRootState();
-  const focusedName = routes[routes.length - 1].name;
+  const routes = navigation.getRootState()?.routes ?? [];
+  const focusedName = routes.at(-1)?.name;
   // That screen has ended the workout itself, and is about to open Live with the next one.
   if (focusedName === 'StartExercise') {
     return;
