@@ -1,0 +1,50 @@
+import type { GhostPoint } from './exercise';
+import type { GhostTarget, Sample } from './workout';
+
+const ORIGIN: GhostPoint = { elapsedTenths: 0, distanceDm: 0 };
+
+function interpolateDistanceDm(points: GhostPoint[], elapsedTenths: number): number {
+  const nextIndex = points.findIndex(point => point.elapsedTenths > elapsedTenths);
+  if (nextIndex < 0) {
+    return points[points.length - 1].distanceDm;
+  }
+  const previous = points[nextIndex - 1] ?? ORIGIN;
+  const next = points[nextIndex];
+  const fraction =
+    (elapsedTenths - previous.elapsedTenths) / (next.elapsedTenths - previous.elapsedTenths);
+  return Math.round(previous.distanceDm + fraction * (next.distanceDm - previous.distanceDm));
+}
+
+/**
+ * Returns the effort that begins at `startElapsedTenths` on a workout's work clock, as a trace from
+ * 0 to `target`. Returns null, an even pace, if no sample lies within the effort.
+ */
+export function buildGhostTrace(
+  samples: Sample[],
+  target: GhostTarget,
+  startElapsedTenths: number,
+): GhostPoint[] | null {
+  const workSamples = samples.filter(sample => !sample.isRest);
+  if (workSamples.length === 0) {
+    return null;
+  }
+  const startDistanceDm =
+    startElapsedTenths === 0 ? 0 : interpolateDistanceDm(workSamples, startElapsedTenths);
+  const finish = { elapsedTenths: target.targetTimeTenths, distanceDm: target.distanceM * 10 };
+
+  const trace = [ORIGIN];
+  for (const sample of workSamples) {
+    const point = {
+      elapsedTenths: sample.elapsedTenths - startElapsedTenths,
+      distanceDm: sample.distanceDm - startDistanceDm,
+    };
+    if (isBefore(trace[trace.length - 1], point) && isBefore(point, finish)) {
+      trace.push(point);
+    }
+  }
+  return trace.length > 1 ? [...trace, finish] : null;
+}
+
+function isBefore(first: GhostPoint, second: GhostPoint): boolean {
+  return first.elapsedTenths < second.elapsedTenths && first.distanceDm < second.distanceDm;
+}
