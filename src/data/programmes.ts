@@ -1,5 +1,11 @@
 import type { Goal } from '../domain/exercise';
-import type { Intensity, Programme, ProgrammeId, SessionPurpose, SessionTemplate } from '../domain/programme';
+import type {
+  Intensity,
+  Programme,
+  ProgrammeId,
+  SessionPurpose,
+  SessionTemplate,
+} from '../domain/programme';
 import { toMetres, toMinutes } from './goals';
 
 const PURPOSE_INTENSITIES: Record<SessionPurpose, Intensity> = {
@@ -30,7 +36,11 @@ const WARMUP_MIN: Record<Intensity, number | null> = {
 };
 const COOLDOWN_MIN = 4;
 
-function buildSession(purpose: SessionPurpose, goals: Goal[], restSec: number = 0): SessionTemplate {
+function buildSession(
+  purpose: SessionPurpose,
+  goals: Goal[],
+  restSec: number = 0,
+): SessionTemplate {
   const intensity = PURPOSE_INTENSITIES[purpose];
   const warmupMin = WARMUP_MIN[intensity];
   return {
@@ -53,7 +63,7 @@ function repeatMetres(repeatCount: number, distanceM: number): Goal[] {
 const BEGINNER_WEEKS: SessionTemplate[][] = [
   [
     buildSession('technique', repeatMinutes(3, 4), 120),
-    buildSession('rhythm', repeatMetres(3, 500), 120),
+    buildSession('rhythm', repeatMetres(4, 500), 120),
     buildSession('endurance', repeatMinutes(2, 7), 120),
   ],
   [

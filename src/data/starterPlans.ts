@@ -1,5 +1,11 @@
 import type { Goal, Interval } from '../domain/exercise';
-import { buildPyramid, repeatInterval, type GhostPlanContent, type IntervalPlanContent, type PlanContent } from '../domain/plan';
+import {
+  buildPyramid,
+  repeatInterval,
+  type GhostPlanContent,
+  type IntervalPlanContent,
+  type PlanContent,
+} from '../domain/plan';
 import { toMetres, toMinutes } from './goals';
 
 export const STANDARD_PIECES: Goal[] = [

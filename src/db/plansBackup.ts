@@ -21,7 +21,11 @@ export async function readPlansBackup(database: SqlDatabase): Promise<PlansBacku
  * Adds what the phone lacks and deletes nothing. Of two versions of a plan the later one wins; the
  * phone's choice of programme wins over the backup's. Repeating the statements changes nothing.
  */
-export function buildMergePlansBackup({ plans, enrolment, sessionLinks }: PlansBackup): SqlStatement[] {
+export function buildMergePlansBackup({
+  plans,
+  enrolment,
+  sessionLinks,
+}: PlansBackup): SqlStatement[] {
   return [
     ...plans.map(plan => buildUpsertPlan(plan, 'excluded.updated_at > plans.updated_at')),
     ...(enrolment === null ? [] : [buildInsertEnrolment(enrolment, 'IGNORE')]),

@@ -45,6 +45,7 @@ export function buildGhostTrace(
   return trace.length > 1 ? [...trace, finish] : null;
 }
 
+/** Equal distances are in order: the ghost stands still where the athlete did. */
 function isBefore(first: GhostPoint, second: GhostPoint): boolean {
-  return first.elapsedTenths < second.elapsedTenths && first.distanceDm < second.distanceDm;
+  return first.elapsedTenths < second.elapsedTenths && first.distanceDm <= second.distanceDm;
 }

@@ -37,13 +37,11 @@ function buildEasySteps(goal: Goal | null, role: 'warmup' | 'cooldown'): Exercis
 
 /** Returns the steps to program. The last interval has no rest: a cool-down or the end follows. */
 export function buildSteps({ warmup, intervals, cooldown }: IntervalPlanContent): ExerciseStep[] {
-  const workSteps = intervals.map(
-    (interval, index): ExerciseStep => ({
-      ...interval,
-      restSec: index === intervals.length - 1 ? 0 : interval.restSec,
-      role: 'work',
-    }),
-  );
+  const workSteps = intervals.map((interval, index): ExerciseStep => ({
+    ...interval,
+    restSec: index === intervals.length - 1 ? 0 : interval.restSec,
+    role: 'work',
+  }));
   return [
     ...buildEasySteps(warmup, 'warmup'),
     ...workSteps,

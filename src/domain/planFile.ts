@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { PlanContent } from './plan';
-import { findLimitViolation, type LimitViolation } from './planLimits';
+import { findPlanViolation, type PlanViolation } from './planLimits';
 import { planContentSchema } from './planSchema';
 
 const FORMAT_NAME = 'splitline-plan';
@@ -14,7 +14,7 @@ const MAX_REPORTED_FIELD_LENGTH = 40;
 export type PlanFileProblem =
   | { cause: 'tooLarge' | 'notText' | 'notPlan' | 'damaged' | 'severalPlans' | 'newerVersion' }
   | { cause: 'invalidField'; field: string }
-  | { cause: 'outOfRange'; violation: LimitViolation };
+  | { cause: 'outOfRange'; violation: PlanViolation };
 
 export type PlanFileResult = { plan: PlanContent } | { problem: PlanFileProblem };
 
@@ -81,7 +81,7 @@ function validatePlanObject({ format: _, version, ...content }: JsonObject): Pla
   if (!parsed.success) {
     return { problem: { cause: 'invalidField', field: formatFieldPath(parsed.error.issues[0]) } };
   }
-  const violation = findLimitViolation(parsed.data);
+  const violation = findPlanViolation(parsed.data);
   return violation ? { problem: { cause: 'outOfRange', violation } } : { plan: parsed.data };
 }
 

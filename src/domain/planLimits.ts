@@ -1,4 +1,10 @@
 import type { Goal, Interval } from './exercise';
+import {
+  MAX_STEP_COUNT,
+  REST_RANGE_SEC,
+  STEP_DISTANCE_RANGE_M,
+  STEP_TIME_RANGE_SEC,
+} from './monitorLimits';
 import type { GhostPlanContent, IntervalPlanContent, PlanContent } from './plan';
 import { MAX_NAME_LENGTH } from './workout';
 
@@ -7,12 +13,15 @@ export interface Range {
   max: number;
 }
 
-/** Units: metres, seconds, and tenths per 500 m for `pace`. Both ends are inclusive. */
+/**
+ * The monitor's limits and the app's own, in metres, seconds, and tenths per 500 m for `pace`.
+ * Both ends are inclusive.
+ */
 export const PLAN_LIMITS = {
-  distance: { min: 100, max: 50_000 },
-  time: { min: 20, max: 35_999 },
-  rest: { min: 0, max: 595 },
-  stepCount: { min: 1, max: 50 },
+  distance: STEP_DISTANCE_RANGE_M,
+  time: STEP_TIME_RANGE_SEC,
+  rest: REST_RANGE_SEC,
+  stepCount: { min: 1, max: MAX_STEP_COUNT },
   pace: { min: 300, max: 6000 },
   raceDistance: { min: 100, max: 42_195 },
   nameLength: { min: 0, max: MAX_NAME_LENGTH },
@@ -20,7 +29,7 @@ export const PLAN_LIMITS = {
 
 export type PlanLimit = keyof typeof PLAN_LIMITS;
 
-export interface LimitViolation {
+export interface PlanViolation {
   limit: PlanLimit;
   /** The step that breaks the limit, an interval by its index; null for the plan as a whole. */
   step: 'warmup' | 'cooldown' | number | null;
@@ -46,16 +55,16 @@ export function getRaceTimeRange(distanceM: number): Range {
 function checkValue(
   limit: PlanLimit,
   value: number | null,
-  step: LimitViolation['step'],
-): LimitViolation[] {
+  step: PlanViolation['step'],
+): PlanViolation[] {
   return value === null || isWithinLimit(limit, value) ? [] : [{ limit, step }];
 }
 
-function checkGoal(goal: Goal | null, step: LimitViolation['step']): LimitViolation[] {
+function checkGoal(goal: Goal | null, step: PlanViolation['step']): PlanViolation[] {
   return goal === null ? [] : checkValue(goal.type, goal.value, step);
 }
 
-function checkInterval(interval: Interval, index: number): LimitViolation[] {
+function checkInterval(interval: Interval, index: number): PlanViolation[] {
   return [
     ...checkGoal(interval, index),
     ...checkValue('rest', interval.restSec, index),
@@ -63,7 +72,7 @@ function checkInterval(interval: Interval, index: number): LimitViolation[] {
   ];
 }
 
-function checkIntervalPlan(plan: IntervalPlanContent): LimitViolation[] {
+function checkIntervalPlan(plan: IntervalPlanContent): PlanViolation[] {
   if (plan.intervals.length === 0 || plan.intervals.length > getMaxIntervalCount(plan)) {
     return [{ limit: 'stepCount', step: null }];
   }
@@ -74,7 +83,7 @@ function checkIntervalPlan(plan: IntervalPlanContent): LimitViolation[] {
   ];
 }
 
-function checkGhostPlan({ distanceM, targetTimeTenths }: GhostPlanContent): LimitViolation[] {
+function checkGhostPlan({ distanceM, targetTimeTenths }: GhostPlanContent): PlanViolation[] {
   return [
     ...checkValue('raceDistance', distanceM, null),
     ...checkValue('pace', (targetTimeTenths * 500) / distanceM, null),
@@ -82,7 +91,7 @@ function checkGhostPlan({ distanceM, targetTimeTenths }: GhostPlanContent): Limi
 }
 
 /** Returns the first limit that `plan` breaks, or null. */
-export function findLimitViolation(plan: PlanContent): LimitViolation | null {
+export function findPlanViolation(plan: PlanContent): PlanViolation | null {
   const violations = [
     ...checkValue('nameLength', plan.name.length, null),
     ...(plan.type === 'intervals' ? checkIntervalPlan(plan) : checkGhostPlan(plan)),

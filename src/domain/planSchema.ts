@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import type { Plan, PlanContent } from './plan';
-import { findLimitViolation } from './planLimits';
-import { PROGRAMME_IDS, TIME_2000_RANGE_TENTHS, type Enrolment, type SessionLink } from './programme';
+import { findPlanViolation } from './planLimits';
+import {
+  PROGRAMME_IDS,
+  TIME_2000_RANGE_TENTHS,
+  type Enrolment,
+  type SessionLink,
+} from './programme';
 import { TARGET_TYPES } from './workout';
 
 const nameSchema = z.string().trim().default('');
 const goalSchema = z.strictObject({ type: z.enum(TARGET_TYPES), value: z.int() });
 
-/** Checks fields and types; `findLimitViolation` checks the ranges. */
+/** Checks fields and types; `findPlanViolation` checks the ranges. */
 export const planContentSchema: z.ZodType<PlanContent> = z.discriminatedUnion('type', [
   z.strictObject({
     type: z.literal('intervals'),
@@ -43,7 +48,7 @@ export const plansBackupSchema: z.ZodType<PlansBackup> = z.object({
     z.object({
       id: z.uuid(),
       content: planContentSchema.refine(
-        content => findLimitViolation(content) === null,
+        content => findPlanViolation(content) === null,
         'A value of the plan is outside PLAN_LIMITS',
       ),
       createdAt: timestampSchema,
