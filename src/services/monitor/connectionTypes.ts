@@ -76,6 +76,8 @@ export interface ConnectionActions {
   /** Fills `nearbyMonitors`, and stops by itself after 30 s. */
   startScan(): void;
   stopScan(): void;
+  /** Returns the latest packets of this launch as a capture; empty if there are none. */
+  exportCapture(): string;
   /** Ends the monitor's workout. Rejects with a `MonitorCommandError`. */
   terminateWorkout(): Promise<void>;
   /**

@@ -1,0 +1,70 @@
+import type { CancelTimer, Clock } from '../platform/Clock';
+import { RETRY_INTERVAL_MS } from './connectionTypes';
+import type { MonitorSession } from './pm5/session';
+
+export interface ConnectAttemptsOptions {
+  clock: Clock;
+  /** Monotonic time at which the attempts stop. */
+  deadlineMs: number;
+  openSession(): Promise<MonitorSession>;
+  onSuccess(session: MonitorSession): void;
+  onFirstFailure(error: unknown): void;
+  onExpiry(): void;
+}
+
+/**
+ * Starts an attempt every `RETRY_INTERVAL_MS`, one at a time, until one succeeds or the deadline
+ * passes. Returns a function that cancels the attempts.
+ */
+export function startConnectAttempts(options: ConnectAttemptsOptions): CancelTimer {
+  const { clock, deadlineMs } = options;
+  let isActive = true;
+  let hasFailed = false;
+  let cancelRetry: CancelTimer | null = null;
+  const cancelDeadline = clock.startTimer(expire, deadlineMs - clock.getMonotonicMs());
+
+  function cancel(): void {
+    isActive = false;
+    cancelRetry?.();
+    cancelDeadline();
+  }
+
+  function expire(): void {
+    cancel();
+    options.onExpiry();
+  }
+
+  function handleSuccess(session: MonitorSession): void {
+    if (isActive) {
+      cancel();
+      options.onSuccess(session);
+    } else {
+      session.close();
+    }
+  }
+
+  function handleFailure(error: unknown, startMs: number): void {
+    if (!isActive) {
+      return;
+    }
+    if (!hasFailed) {
+      hasFailed = true;
+      options.onFirstFailure(error);
+    }
+    const delayMs = Math.max(0, startMs + RETRY_INTERVAL_MS - clock.getMonotonicMs());
+    cancelRetry = clock.startTimer(startAttempt, delayMs);
+  }
+
+  function startAttempt(): void {
+    const startMs = clock.getMonotonicMs();
+    // After the phone has suspended the timers, this one can run before the deadline's.
+    if (startMs >= deadlineMs) {
+      expire();
+    } else {
+      options.openSession().then(handleSuccess, error => handleFailure(error, startMs));
+    }
+  }
+
+  startAttempt();
+  return cancel;
+}
