@@ -9,7 +9,12 @@ import {
 } from './programme';
 import { TARGET_TYPES } from './workout';
 
-const nameSchema = z.string().trim().default('');
+/** A name is one line: each run of white space or control characters becomes one space. */
+const nameSchema = z
+  .string()
+  .overwrite(name => name.replace(/[\s\p{Cc}]+/gu, ' '))
+  .trim()
+  .default('');
 const goalSchema = z.strictObject({ type: z.enum(TARGET_TYPES), value: z.int() });
 
 /** Checks fields and types; `findPlanViolation` checks the ranges. */

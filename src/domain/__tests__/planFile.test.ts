@@ -43,7 +43,7 @@ it('reads back the largest plan that it writes', () => {
 it.each([
   ['a BOM', `\uFEFF${FIXTURE_TEXT}`],
   ['CRLF', FIXTURE_TEXT.replaceAll('\n', '\r\n')],
-  ['non-breaking indentation', FIXTURE_TEXT.replaceAll('  ', '\u00A0\u00A0')],
+  ['non-breaking spaces', FIXTURE_TEXT.replaceAll(' ', '\u00A0')],
   ['a chat message', `[18:02] Sam: try this :-{ it's "fun\n\`\`\`json\n${FIXTURE_TEXT}\`\`\` }:-)`],
   ['an unclosed brace and quote before it', `{"oops ${FIXTURE_TEXT}`],
   ['other JSON before it', `{"from":"Sam"} ${FIXTURE_TEXT}`],
@@ -64,6 +64,11 @@ it.each([
   ['64 kB of unclosed objects', '{"a":'.repeat(12_800), 'notPlan'],
 ])('names the cause for %s', (_description, text, cause) => {
   expect(parsePlanText(text)).toEqual({ problem: { cause } });
+});
+
+it('reduces the name to one line with plain spaces', () => {
+  const text = changeFixture({ name: ' Long\u00A0row\r\nSunday\u0000' });
+  expect(parsePlanText(text)).toHaveProperty('plan.name', 'Long row Sunday');
 });
 
 it('names the cause for bytes that are not UTF-8', () => {
