@@ -1,0 +1,31 @@
+import type { SqlDatabase } from '../../src/db/SqlDatabase';
+import type { WorkoutDetail } from '../../src/domain/workout';
+import type { SoundName } from '../../src/services/platform/feedback';
+import type { ScaledClock } from './standIns/scaledClock';
+
+/** What the app has asked of the device. */
+export interface DeviceLog {
+  playedSounds: SoundName[];
+  sharedTexts: string[];
+  isKeptAwake: boolean;
+  isBackgroundServiceRunning: boolean;
+}
+
+/**
+ * The stand-ins behind the running app, for the preview's controls, Playwright and benchmarks.
+ * The app does not observe writes made here: restart it afterwards.
+ */
+export interface PreviewApi {
+  clock: ScaledClock;
+  database: SqlDatabase;
+  device: DeviceLog;
+  storeWorkouts(details: WorkoutDetail[]): Promise<void>;
+  loadSampleHistory(workoutCount: number, seed?: number): Promise<void>;
+  clearHistory(): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewApi;
+  }
+}

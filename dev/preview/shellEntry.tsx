@@ -1,0 +1,4 @@
+import { createRoot } from 'react-dom/client';
+import { PreviewShell } from './controls/PreviewShell';
+
+createRoot(document.getElementById('root')!).render(<PreviewShell />);
