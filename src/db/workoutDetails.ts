@@ -1,4 +1,5 @@
 import type { WorkoutDetail } from '../domain/workout';
+import { buildDeleteEfforts, buildInsertEfforts } from './efforts';
 import { buildDeleteSamples, buildInsertSamples, getSamples } from './samples';
 import { buildDeleteSplits, buildUpsertSplits, getSplits } from './splits';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
@@ -6,26 +7,31 @@ import { mapWorkoutData, SELECT_WORKOUTS, type WorkoutRow } from './workoutRow';
 import { buildUpsertWorkout } from './workouts';
 
 /** Stores a workout whose id is not in the database yet, with its personal-best efforts. */
-export function buildInsertDetail({ workout, splits, samples }: WorkoutDetail): SqlStatement[] {
+export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
+  const { workout, splits, samples } = detail;
   return [
     buildUpsertWorkout(workout),
     ...buildUpsertSplits(workout.id, splits),
     ...(samples.length > 0 ? [buildInsertSamples(workout.id, 0, samples)] : []),
+    ...buildInsertEfforts(detail),
   ];
 }
 
 /** Like `buildInsertDetail`, but replaces whatever is stored under the workout's id. */
 export function buildReplaceDetail(detail: WorkoutDetail): SqlStatement[] {
   const { id } = detail.workout;
-  return [buildDeleteSplits(id), buildDeleteSamples(id), ...buildInsertDetail(detail)];
+  return [buildDeleteSplits(id), buildDeleteSamples(id), buildDeleteEfforts(id), ...buildInsertDetail(detail)];
 }
 
 /** Like `buildReplaceDetail`, for a recorded workout whose `samples` are stored already. */
-export function buildCloseRecording({ workout, splits }: WorkoutDetail): SqlStatement[] {
+export function buildCloseRecording(detail: WorkoutDetail): SqlStatement[] {
+  const { workout, splits } = detail;
   return [
-    buildUpsertWorkout(workout),
     buildDeleteSplits(workout.id),
+    buildDeleteEfforts(workout.id),
+    buildUpsertWorkout(workout),
     ...buildUpsertSplits(workout.id, splits),
+    ...buildInsertEfforts(detail),
   ];
 }
 

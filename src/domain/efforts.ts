@@ -18,3 +18,23 @@ export const EFFORT_LENGTHS = {
 } as const satisfies Record<string, Goal>;
 
 export type EffortLengthId = keyof typeof EFFORT_LENGTHS;
+
+export const EFFORT_LENGTH_IDS = Object.keys(EFFORT_LENGTHS) as EffortLengthId[];
+
+/** A part of a workout, or all of it, on the workout's work clock. */
+export interface EffortResult {
+  startElapsedTenths: number;
+  timeTenths: number;
+  distanceM: number;
+}
+
+export interface Effort extends EffortResult {
+  lengthId: EffortLengthId;
+  /** True if the effort is a part of a longer workout. */
+  isStretch: boolean;
+}
+
+/** Returns a value that is lower for the better of two efforts at one length. */
+export function getEffortScore(effort: Effort): number {
+  return EFFORT_LENGTHS[effort.lengthId].type === 'distance' ? effort.timeTenths : -effort.distanceM;
+}

@@ -1,14 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { EffortLengthId } from '../domain/efforts';
+import type { EffortLengthId, EffortResult } from '../domain/efforts';
 import type { Exercise } from '../domain/exercise';
 import type { MachineType } from '../domain/workout';
-
-/** The part of a past workout to race, on its work clock. */
-export interface GhostStretch {
-  startElapsedTenths: number;
-  timeTenths: number;
-  distanceM: number;
-}
 
 export type RootStackParams = {
   Home: undefined;
@@ -22,7 +15,7 @@ export type RootStackParams = {
   IntervalEditor: { planId?: string; programmeSessionId?: string } | undefined;
   GhostEditor: { planId?: string } | undefined;
   PlanImport: undefined;
-  StartExercise: { exercise: Exercise } | { ghostWorkoutId: string; stretch?: GhostStretch };
+  StartExercise: { exercise: Exercise } | { ghostWorkoutId: string; stretch?: EffortResult };
   Programme: undefined;
   Progress: undefined;
   Efforts: { machineType: MachineType; lengthId: EffortLengthId };

@@ -1,0 +1,146 @@
+import { computeEfforts } from '../domain/bestEfforts';
+import {
+  EFFORT_LENGTH_IDS,
+  getEffortScore,
+  type Effort,
+  type EffortLengthId,
+} from '../domain/efforts';
+import type { LocalStart } from '../domain/localTime';
+import {
+  MACHINE_TYPES,
+  type MachineType,
+  type WorkoutData,
+  type WorkoutDetail,
+} from '../domain/workout';
+import type { SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
+import { WORKOUT_ROW_ID } from './workoutRow';
+
+export interface StoredEffort extends Effort, LocalStart {
+  workoutId: string;
+}
+
+/** Demo workouts are ranked apart from real ones. */
+export interface EffortScope {
+  machineType: MachineType;
+  isDemo: boolean;
+}
+
+export interface EffortListOptions extends EffortScope {
+  lengthId: EffortLengthId;
+  order: 'best' | 'newest';
+  limit: number;
+}
+
+/** Of two equal efforts, the earlier is the best. */
+const ORDER_CLAUSES = { best: 'score, efforts.started_at', newest: 'efforts.started_at DESC' };
+
+async function queryEfforts(
+  database: SqlDatabase,
+  clauses: string,
+  params: SqlValue[],
+): Promise<StoredEffort[]> {
+  const rows = await database.executeQuery<Omit<StoredEffort, 'isStretch'> & { isStretch: number }>(
+    `SELECT length_id AS lengthId, start_elapsed_tenths AS startElapsedTenths,
+      time_tenths AS timeTenths, efforts.distance_m AS distanceM, is_stretch AS isStretch,
+      id AS workoutId, efforts.started_at AS startedAt, utc_offset_minutes AS utcOffsetMinutes
+      FROM efforts JOIN workouts ON row_id = workout_row_id ${clauses}`,
+    params,
+  );
+  return rows.map(row => ({ ...row, isStretch: row.isStretch === 1 }));
+}
+
+export function buildInsertEfforts(detail: WorkoutDetail): SqlStatement[] {
+  return computeEfforts(detail).map(effort => ({
+    sql: `INSERT INTO efforts
+      SELECT row_id, ?, kind = 'demo', machine_type, started_at, ?, ?, ?, ?, ?
+      FROM workouts WHERE id = ?`,
+    params: [
+      effort.lengthId,
+      getEffortScore(effort),
+      effort.startElapsedTenths,
+      effort.timeTenths,
+      effort.distanceM,
+      Number(effort.isStretch),
+      detail.workout.id,
+    ],
+  }));
+}
+
+export function buildDeleteEfforts(workoutId: string): SqlStatement {
+  return {
+    sql: `DELETE FROM efforts WHERE workout_row_id = ${WORKOUT_ROW_ID}`,
+    params: [workoutId],
+  };
+}
+
+export function listEfforts(
+  database: SqlDatabase,
+  { isDemo, machineType, lengthId, order, limit }: EffortListOptions,
+): Promise<StoredEffort[]> {
+  return queryEfforts(
+    database,
+    `WHERE is_demo = ? AND efforts.machine_type = ? AND length_id = ?
+      ORDER BY ${ORDER_CLAUSES[order]} LIMIT ?`,
+    [Number(isDemo), machineType, lengthId, limit],
+  );
+}
+
+/** Returns the best effort at each length that has one, in the order of `EFFORT_LENGTH_IDS`. */
+export async function listBestEfforts(
+  database: SqlDatabase,
+  { isDemo, machineType }: EffortScope,
+): Promise<StoredEffort[]> {
+  const efforts = await queryEfforts(
+    database,
+    `WHERE (workout_row_id, length_id) IN (
+      SELECT (SELECT workout_row_id FROM efforts
+        WHERE is_demo = ? AND machine_type = ? AND length_id = lengths.value
+        ORDER BY ${ORDER_CLAUSES.best} LIMIT 1), lengths.value
+      FROM json_each(?) AS lengths)`,
+    [Number(isDemo), machineType, JSON.stringify(EFFORT_LENGTH_IDS)],
+  );
+  return EFFORT_LENGTH_IDS.flatMap(lengthId => efforts.filter(best => best.lengthId === lengthId));
+}
+
+/** Returns the athlete's real best at one length. */
+export async function getBestEffort(
+  database: SqlDatabase,
+  machineType: MachineType,
+  lengthId: EffortLengthId,
+): Promise<StoredEffort | null> {
+  const options = { machineType, lengthId, isDemo: false, order: 'best', limit: 1 } as const;
+  const [best] = await listEfforts(database, options);
+  return best ?? null;
+}
+
+/** Returns the ids of the real workouts that hold a personal best. */
+export async function listBestWorkoutIds(database: SqlDatabase): Promise<string[]> {
+  const bests = await Promise.all(
+    MACHINE_TYPES.map(machineType => listBestEfforts(database, { machineType, isDemo: false })),
+  );
+  return [...new Set(bests.flat().map(best => best.workoutId))];
+}
+
+export interface WorkoutBest {
+  effort: StoredEffort;
+  /** The second-best effort at the same length. */
+  runnerUp: StoredEffort | null;
+}
+
+/** Returns the personal bests that `workout` holds. */
+export async function listWorkoutBests(
+  database: SqlDatabase,
+  workout: WorkoutData,
+): Promise<WorkoutBest[]> {
+  const scope = { machineType: workout.machineType, isDemo: workout.kind === 'demo' };
+  const bests = await listBestEfforts(database, scope);
+  return Promise.all(
+    bests
+      .filter(effort => effort.workoutId === workout.id)
+      .map(async effort => {
+        const options = { ...scope, lengthId: effort.lengthId, order: 'best', limit: 2 } as const;
+        const [, runnerUp] = await listEfforts(database, options);
+        return { effort, runnerUp: runnerUp ?? null };
+      }),
+  );
+}

@@ -1,0 +1,64 @@
+import { test as baseTest, expect } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { ThemeName } from '../../src/domain/settings';
+import { createI18n } from '../../src/i18n/createI18n';
+import { AppDriver } from './AppDriver';
+import { findAccessibilityViolations, findClippedText } from './screenChecks';
+import { applyViewport, VIEWPORT_NAMES, type ViewportName } from './viewports';
+
+/** Layout takes several passes after a resize, and sheets and toasts animate. */
+const SETTLE_TIME_MS = 400;
+
+export interface AppOptions {
+  theme: ThemeName;
+  language: string;
+  viewportNames: ViewportName[];
+  /** Null checks each screen and writes no image. */
+  screenshotDirectory: string | null;
+}
+
+interface AppFixtures {
+  app: AppDriver;
+  /** Translates into the language in which the app runs. */
+  t: TFunction;
+  /** Checks the current screen in each viewport, and writes its screenshots. */
+  captureScreen(name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<AppOptions & AppFixtures>({
+  theme: ['dark', { option: true }],
+  language: ['en', { option: true }],
+  viewportNames: [VIEWPORT_NAMES, { option: true }],
+  screenshotDirectory: [null, { option: true }],
+
+  app: async ({ page, theme, language }, provide) => {
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
+    await applyViewport(page, 'phone');
+    await provide(
+      new AppDriver(page, {
+        ...(theme !== 'dark' && { theme }),
+        ...(language !== 'en' && { locale: language }),
+      }),
+    );
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  t: async ({ language }, provide) => provide((await createI18n(language)).t),
+
+  captureScreen: async ({ page, viewportNames, screenshotDirectory }, provide) =>
+    provide(async name => {
+      for (const viewportName of viewportNames) {
+        await applyViewport(page, viewportName);
+        await page.waitForTimeout(SETTLE_TIME_MS);
+        if (screenshotDirectory) {
+          await page.screenshot({ path: `${screenshotDirectory}/${viewportName}/${name}.png` });
+        }
+        expect.soft(await findClippedText(page), `${name} on ${viewportName}`).toEqual([]);
+      }
+      await applyViewport(page, 'phone');
+      expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
+    }),
+});
+
+export { expect };

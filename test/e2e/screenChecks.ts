@@ -1,0 +1,58 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    // This rule concerns a browser's keyboard focus, which a phone's scroll view does not have.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.failureSummary} in ${node.html.slice(0, 200)}`),
+  );
+}
+
+/**
+ * Returns each visible text that is cut off or runs out of an ancestor's box. The search along an
+ * axis ends at the first ancestor that scrolls along it.
+ */
+export function findClippedText(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const tolerancePx = 1.5;
+    const problems: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const text = walker.currentNode.textContent?.trim();
+      const owner = walker.currentNode.parentElement;
+      if (!text || !owner?.checkVisibility({ opacityProperty: true, visibilityProperty: true })) {
+        continue;
+      }
+      const range = document.createRange();
+      range.selectNode(walker.currentNode);
+      const rect = range.getBoundingClientRect();
+      // A text's box includes its font's ascent and descent, which hold no ink in most glyphs.
+      const blankPx = parseFloat(getComputedStyle(owner).fontSize) * 0.35;
+      let scrollsX = false;
+      let scrollsY = false;
+      for (let element: Element | null = owner; element; element = element.parentElement) {
+        const { overflowX, overflowY, display } = getComputedStyle(element);
+        const box = element.getBoundingClientRect();
+        scrollsX ||= overflowX === 'auto';
+        scrollsY ||= overflowY === 'auto';
+        if (display === 'inline' || display === 'contents' || box.width * box.height === 0) {
+          continue;
+        }
+        const excessX = scrollsX ? 0 : Math.max(box.left - rect.left, rect.right - box.right);
+        const excessY = scrollsY ? 0 : Math.max(box.top - rect.top, rect.bottom - box.bottom) - blankPx;
+        if (Math.max(excessX, excessY) > tolerancePx) {
+          const axis = excessX > excessY ? 'width' : 'height';
+          problems.push(`"${text}" exceeds the ${axis} by ${Math.round(Math.max(excessX, excessY))} px`);
+          break;
+        }
+      }
+    }
+    return problems;
+  });
+}
