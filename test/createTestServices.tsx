@@ -28,7 +28,9 @@ function createLinkWithoutMonitors(): MonitorLink {
 }
 
 /** Returns stand-ins for every service; the device's outputs are Jest mocks. */
-export async function createTestServices(overrides: Partial<TestServices> = {}): Promise<TestServices> {
+export async function createTestServices(
+  overrides: Partial<TestServices> = {},
+): Promise<TestServices> {
   const database = await createMigratedDatabase();
   return {
     buildConfig: { version: '1.2.3', defaultServerUrl: null, isDevelopment: false },
@@ -41,7 +43,10 @@ export async function createTestServices(overrides: Partial<TestServices> = {}):
     audioPlayer: { play: jest.fn() },
     haptics: { trigger: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-    backgroundService: { start: jest.fn(async () => undefined), stop: jest.fn(async () => undefined) },
+    backgroundService: {
+      start: jest.fn(async () => undefined),
+      stop: jest.fn(async () => undefined),
+    },
     fileAccess: {
       pickFiles: jest.fn(async () => []),
       shareFile: jest.fn(async () => 'shared' as const),
@@ -53,7 +58,10 @@ export async function createTestServices(overrides: Partial<TestServices> = {}):
         return jest.fn();
       },
     },
-    authBrowser: { redirectUri: 'app.splitline:/oauth/callback', authorize: jest.fn(async () => null) },
+    authBrowser: {
+      redirectUri: 'app.splitline:/oauth/callback',
+      authorize: jest.fn(async () => null),
+    },
     deviceLocale: { getLanguageTags: () => ['en-GB'] },
     Pager: TestPager,
     ...overrides,

@@ -11,12 +11,26 @@ const DETAILED_WORKOUT_COUNT = 40;
 
 const TEMPLATES: WorkoutTemplate[] = [
   { name: 'Steady row', machineType: 'rower', pace500Tenths: 1270, spm: 20, partsM: [8000] },
-  { name: '4 × 500 m', machineType: 'rower', pace500Tenths: 1080, spm: 30, partsM: [500, 500, 500, 500], restSec: 60 },
+  {
+    name: '4 × 500 m',
+    machineType: 'rower',
+    pace500Tenths: 1080,
+    spm: 30,
+    partsM: [500, 500, 500, 500],
+    restSec: 60,
+  },
   { name: '', machineType: 'bike', pace500Tenths: 620, spm: 82, partsM: [20_000] },
   { name: 'Long row', machineType: 'rower', pace500Tenths: 1300, spm: 19, partsM: [12_000] },
   { name: '', machineType: 'rower', pace500Tenths: 1100, spm: 29, partsM: [2000] },
   { name: '', machineType: 'ski', pace500Tenths: 1360, spm: 38, partsM: [5000] },
-  { name: 'Pyramid', machineType: 'rower', pace500Tenths: 1130, spm: 27, partsM: [250, 500, 750, 1000, 750, 500, 250], restSec: 90 },
+  {
+    name: 'Pyramid',
+    machineType: 'rower',
+    pace500Tenths: 1130,
+    spm: 27,
+    partsM: [250, 500, 750, 1000, 750, 500, 250],
+    restSec: 90,
+  },
   { name: '', machineType: 'rower', pace500Tenths: 1190, spm: 24, partsM: [5000] },
 ];
 
@@ -27,7 +41,11 @@ interface SampleHistoryOptions {
 }
 
 /** Generates workouts that end yesterday and get slightly faster over time, newest first. */
-export function generateSampleHistory({ workoutCount, seed, clock }: SampleHistoryOptions): WorkoutDetail[] {
+export function generateSampleHistory({
+  workoutCount,
+  seed,
+  clock,
+}: SampleHistoryOptions): WorkoutDetail[] {
   const random = createRandom(seed);
   const daysPerWorkout = Math.min(AVERAGE_DAYS_PER_WORKOUT, MAX_HISTORY_DAYS / workoutCount);
   const todayUtcMs = Math.floor(clock.getEpochMs() / DAY_MS) * DAY_MS;

@@ -1,4 +1,9 @@
-import { listBucketBounds, type BucketRange, type DatedVolume, type DayVolume } from '../domain/volume';
+import {
+  listBucketBounds,
+  type BucketRange,
+  type DatedVolume,
+  type DayVolume,
+} from '../domain/volume';
 import { MACHINE_TYPES, type MachineType } from '../domain/workout';
 import { ZONE_COUNT } from '../domain/zones';
 import type { SqlDatabase } from './SqlDatabase';
@@ -11,14 +16,20 @@ export interface VolumeScope {
 
 const IN_SCOPE_MACHINES = 'machine_type IN (SELECT value FROM json_each(?))';
 
-const ZONE_SUMS = Array.from({ length: ZONE_COUNT }, (_, index) => `sum(zone_seconds ->> ${index})`);
+const ZONE_SUMS = Array.from(
+  { length: ZONE_COUNT },
+  (_, index) => `sum(zone_seconds ->> ${index})`,
+);
 
 function encodeMachines({ machineType }: VolumeScope): string {
   return JSON.stringify(machineType ? [machineType] : MACHINE_TYPES);
 }
 
 /** Returns each month that has a workout, oldest first. */
-export function listMonthVolumes(database: SqlDatabase, scope: VolumeScope): Promise<DatedVolume[]> {
+export function listMonthVolumes(
+  database: SqlDatabase,
+  scope: VolumeScope,
+): Promise<DatedVolume[]> {
   return database.executeQuery<DatedVolume>(
     `SELECT month || '-01' AS startDate, sum(workout_count) AS workoutCount,
       sum(distance_m) AS distanceM, sum(time_tenths) AS timeTenths

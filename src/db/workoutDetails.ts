@@ -20,7 +20,12 @@ export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
 /** Like `buildInsertDetail`, but replaces whatever is stored under the workout's id. */
 export function buildReplaceDetail(detail: WorkoutDetail): SqlStatement[] {
   const { id } = detail.workout;
-  return [buildDeleteSplits(id), buildDeleteSamples(id), buildDeleteEfforts(id), ...buildInsertDetail(detail)];
+  return [
+    buildDeleteSplits(id),
+    buildDeleteSamples(id),
+    buildDeleteEfforts(id),
+    ...buildInsertDetail(detail),
+  ];
 }
 
 /** Like `buildReplaceDetail`, for a recorded workout whose `samples` are stored already. */

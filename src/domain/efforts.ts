@@ -36,5 +36,7 @@ export interface Effort extends EffortResult {
 
 /** Returns a value that is lower for the better of two efforts at one length. */
 export function getEffortScore(effort: Effort): number {
-  return EFFORT_LENGTHS[effort.lengthId].type === 'distance' ? effort.timeTenths : -effort.distanceM;
+  return EFFORT_LENGTHS[effort.lengthId].type === 'distance'
+    ? effort.timeTenths
+    : -effort.distanceM;
 }

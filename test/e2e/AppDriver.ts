@@ -20,7 +20,11 @@ export class AppDriver {
   ) {}
 
   /** Opens the app on Home, with `state` stored on the phone. */
-  async launch({ settings, workouts = [], sampleWorkoutCount = 0 }: LaunchState = {}): Promise<void> {
+  async launch({
+    settings,
+    workouts = [],
+    sampleWorkoutCount = 0,
+  }: LaunchState = {}): Promise<void> {
     const storedSettings = { ...this.baseSettings, ...settings };
     await this.restart();
     if (Object.keys(storedSettings).length + workouts.length + sampleWorkoutCount === 0) {
@@ -44,7 +48,10 @@ export class AppDriver {
 
   /** Runs `seconds` of simulated time as fast as possible. */
   advance(seconds: number): Promise<void> {
-    return this.page.evaluate(durationMs => window.preview.clock.advance(durationMs), seconds * 1000);
+    return this.page.evaluate(
+      durationMs => window.preview.clock.advance(durationMs),
+      seconds * 1000,
+    );
   }
 
   /** With scale 0, time passes only in `advance`. */

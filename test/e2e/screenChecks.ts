@@ -45,10 +45,14 @@ export function findClippedText(page: Page): Promise<string[]> {
           continue;
         }
         const excessX = scrollsX ? 0 : Math.max(box.left - rect.left, rect.right - box.right);
-        const excessY = scrollsY ? 0 : Math.max(box.top - rect.top, rect.bottom - box.bottom) - blankPx;
+        const excessY = scrollsY
+          ? 0
+          : Math.max(box.top - rect.top, rect.bottom - box.bottom) - blankPx;
         if (Math.max(excessX, excessY) > tolerancePx) {
           const axis = excessX > excessY ? 'width' : 'height';
-          problems.push(`"${text}" exceeds the ${axis} by ${Math.round(Math.max(excessX, excessY))} px`);
+          problems.push(
+            `"${text}" exceeds the ${axis} by ${Math.round(Math.max(excessX, excessY))} px`,
+          );
           break;
         }
       }

@@ -15,6 +15,11 @@ export default defineConfig<AppOptions>({
     name: theme,
     testDir: '.',
     testMatch: '*.shots.ts',
-    use: { theme, language, viewportNames, screenshotDirectory: `build/screenshots/${language}-${theme}` },
+    use: {
+      theme,
+      language,
+      viewportNames,
+      screenshotDirectory: `build/screenshots/${language}-${theme}`,
+    },
   })),
 });

@@ -6,14 +6,18 @@ describe('prepareDatabase', () => {
   it('changes nothing when it runs again', async () => {
     const database = await createMigratedDatabase();
     await prepareDatabase(database);
-    expect(await database.executeQuery('PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
+    expect(await database.executeQuery('PRAGMA user_version')).toEqual([
+      { user_version: MIGRATIONS.length },
+    ]);
   });
 
   it('rolls a failed migration back whole', async () => {
     const database = openNodeDatabase();
     await database.executeBatch([{ sql: 'CREATE TABLE samples (value)' }]);
     await expect(prepareDatabase(database)).rejects.toThrow('already exists');
-    expect(await database.executeQuery('SELECT name FROM sqlite_schema')).toEqual([{ name: 'samples' }]);
+    expect(await database.executeQuery('SELECT name FROM sqlite_schema')).toEqual([
+      { name: 'samples' },
+    ]);
   });
 
   it('refuses a database from a newer release', async () => {

@@ -31,7 +31,10 @@ describe('personal bests', () => {
   });
 
   it('ignores a faster demo workout', async () => {
-    const database = await createDatabaseWith(slower, buildDetail({ totalTimeTenths: 4000, kind: 'demo' }));
+    const database = await createDatabaseWith(
+      slower,
+      buildDetail({ totalTimeTenths: 4000, kind: 'demo' }),
+    );
     expect((await getBestEffort(database, 'rower', '2000m')).timeTenths).toBe(4800);
   });
 
@@ -59,8 +62,12 @@ describe('volumes', () => {
   it('counts a replaced workout once', async () => {
     const original = buildDetail();
     const database = await createDatabaseWith(original);
-    await database.executeBatch(buildReplaceDetail(buildDetail({ id: original.workout.id, distanceM: 2100 })));
-    expect(await listMonthVolumes(database, REAL_ROWER)).toMatchObject([{ workoutCount: 1, distanceM: 2100 }]);
+    await database.executeBatch(
+      buildReplaceDetail(buildDetail({ id: original.workout.id, distanceM: 2100 })),
+    );
+    expect(await listMonthVolumes(database, REAL_ROWER)).toMatchObject([
+      { workoutCount: 1, distanceM: 2100 },
+    ]);
   });
 
   it('drops a month whose last workout is deleted', async () => {

@@ -74,7 +74,9 @@ describe('computeEfforts', () => {
   describe('of 4 x 500 m', () => {
     const detail = {
       workout: buildWorkout({ structure: 'intervals' }),
-      splits: [1200, 1180, 1210, 1210].map((timeTenths, index) => buildSplit({ index, timeTenths })),
+      splits: [1200, 1180, 1210, 1210].map((timeTenths, index) =>
+        buildSplit({ index, timeTenths }),
+      ),
       samples: [],
     };
 

@@ -1,4 +1,9 @@
-import { computeCaloriesPerHour, computePaceTenths, computeWatts, convertWattsToPace500Tenths } from '../pace';
+import {
+  computeCaloriesPerHour,
+  computePaceTenths,
+  computeWatts,
+  convertWattsToPace500Tenths,
+} from '../pace';
 
 describe('pace and power', () => {
   it('truncates pace to tenths', () => {

@@ -7,9 +7,12 @@ describe('listBucketBounds', () => {
     ['month', '2027-01-31', 1, ['2027-01-01', '2027-02-01']],
     ['season', '2027-04-30', 1, ['2026-05-01', '2027-05-01']],
     ['season', '2027-05-01', 1, ['2027-05-01', '2028-05-01']],
-  ])('bounds the %s of %s when weeks start on day %d', (period, lastDate, firstWeekday, expected) => {
-    expect(listBucketBounds({ period, lastDate, firstWeekday, count: 1 })).toEqual(expected);
-  });
+  ])(
+    'bounds the %s of %s when weeks start on day %d',
+    (period, lastDate, firstWeekday, expected) => {
+      expect(listBucketBounds({ period, lastDate, firstWeekday, count: 1 })).toEqual(expected);
+    },
+  );
 });
 
 describe('sumVolumesByBucket', () => {

@@ -9,7 +9,9 @@ describe('zones', () => {
     [189, 5],
     [190, 6],
   ])('puts %d bpm of a maximum of 200 at zone index %d', (hr, expected) => {
-    expect(getZoneIndex(hr, { maxHr: 200, zoneThresholdsPct: DEFAULT_ZONE_THRESHOLDS_PCT })).toBe(expected);
+    expect(getZoneIndex(hr, { maxHr: 200, zoneThresholdsPct: DEFAULT_ZONE_THRESHOLDS_PCT })).toBe(
+      expected,
+    );
   });
 
   it('rounds a fractional lower bound up', () => {
