@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from './src/navigation/AppProviders';
@@ -17,6 +18,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         {stores && (
           <AppProviders stores={stores}>
+            <View testID="app-ready" />
             <NavigationContainer>
               <RootNavigator />
             </NavigationContainer>
