@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import { Icon, type Glyph } from '../icons/Icon';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+interface BannerProps {
+  tone: Tone;
+  title: string;
+  message?: string;
+  icon?: Glyph;
+  /** A countdown or a compact button. */
+  trailing?: ReactNode;
+}
+
+export function Banner({ tone, title, message, icon, trailing }: BannerProps): ReactElement {
+  return (
+    <Card tone={tone} style={styles.banner}>
+      {icon && <Icon icon={icon} size={22} color={tone} />}
+      <View accessible role="alert" style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { NumberText } from './NumberText';
+
+export interface Figure {
+  label: string;
+  value: string;
+  unit?: string;
+  tone?: Tone;
+}
+
+interface FigureStripProps {
+  figures: readonly Figure[];
+  /** Wraps into a grid of equal columns; without it the figures share one row. */
+  columnCount?: number;
+  size?: number;
+  labelColor?: Tone;
+}
+
+export function FigureStrip({
+  figures,
+  columnCount,
+  size = 24,
+  labelColor = 'textSecondary',
+}: FigureStripProps): ReactElement {
+  const cellStyle =
+    columnCount === undefined
+      ? styles.flexibleCell
+      : { width: `${Math.floor(100 / columnCount)}%` as const };
+  return (
+    <View style={styles.strip}>
+      {figures.map(({ label, value, unit, tone }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={[label, value, unit].join(' ').trim()}
+          style={[styles.cell, cellStyle]}
+        >
+          <AppText variant="caption" color={labelColor}>
+            {label}
+          </AppText>
+          <NumberText value={value} unit={unit} size={size} color={tone} unitColor={labelColor} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  cell: { justifyContent: 'space-between', paddingEnd: spacing.sm },
+  flexibleCell: { flexGrow: 1 },
+});

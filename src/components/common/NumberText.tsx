@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
+import { NUMBER_METRICS, spacing, useTheme, type ForegroundColorName } from '../../theme';
+import { NUMBER_FAMILY } from '../../theme/typography';
+import { AppText } from './AppText';
+import { useDirection } from './direction';
+
+interface NumberTextProps {
+  value: string;
+  unit?: string;
+  /** Font size in dp. */
+  size?: number;
+  color?: ForegroundColorName;
+  unitColor?: ForegroundColorName;
+  /** Applies to the digits. */
+  style?: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+const LEFT_TO_RIGHT_MARK = '\u200e';
+/** Larger numbers are sized to their container, so they ignore the system font scale. */
+const MAX_SCALED_SIZE = 24;
+const MAX_NUMBER_FONT_SCALE = 1.3;
+
+/** Tabular figures, with an optional unit on the baseline. */
+export function NumberText({
+  value,
+  unit,
+  size = 22,
+  color = 'textPrimary',
+  unitColor = 'textSecondary',
+  style,
+  testID,
+}: NumberTextProps): ReactElement {
+  const { colors } = useTheme();
+  // Android ignores `writingDirection`; the mark keeps a leading sign on the left.
+  const text = useDirection() === 'rtl' ? LEFT_TO_RIGHT_MARK + value : value;
+  const font = {
+    fontSize: size,
+    lineHeight: Math.round(size * NUMBER_METRICS.lineHeight),
+    color: colors[color],
+  };
+  return (
+    <View style={styles.row}>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={size > MAX_SCALED_SIZE ? 1 : MAX_NUMBER_FONT_SCALE}
+        style={[styles.digits, font, style]}
+        testID={testID}
+      >
+        {text}
+      </Text>
+      {unit !== undefined && (
+        <AppText
+          variant="unit"
+          color={unitColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+          style={styles.unit}
+        >
+          {unit}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  digits: {
+    fontFamily: NUMBER_FAMILY,
+    fontVariant: ['tabular-nums'],
+    writingDirection: 'ltr',
+    includeFontPadding: false,
+  },
+  unit: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; 'aria-label'?: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Pass true on a card or in a sheet. */
+  isRaised?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isRaised = false,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isRaised && styles.raisedTrack]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option['aria-label'] ?? option.label}
+            haptic="light"
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'onAccent' : 'textSecondary'}
+                align="center"
+                numberOfLines={2}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  raisedTrack: { backgroundColor: colors.surfaceRaised },
+  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile - spacing.xs,
+  },
+  selectedSegment: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,63 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { FieldMessage } from './FieldMessage';
+import type { NumberInputProps } from './NumberSheet';
+import { ValueButton } from './ValueButton';
+
+interface StepperProps extends NumberInputProps {
+  /** The buttons move to the adjacent multiple of `step`, within `min` to `max`. */
+  step?: number;
+  hint?: string;
+  error?: string;
+}
+
+export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps): ReactElement {
+  const { label, value, min, max, unit, onChange } = inputProps;
+  const { t } = useTranslation();
+
+  function changeWithinRange(nextValue: number): void {
+    onChange(Math.min(Math.max(nextValue, min), max));
+  }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText>{label}</AppText>
+          <FieldMessage hint={hint ?? unit} />
+        </View>
+        <IconButton
+          icon={Minus}
+          label={t('common.keypad.decrease', { label })}
+          variant="secondary"
+          haptic="light"
+          isDisabled={value <= min}
+          onPress={() => changeWithinRange((Math.ceil(value / step) - 1) * step)}
+        />
+        <ValueButton {...inputProps} isBoxed={false} />
+        <IconButton
+          icon={Plus}
+          label={t('common.keypad.increase', { label })}
+          variant="secondary"
+          haptic="light"
+          isDisabled={value >= max}
+          onPress={() => changeWithinRange((Math.floor(value / step) + 1) * step)}
+        />
+      </View>
+      <FieldMessage error={error} style={styles.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: 5 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, paddingEnd: spacing.xs },
+  error: { paddingBottom: spacing.xs },
+});

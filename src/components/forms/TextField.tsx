@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { getFontStyle, MAX_FONT_SCALE } from '../common/AppText';
+import { Label } from '../common/Label';
+import { FieldMessage } from './FieldMessage';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <Label aria-hidden>{label}</Label>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      />
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  input: {
+    ...getFontStyle('body', ''),
+    minHeight: sizes.button,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.textPrimary,
+    backgroundColor: colors.surfaceRaised,
+  },
+  multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+}));

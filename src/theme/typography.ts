@@ -1,0 +1,48 @@
+/** Each family is the name of a file in assets/fonts, which is also its PostScript name. */
+export const INTER_FAMILIES = {
+  '400': 'Inter-Regular',
+  '500': 'Inter-Medium',
+  '600': 'Inter-SemiBold',
+  '700': 'Inter-Bold',
+} as const;
+
+export const NUMBER_FAMILY = 'BarlowSemiCondensed-SemiBold';
+
+/** Advance of one tabular digit of `NUMBER_FAMILY`, and its line height, per unit of font size. */
+export const NUMBER_METRICS = { digitWidth: 0.52, lineHeight: 1.2 } as const;
+
+export interface TextVariantSpec {
+  fontSize: number;
+  lineHeight: number;
+  fontWeight: keyof typeof INTER_FAMILIES;
+  letterSpacing?: number;
+  textTransform?: 'uppercase';
+}
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
+  bodyStrong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  unit: { fontSize: 13, lineHeight: 16, fontWeight: '500' },
+  small: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  label: {
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: '700',
+    letterSpacing: 1.3,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextVariantSpec>;
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Armenian through the Indic and South-East Asian blocks, CJK, Hangul and presentation forms. */
+const SCRIPTS_MISSING_IN_INTER = /[\u0531-\u1c7f\u2e80-\ud7ff\uf900-\ufdff\ufe70-\ufefc]/;
+
+export function needsSystemFont(text: string): boolean {
+  return SCRIPTS_MISSING_IN_INTER.test(text);
+}
