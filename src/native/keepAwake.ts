@@ -1,0 +1,7 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from '../services/platform/device';
+
+export const keepAwake: KeepAwake = {
+  activate: activateKeepAwake,
+  deactivate: deactivateKeepAwake,
+};
