@@ -1,0 +1,81 @@
+import { isActivePhase, type MonitorStatus } from '../../monitor/monitorEvents';
+import { applyStatus } from './applyStatus';
+import { classifyStatus, getPosition } from './continuity';
+import { getGapTenths } from './plausibility';
+import { addSample } from './sampling';
+import { getWorkTotals } from './totals';
+import type { WorkoutState } from './WorkoutState';
+
+/** A status that contradicts the workout is believed only if none continues it for this long. */
+const MISMATCH_TIMEOUT_MS = 2500;
+/** The summary can precede the final state, but not by more than this. */
+const MAX_SUMMARY_LEAD_MS = 3000;
+/** An active status this long after a final one cannot be a late packet. */
+const MAX_REORDER_DELAY_MS = 1500;
+
+function advanceToStatus(
+  state: WorkoutState,
+  status: MonitorStatus,
+  offsetMs: number,
+): WorkoutState {
+  const next = getPosition(state, status, offsetMs);
+  return applyStatus(state, { status, next, gapTenths: getGapTenths(state, offsetMs) });
+}
+
+/** Adds one row in each second of the offset. */
+export function sampleStatus(state: WorkoutState, offsetMs: number): WorkoutState {
+  const sampledSecond = Math.floor(offsetMs / 1000);
+  return sampledSecond > state.sampledSecond
+    ? { ...addSample(state, getWorkTotals(state), offsetMs, false), sampledSecond }
+    : state;
+}
+
+function acceptStatus(previous: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
+  const state = advanceToStatus(previous, status, offsetMs);
+  if (isActivePhase(status.phase)) {
+    const { summary } = state;
+    const isSummaryStale = summary !== null && offsetMs - summary.offsetMs > MAX_SUMMARY_LEAD_MS;
+    return sampleStatus({ ...state, end: null, summary: isSummaryStale ? null : summary }, offsetMs);
+  }
+  const cause = status.phase === 'finished' ? 'finished' : 'terminated';
+  const ended: WorkoutState = { ...state, end: state.end ?? { cause, offsetMs } };
+  const totals = getWorkTotals(ended);
+  const hasAdvanced = totals.distanceDm > (ended.lastSample?.distanceDm ?? 0);
+  return hasAdvanced ? addSample(ended, totals, offsetMs, false) : ended;
+}
+
+function rejectStatus(state: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
+  const hasLeftWorkout = ['idle', 'terminated', 'resetting'].includes(status.phase);
+  if (hasLeftWorkout && !state.isAfterOutage) {
+    return { ...state, end: { cause: 'terminated', offsetMs } };
+  }
+  return { ...state, mismatchOffsetMs: state.mismatchOffsetMs ?? offsetMs };
+}
+
+export function reduceStatus(
+  state: WorkoutState,
+  status: MonitorStatus,
+  offsetMs: number,
+): WorkoutState {
+  const continuity = classifyStatus(state, status, offsetMs);
+  if (state.end !== null) {
+    // If the monitor goes on in the same workout, the final state was a corrupt packet.
+    const isContinued =
+      isActivePhase(status.phase) && offsetMs - state.end.offsetMs >= MAX_REORDER_DELAY_MS;
+    const isAccepted = status.phase === state.end.cause || isContinued;
+    return continuity === 'continues' && isAccepted ? acceptStatus(state, status, offsetMs) : state;
+  }
+  if (continuity === 'continues') {
+    return acceptStatus(state, status, offsetMs);
+  }
+  const isMismatchConfirmed =
+    status.progress !== null &&
+    state.mismatchOffsetMs !== null &&
+    offsetMs - state.mismatchOffsetMs >= MISMATCH_TIMEOUT_MS;
+  if (!isMismatchConfirmed) {
+    return rejectStatus(state, status, offsetMs);
+  }
+  return continuity === 'jumps'
+    ? acceptStatus(state, status, offsetMs)
+    : { ...state, isReplaced: true };
+}

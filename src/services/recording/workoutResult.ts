@@ -1,0 +1,181 @@
+import { sum } from 'd3-array';
+import type { ExerciseStep } from '../../domain/exercise';
+import { addReading, EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../domain/heartRateTotals';
+import { computePaceTenths, computeWatts } from '../../domain/pace';
+import type { Progress } from '../../domain/projection';
+import { createWorkSplit } from '../../domain/stepSplits';
+import { computeTarget, isTargetMet } from '../../domain/targets';
+import type { MachineType, Split, WorkoutData } from '../../domain/workout';
+import { closeInterval } from './reducer/closeIntervals';
+import { fitEstimatesToTotals } from './reducer/estimates';
+import { getExerciseStep } from './reducer/exerciseMatch';
+import { filterSpm } from './reducer/plausibility';
+import { buildContinuousSplits } from './reducer/splitRecords';
+import {
+  convertToProgress,
+  getWorkTotals,
+  isGoalReached,
+  sumIntervalField,
+  sumProgress,
+} from './reducer/totals';
+import type { ClosedInterval, SplitValues, WorkoutState } from './reducer/WorkoutState';
+
+export type WorkoutTotals = Pick<
+  WorkoutData,
+  | 'totalTimeTenths'
+  | 'distanceM'
+  | 'restTimeTenths'
+  | 'restDistanceM'
+  | 'strokeCount'
+  | 'calories'
+  | 'avgPace500Tenths'
+  | 'avgWatts'
+  | 'avgSpm'
+  | 'dragFactor'
+>;
+
+export interface WorkoutResult {
+  totals: WorkoutTotals;
+  splits: Split[];
+}
+
+/** An estimated split shows no pace or power, because nobody measured them. */
+function createSplit(values: SplitValues, isEstimate: boolean, machineType: MachineType): Split {
+  const split = createWorkSplit(0, values, machineType);
+  return isEstimate ? { ...split, avgPace500Tenths: null, avgWatts: null } : split;
+}
+
+function createIntervalSplit(
+  interval: ClosedInterval,
+  step: ExerciseStep | null,
+  machineType: MachineType,
+): Split {
+  const isEstimate = interval.origin === 'estimate';
+  const split = { ...createSplit(interval, isEstimate, machineType), role: step?.role ?? 'work' };
+  if (!step?.targetPace500Tenths) {
+    return split;
+  }
+  const target = computeTarget(step, step.targetPace500Tenths);
+  const hasResult = !isEstimate && isGoalReached(step, interval);
+  return {
+    ...split,
+    targetType: target.type,
+    targetValue: target.value,
+    isTargetMet: hasResult ? isTargetMet(target, interval) : null,
+  };
+}
+
+/** Returns a row for each of `intervals`, and one for each rest that took time. */
+export function buildIntervalSplits(state: WorkoutState, intervals: ClosedInterval[]): Split[] {
+  const { exercise, machine } = state;
+  return intervals
+    .flatMap((interval, index) => {
+      const work = createIntervalSplit(interval, getExerciseStep(exercise, index), machine.type);
+      const { restTimeTenths: timeTenths, restDistanceM: distanceM, restHr: hr } = interval;
+      const rest = createSplit({ timeTenths, distanceM, hr, spm: null }, true, machine.type);
+      return timeTenths > 0 ? [work, { ...rest, isRest: true, role: work.role }] : [work];
+    })
+    .map((split, index) => ({ ...split, index }));
+}
+
+/** Returns the interval in progress as a row; null if it has no distance. */
+export function getPartialInterval({ current }: WorkoutState): ClosedInterval | null {
+  return current !== null && current.distanceDm >= 10
+    ? closeInterval(current, convertToProgress(current), 'status')
+    : null;
+}
+
+function getSummaryTotals({ summary }: WorkoutState): Progress | null {
+  return (
+    summary && { timeTenths: summary.values.totalTimeTenths, distanceM: summary.values.distanceM }
+  );
+}
+
+/** Gives the rest distance that no row accounts for to the last rest without a result. */
+function addMissedRestDistance(intervals: ClosedInterval[], totalM: number): ClosedInterval[] {
+  const missedM = totalM - sum(intervals, interval => interval.restDistanceM);
+  const unreported = intervals
+    .filter(({ origin, restTimeTenths }) => origin !== 'result' && restTimeTenths > 0)
+    .at(-1);
+  return intervals.map(interval =>
+    interval === unreported && missedM > 0
+      ? { ...interval, restDistanceM: interval.restDistanceM + missedM }
+      : interval,
+  );
+}
+
+interface Work {
+  progress: Progress;
+  splits: Split[];
+  /** The part of the workout that the monitor's summary leaves out. */
+  omitted: ClosedInterval | null;
+}
+
+function buildIntervalWork(state: WorkoutState): Work {
+  const partial = getPartialInterval(state);
+  const summary = getSummaryTotals(state);
+  // A termination omits the partial interval from the summary, unless it is the first.
+  const isOmitted = state.end?.cause !== 'finished' && state.intervals.length > 0;
+  const omitted = isOmitted ? partial : null;
+  const summarized = partial === null || isOmitted ? state.intervals : [...state.intervals, partial];
+  const fitted = addMissedRestDistance(
+    summary === null ? summarized : fitEstimatesToTotals(summarized, summary),
+    state.summary?.detail?.restDistanceM ?? 0,
+  );
+  const intervals = omitted === null ? fitted : [...fitted, omitted];
+  return {
+    progress: summary !== null && omitted === null ? summary : sumProgress(intervals),
+    splits: buildIntervalSplits(state, intervals),
+    omitted,
+  };
+}
+
+function buildContinuousWork(state: WorkoutState): Work {
+  const progress = getSummaryTotals(state) ?? convertToProgress(getWorkTotals(state));
+  const splits = buildContinuousSplits(state, progress).map((values, index) => ({
+    ...createSplit(values, values.isEstimate, state.machine.type),
+    index,
+  }));
+  return { progress, splits, omitted: null };
+}
+
+/** The summary's stroke rate is taken only from a finished workout: a termination can double it. */
+function getAverageSpm({ end, summary, current }: WorkoutState, splits: Split[]): number | null {
+  const summarySpm = end?.cause === 'finished' ? filterSpm(summary?.values.avgSpm ?? null) : null;
+  const spmSum = splits.reduce(
+    (total, split) => addReading(total, split.spm, split.timeTenths),
+    EMPTY_WEIGHTED_SUM,
+  );
+  return (
+    summarySpm ??
+    getWeightedAverage(spmSum) ??
+    getWeightedAverage(current?.spmSum ?? EMPTY_WEIGHTED_SUM)
+  );
+}
+
+/** Returns the totals and splits to store for the workout as it stands. */
+export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
+  const { progress, splits, omitted } =
+    state.structure === 'intervals' ? buildIntervalWork(state) : buildContinuousWork(state);
+  const { timeTenths, distanceM } = progress;
+  const rest = sumProgress(splits.filter(split => split.isRest));
+  const detail = state.summary?.detail ?? null;
+  return {
+    splits,
+    totals: {
+      totalTimeTenths: timeTenths,
+      distanceM,
+      restTimeTenths: rest.timeTenths,
+      restDistanceM: rest.distanceM,
+      strokeCount: sumIntervalField(state, 'strokeCount'),
+      calories:
+        detail === null
+          ? sumIntervalField(state, 'calories')
+          : detail.calories + (omitted?.calories ?? 0),
+      avgPace500Tenths: computePaceTenths(timeTenths, distanceM),
+      avgWatts: computeWatts(timeTenths, distanceM, state.machine.type),
+      avgSpm: getAverageSpm(state, splits),
+      dragFactor: state.summary?.values.dragFactor ?? state.dragFactor,
+    },
+  };
+}
