@@ -1,3 +1,9 @@
+export { BarChart, type Bar } from './charts/BarChart';
+export { LineChart } from './charts/LineChart';
+export { SampleChart } from './charts/SampleChart';
+export { SAMPLE_METRICS, type SampleMetric, type ChartSample } from './charts/sampleSeries';
+export { type ChartPoint, type ChartRange } from './charts/series';
+export { ZoneBar } from './charts/ZoneBar';
 export { AppText } from './common/AppText';
 export { Banner } from './common/Banner';
 export { Button } from './common/Button';
@@ -42,3 +48,6 @@ export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { LoadingState } from './states/LoadingState';
 export { QueryState } from './states/QueryState';
+export { type Column, type TableSort } from './tables/columns';
+export { DataTable } from './tables/DataTable';
+export { SplitsTable } from './tables/SplitsTable';

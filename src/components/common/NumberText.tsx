@@ -10,6 +10,8 @@ interface NumberTextProps {
   unit?: string;
   /** Font size in dp. */
   size?: number;
+  /** Whether the system font scale applies; by default it does up to size 24. */
+  isScalable?: boolean;
   color?: ForegroundColorName;
   unitColor?: ForegroundColorName;
   /** Applies to the digits. */
@@ -18,7 +20,6 @@ interface NumberTextProps {
 }
 
 const LEFT_TO_RIGHT_MARK = '\u200e';
-/** Larger numbers are sized to their container, so they ignore the system font scale. */
 const MAX_SCALED_SIZE = 24;
 const MAX_NUMBER_FONT_SCALE = 1.3;
 
@@ -27,6 +28,7 @@ export function NumberText({
   value,
   unit,
   size = 22,
+  isScalable = size <= MAX_SCALED_SIZE,
   color = 'textPrimary',
   unitColor = 'textSecondary',
   style,
@@ -44,7 +46,8 @@ export function NumberText({
     <View style={styles.row}>
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={size > MAX_SCALED_SIZE ? 1 : MAX_NUMBER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+        allowFontScaling={isScalable}
         style={[styles.digits, font, style]}
         testID={testID}
       >

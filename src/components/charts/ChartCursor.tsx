@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { useTheme } from '../../theme';
+import type { LineGeometry } from './lineGeometry';
+import type { ChartPoint } from './series';
+
+interface ChartCursorProps {
+  geometry: LineGeometry;
+  x: number;
+  /** Null where the series has a gap. */
+  point: ChartPoint | null;
+  color: string;
+}
+
+export function ChartCursor({ geometry, x, point, color }: ChartCursorProps): ReactElement {
+  const { colors } = useTheme();
+  const position = geometry.xScale(point?.x ?? x);
+  return (
+    <Svg width={geometry.width} height={geometry.height} style={StyleSheet.absoluteFill}>
+      <Line x1={position} x2={position} y2={geometry.height} stroke={colors.textSecondary} />
+      {point && (
+        <Circle
+          cx={position}
+          cy={geometry.yScale(point.y)}
+          r={5}
+          fill={color}
+          stroke={colors.surface}
+          strokeWidth={2}
+        />
+      )}
+    </Svg>
+  );
+}

@@ -1,0 +1,157 @@
+import { extent } from 'd3-array';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { MISSING_VALUE } from '../../i18n/format';
+import { spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { DirectionView } from '../common/DirectionView';
+import { AxisLabel } from './AxisLabel';
+import { ChartCursor } from './ChartCursor';
+import { ChartHeader, type ChartHeaderProps } from './ChartHeader';
+import { computeLineGeometry, type PlotSize, type SeriesOptions } from './lineGeometry';
+import { LinePlot, type LinePlotProps } from './LinePlot';
+import { findNearestPoint } from './series';
+
+export interface LineChartProps
+  extends ChartHeaderProps, SeriesOptions, Omit<LinePlotProps, 'geometry'> {
+  formatX(x: number): string;
+  formatY(y: number): string;
+  /** Defaults to `formatY`. */
+  formatYTick?(y: number): string;
+  /** Height of the plot; without it the card fills its parent. */
+  height?: number;
+  /** False leaves horizontal drags to the parent, such as a pager. */
+  isInspectable?: boolean;
+  hasXAxis?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const Y_AXIS_WIDTH = 38;
+const TICK_LABEL_HALF_HEIGHT = 7;
+
+/** A chart in a card. Dragging across the plot shows the value under the finger in the header. */
+export function LineChart(props: LineChartProps): ReactElement {
+  const { title, unit, color, formatX, formatY, formatYTick = formatY, height } = props;
+  const { points, xRange, isInverted, maxGapX = Infinity, minSpanY, baselineY } = props;
+  const { isInspectable = true, hasXAxis = true } = props;
+  const { t } = useTranslation();
+  const [size, setSize] = useState<PlotSize>();
+  const [cursorX, setCursorX] = useState<number | null>(null);
+
+  const [minY, maxY] = useMemo(() => extent(points, point => point.y), [points]);
+  const geometry = useMemo(
+    () =>
+      size && points.length > 0
+        ? computeLineGeometry({ points, xRange, isInverted, maxGapX, minSpanY, baselineY }, size)
+        : null,
+    [points, xRange, isInverted, maxGapX, minSpanY, baselineY, size],
+  );
+
+  function moveCursor(event: { x: number }): void {
+    setCursorX(geometry?.xScale.invert(event.x) ?? null);
+  }
+
+  const drag = usePanGesture({
+    enabled: isInspectable,
+    activeOffsetX: [-6, 6],
+    failOffsetY: [-12, 12],
+    onActivate: moveCursor,
+    onUpdate: moveCursor,
+    onDeactivate: () => setCursorX(null),
+  });
+
+  const cursorPoint = cursorX === null ? null : findNearestPoint(points, cursorX, maxGapX);
+  const headline =
+    cursorX === null
+      ? { value: props.value, valueLabel: props.valueLabel }
+      : {
+          value: cursorPoint ? formatY(cursorPoint.y) : MISSING_VALUE,
+          valueLabel: formatX(cursorPoint?.x ?? cursorX),
+        };
+  const description =
+    minY === undefined || maxY === undefined
+      ? t('common.chart.empty')
+      : t('common.chart.range', { label: title, min: formatY(minY), max: formatY(maxY) });
+  const [startX, endX] = geometry?.xScale.domain() ?? [0, 0];
+  const fillStyle = height === undefined && styles.fill;
+
+  return (
+    <Card style={[styles.card, fillStyle, props.style]}>
+      <ChartHeader title={title} unit={unit} {...headline} />
+      <DirectionView
+        direction="ltr"
+        accessible
+        role="img"
+        aria-label={description}
+        style={fillStyle}
+      >
+        <View style={[styles.row, fillStyle, { height }]}>
+          <GestureDetector gesture={drag} touchAction={isInspectable ? 'pan-y' : 'manipulation'}>
+            <View
+              collapsable={false}
+              onLayout={event => setSize(event.nativeEvent.layout)}
+              style={styles.plot}
+            >
+              {geometry && (
+                <LinePlot
+                  geometry={geometry}
+                  color={color}
+                  baselineY={baselineY}
+                  shadedRanges={props.shadedRanges}
+                  bands={props.bands}
+                />
+              )}
+              {geometry && cursorX !== null && (
+                <ChartCursor geometry={geometry} x={cursorX} point={cursorPoint} color={color} />
+              )}
+              {points.length === 0 && (
+                <AppText variant="caption" color="textSecondary" align="center">
+                  {description}
+                </AppText>
+              )}
+            </View>
+          </GestureDetector>
+          {points.length > 0 && (
+            <View style={styles.yAxis}>
+              {geometry?.yTicks.map(tick => (
+                <AxisLabel
+                  key={tick}
+                  style={[styles.yTick, { top: geometry.yScale(tick) - TICK_LABEL_HALF_HEIGHT }]}
+                >
+                  {formatYTick(tick)}
+                </AxisLabel>
+              ))}
+            </View>
+          )}
+        </View>
+        {hasXAxis && (
+          <View style={styles.xAxis}>
+            {endX > startX &&
+              [startX, (startX + endX) / 2, endX].map(x => (
+                <AxisLabel key={x}>{formatX(x)}</AxisLabel>
+              ))}
+          </View>
+        )}
+      </DirectionView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, gap: spacing.xs },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  plot: { flex: 1, justifyContent: 'center' },
+  yAxis: { width: Y_AXIS_WIDTH },
+  yTick: { position: 'absolute', end: 0 },
+  xAxis: {
+    minHeight: 18,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginEnd: Y_AXIS_WIDTH,
+  },
+});

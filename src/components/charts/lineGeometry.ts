@@ -1,0 +1,100 @@
+import { quantileSorted } from 'd3-array';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { area, line } from 'd3-shape';
+import { downsampleIntoSegments, type ChartPoint, type ChartRange } from './series';
+
+export interface PlotSize {
+  width: number;
+  height: number;
+}
+
+export interface SeriesOptions {
+  /** Ascending in x. */
+  points: readonly ChartPoint[];
+  /** Defaults to the range of the points. */
+  xRange?: ChartRange;
+  /** Draws lower values higher, as for pace. */
+  isInverted?: boolean;
+  /** A longer step between two points is drawn as a gap. */
+  maxGapX?: number;
+  /** The least range of the y axis, so that noise in a steady value does not fill the chart. */
+  minSpanY?: number;
+  /** Keeps this value on the y axis, marks it, and fills the area towards it. */
+  baselineY?: number;
+}
+
+export interface LineGeometry extends PlotSize {
+  xScale: ScaleLinear<number, number>;
+  yScale: ScaleLinear<number, number>;
+  yTicks: number[];
+  linePath: string;
+  areaPath: string;
+  lastPoint: ChartPoint;
+}
+
+const BUCKET_COUNT = 120;
+/** Room for the end dot and for half of a tick label, in dp. */
+const PLOT_INSET = 6;
+const MIN_TICK_SPACING = 30;
+const OUTLIER_QUANTILE = 0.1;
+
+/**
+ * Returns the values at the bottom and the top of the y axis. Peaks always fit; a few very poor
+ * values, such as the pace of a first stroke, are cut off so that they do not flatten the rest.
+ */
+export function computeYDomain(
+  values: readonly number[],
+  { isInverted = false, minSpanY = 1, baselineY }: Omit<SeriesOptions, 'points'>,
+): [bottom: number, top: number] {
+  const sign = isInverted ? -1 : 1;
+  const heights = values.map(value => value * sign).sort((first, second) => first - second);
+  let top = heights[heights.length - 1];
+  let bottom = heights[0];
+  if (baselineY === undefined) {
+    const typicalLow = quantileSorted(heights, OUTLIER_QUANTILE) ?? bottom;
+    bottom = Math.max(bottom, typicalLow - Math.max(top - typicalLow, minSpanY));
+  } else {
+    top = Math.max(top, baselineY * sign);
+    bottom = Math.min(bottom, baselineY * sign);
+  }
+  const padding = Math.max(minSpanY - (top - bottom), (top - bottom) * 0.1) / 2;
+  return [(bottom - padding) * sign, (top + padding) * sign];
+}
+
+/** `options.points` must not be empty. */
+export function computeLineGeometry(
+  options: SeriesOptions,
+  { width, height }: PlotSize,
+): LineGeometry {
+  const { points, xRange, maxGapX = Infinity, baselineY } = options;
+  const segments = downsampleIntoSegments(points, BUCKET_COUNT, maxGapX);
+  const lastPoint = points[points.length - 1];
+  const xScale = scaleLinear(
+    [xRange?.start ?? points[0].x, xRange?.end ?? lastPoint.x],
+    [1, width - PLOT_INSET],
+  ).clamp(true);
+  const yDomain = computeYDomain(
+    segments.flat().map(point => point.y),
+    options,
+  );
+  const yScale = scaleLinear(yDomain, [height - PLOT_INSET, PLOT_INSET]).clamp(true);
+
+  const getX = (point: ChartPoint): number => xScale(point.x);
+  const getY = (point: ChartPoint): number => yScale(point.y);
+  const createLinePath = line(getX, getY).digits(1);
+  const createAreaPath = area(
+    getX,
+    baselineY === undefined ? height : yScale(baselineY),
+    getY,
+  ).digits(1);
+  return {
+    width,
+    height,
+    xScale,
+    yScale,
+    yTicks: yScale.ticks(Math.min(Math.max(Math.floor(height / MIN_TICK_SPACING), 2), 4)),
+    linePath: segments.map(segment => createLinePath(segment)).join(''),
+    areaPath: segments.map(segment => createAreaPath(segment)).join(''),
+    lastPoint,
+  };
+}

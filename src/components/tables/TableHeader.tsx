@@ -1,0 +1,70 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { Icon } from '../icons/Icon';
+import type { Column, TableSort } from './columns';
+
+interface TableHeaderProps<Row> {
+  columns: readonly Column<Row>[];
+  sort: TableSort;
+  markWidth: number;
+  onSort(sort: TableSort): void;
+}
+
+export function TableHeader<Row>({
+  columns,
+  sort,
+  markWidth,
+  onSort,
+}: TableHeaderProps<Row>): ReactElement {
+  const { t } = useTranslation();
+  const sortedKey = sort.isDescending ? 'sortedDescending' : 'sortedAscending';
+  return (
+    <View role="row" style={[styles.row, { paddingEnd: markWidth }]}>
+      {columns.map(({ id, title, name = title, weight }, columnIndex) => {
+        const isSorted = id === sort.columnId;
+        return (
+          <View key={id} role="columnheader" style={{ flex: weight }}>
+            <Touchable
+              aria-label={t(`common.table.${isSorted ? sortedKey : 'sortBy'}`, { column: name })}
+              haptic="light"
+              onPress={() => onSort({ columnId: id, isDescending: isSorted && !sort.isDescending })}
+              style={[styles.button, columnIndex === 0 && styles.firstButton]}
+            >
+              {isSorted && (
+                <Icon icon={sort.isDescending ? ArrowDown : ArrowUp} size={12} color="accent" />
+              )}
+              <AppText
+                variant="small"
+                color={isSorted ? 'accent' : 'textSecondary'}
+                align="end"
+                maxFontSizeMultiplier={1.2}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: spacing.md,
+  },
+  firstButton: { flexDirection: 'row-reverse' },
+  title: { flexShrink: 1 },
+});

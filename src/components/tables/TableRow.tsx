@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, spacing } from '../../theme';
+import { NumberText } from '../common/NumberText';
+import type { Column } from './columns';
+
+export interface RowDecoration {
+  /** An icon after the last column. */
+  mark?: ReactNode;
+  /** A line under the cells. */
+  detail?: ReactNode;
+  /** What `mark` and `detail` say, for screen readers. */
+  description?: string;
+}
+
+interface TableRowProps<Row> extends RowDecoration {
+  row: Row;
+  columns: readonly Column<Row>[];
+  fontSize: number;
+  markWidth: number;
+}
+
+export function TableRow<Row>({
+  row,
+  columns,
+  fontSize,
+  markWidth,
+  mark,
+  detail,
+  description,
+}: TableRowProps<Row>): ReactElement {
+  const styles = useStyles();
+  const texts = columns.map(column => column.getText(row));
+  const spokenCells = columns.map(
+    (column, index) => `${column.name ?? column.title} ${texts[index]}`,
+  );
+  return (
+    <View
+      accessible
+      role="row"
+      aria-label={[...spokenCells, description].filter(Boolean).join(', ')}
+      style={styles.row}
+    >
+      <View style={styles.cells}>
+        {columns.map((column, index) => (
+          <View
+            key={column.id}
+            role="cell"
+            style={[index === 0 ? styles.firstCell : styles.cell, { flex: column.weight }]}
+          >
+            <NumberText
+              value={texts[index]}
+              size={fontSize}
+              isScalable={false}
+              color={column.getTone?.(row) ?? (index === 0 ? 'textSecondary' : 'textPrimary')}
+            />
+          </View>
+        ))}
+        <View style={[styles.cell, { width: markWidth }]}>{mark}</View>
+      </View>
+      {detail ? <View role="cell">{detail}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  cells: { flexDirection: 'row', alignItems: 'center' },
+  firstCell: { alignItems: 'flex-start' },
+  cell: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,27 @@
+import type { Split } from './workout';
+
+/** A split that is not a rest, with the rest that follows it. */
+export interface SplitRow {
+  split: Split;
+  /** Position among the work splits, from 1; null for a warm-up or a cool-down. */
+  number: number | null;
+  rest: Split | null;
+}
+
+export function createSplitRows(splits: readonly Split[]): SplitRow[] {
+  const rows: SplitRow[] = [];
+  let workCount = 0;
+  splits.forEach((split, position) => {
+    if (split.isRest) {
+      return;
+    }
+    const next: Split | undefined = splits[position + 1];
+    workCount += split.role === 'work' ? 1 : 0;
+    rows.push({
+      split,
+      number: split.role === 'work' ? workCount : null,
+      rest: next?.isRest ? next : null,
+    });
+  });
+  return rows;
+}
