@@ -1,11 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { buildInsertDetail } from '../src/db/workoutDetails';
 import type { WorkoutDetail } from '../src/domain/workout';
 import { AppProviders } from '../src/navigation/AppProviders';
-import { RootNavigator } from '../src/navigation/RootNavigator';
+import { AppNavigation } from '../src/navigation/AppNavigation';
 import type { RootStackParams } from '../src/navigation/routes';
 import { createStores, type Stores } from '../src/stores/createStores';
 import { createTestServices, type TestServices } from './createTestServices';
@@ -44,10 +43,7 @@ export async function renderApp(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={PHONE_METRICS}>
         <AppProviders stores={stores}>
-          <NavigationContainer initialState={{ routes }}>
-            <RootNavigator />
-          </NavigationContainer>
-        </AppProviders>
+          <AppNavigation initialState={{ routes }} /></AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>,
   );

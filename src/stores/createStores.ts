@@ -1,17 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { prepareDatabase } from '../db/prepareDatabase';
 import { observeWrites } from '../db/SqlDatabase';
-import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../services/Services';
 import { createConnectionStore, type ConnectionStore } from './connectionStore';
 import { createLayoutsStore, type LayoutsStore } from './layoutsStore';
 import { createLiveStore, type LiveStore } from './liveStore';
+import { createLocaleStore, type LocaleStore } from './localeStore';
 import { createLogbookStore, type LogbookStore } from './logbookStore';
 import { createQueryClient } from './queryClient';
 import { createSettingsStore } from './settingsStore';
 import type { StoreDependencies } from './StoreDependencies';
 
 export interface Stores extends StoreDependencies {
+  locale: LocaleStore;
   queryClient: QueryClient;
   connection: ConnectionStore;
   live: LiveStore;
@@ -23,11 +24,11 @@ export interface Stores extends StoreDependencies {
 /** Opens the stored data and starts everything that runs outside React. */
 export async function createStores(services: Services): Promise<Stores> {
   const settings = await createSettingsStore(services.keyValueStore);
-  const i18n = await createI18n('en');
+  const locale = await createLocaleStore(settings, services.deviceLocale);
   const database = observeWrites(await services.openDatabase());
   await prepareDatabase(database);
 
-  const dependencies = { services, database, settings, i18n };
+  const dependencies = { services, database, settings, i18n: locale.i18n };
   const queryClient = createQueryClient(database);
   const layouts = await createLayoutsStore(dependencies);
   const connection = await createConnectionStore(dependencies);
@@ -36,6 +37,7 @@ export async function createStores(services: Services): Promise<Stores> {
 
   return {
     ...dependencies,
+    locale,
     queryClient,
     connection,
     live,

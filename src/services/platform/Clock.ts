@@ -1,3 +1,5 @@
+import { getLocalDate } from '../../domain/localTime';
+
 export type CancelTimer = () => void;
 
 export interface Clock {
@@ -26,6 +28,12 @@ export const systemClock: Clock = {
 
 export function getIsoTimestamp(clock: Clock): string {
   return new Date(clock.getEpochMs()).toISOString();
+}
+
+/** Returns the phone's current date, as `YYYY-MM-DD`. */
+export function getToday(clock: Clock): string {
+  const utcOffsetMinutes = clock.getUtcOffsetMinutes(clock.getEpochMs());
+  return getLocalDate({ startedAt: getIsoTimestamp(clock), utcOffsetMinutes });
 }
 
 export function waitFor(clock: Clock, delayMs: number): Promise<void> {

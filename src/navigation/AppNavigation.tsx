@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { useDirection } from '../components';
+import { useTheme } from '../theme';
+import { RootNavigator } from './RootNavigator';
+
+interface AppNavigationProps {
+  initialState?: InitialState;
+}
+
+export function AppNavigation({ initialState }: AppNavigationProps): ReactElement {
+  const { isDark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer initialState={initialState} theme={theme} direction={useDirection()}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <RootNavigator />
+    </NavigationContainer>
+  );
+}
