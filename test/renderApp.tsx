@@ -43,7 +43,8 @@ export async function renderApp(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={PHONE_METRICS}>
         <AppProviders stores={stores}>
-          <AppNavigation initialState={{ routes }} /></AppProviders>
+          <AppNavigation initialState={{ routes }} />
+        </AppProviders>
       </SafeAreaProvider>
     </GestureHandlerRootView>,
   );

@@ -18,7 +18,9 @@ interface Notice {
 function readPackageNotice(name: string): Notice {
   const directory = join('node_modules', name);
   const { license } = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
-  const fileName = readdirSync(directory).sort().find(entry => /^licen[cs]e/i.test(entry));
+  const fileName = readdirSync(directory)
+    .sort()
+    .find(entry => /^licen[cs]e/i.test(entry));
   const text = fileName ? readFileSync(join(directory, fileName), 'utf8').trim() : license;
   return { name, licence: license, text };
 }

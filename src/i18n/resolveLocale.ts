@@ -1,13 +1,22 @@
 import { LANGUAGES, type Language } from './languages';
 
 /** Codes that Android reports in place of the current ones. */
-const LANGUAGE_ALIASES: Record<string, Language> = { iw: 'he', in: 'id', no: 'nb', nn: 'nb', tl: 'fil' };
+const LANGUAGE_ALIASES: Record<string, Language> = {
+  iw: 'he',
+  in: 'id',
+  no: 'nb',
+  nn: 'nb',
+  tl: 'fil',
+};
 const TRADITIONAL_CHINESE_REGIONS = ['TW', 'HK', 'MO'];
 
 // From the Unicode CLDR week data; every other region starts the week on Monday.
 const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'.split(' ');
-const SUNDAY_REGIONS = `AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA
-  MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW`.split(/\s+/);
+const SUNDAY_REGIONS =
+  `AG AS BD BR BS BT BW BZ CA CO DM DO ET GT GU HK HN ID IL IN JM JP KE KH KR LA
+  MH MM MO MT MX MZ NI NP PA PE PH PK PR PT PY SA SG SV TH TT TW UM US VE VI WS YE ZA ZW`.split(
+    /\s+/,
+  );
 
 export interface AppLocale {
   language: Language;
@@ -24,8 +33,11 @@ function getRegion(tag: string): string | undefined {
 function findLanguage(tag: string): Language | undefined {
   const [code, ...subtags] = tag.split('-');
   if (code === 'zh') {
-    const isTraditionalRegion = subtags.some(subtag => TRADITIONAL_CHINESE_REGIONS.includes(subtag));
-    const isTraditional = subtags.includes('Hant') || (isTraditionalRegion && !subtags.includes('Hans'));
+    const isTraditionalRegion = subtags.some(subtag =>
+      TRADITIONAL_CHINESE_REGIONS.includes(subtag),
+    );
+    const isTraditional =
+      subtags.includes('Hant') || (isTraditionalRegion && !subtags.includes('Hans'));
     return isTraditional ? 'zh-Hant' : 'zh-Hans';
   }
   return LANGUAGE_ALIASES[code] ?? LANGUAGES.find(language => language === code);

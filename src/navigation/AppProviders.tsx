@@ -25,7 +25,11 @@ export function AppProviders({ stores, children }: AppProvidersProps): ReactElem
           <ThemeProvider themeName={themeName}>
             <FormatProvider locale={formatTag} paceUnit={paceUnit}>
               <HapticsProvider haptics={stores.services.haptics}>
-                <DirectionView testID="app-ready" direction={stores.i18n.dir(language)} style={styles.root}>
+                <DirectionView
+                  testID="app-ready"
+                  direction={stores.i18n.dir(language)}
+                  style={styles.root}
+                >
                   <ToastProvider>{children}</ToastProvider>
                 </DirectionView>
               </HapticsProvider>

@@ -10,7 +10,10 @@ export interface LocaleStore extends StoreApi<AppLocale> {
 }
 
 /** Follows the language setting; the state changes once the language's messages are loaded. */
-export async function createLocaleStore(settings: SettingsStore, deviceLocale: DeviceLocale): Promise<LocaleStore> {
+export async function createLocaleStore(
+  settings: SettingsStore,
+  deviceLocale: DeviceLocale,
+): Promise<LocaleStore> {
   function getConfiguredLocale(): AppLocale {
     return resolveLocale(settings.getState().locale, deviceLocale.getLanguageTags());
   }

@@ -1,7 +1,18 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, HeroCard, ListCard, ListRow, Screen, SectionLabel, Sheet, CardHeader, Icon } from '../../components';
+import {
+  AppText,
+  Card,
+  HeroCard,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionLabel,
+  Sheet,
+  CardHeader,
+  Icon,
+} from '../../components';
 import notices from '../../data/generated/licences.json';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
@@ -21,7 +32,10 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         <AppText variant="caption">{t('settings.about.independence')}</AppText>
       </HeroCard>
       <Card>
-        <CardHeader title={t('settings.about.privacy')} trailing={<Icon icon={ShieldCheck} color="accent" />} />
+        <CardHeader
+          title={t('settings.about.privacy')}
+          trailing={<Icon icon={ShieldCheck} color="accent" />}
+        />
         <AppText color="textSecondary">{t('settings.about.privacyStatement')}</AppText>
       </Card>
       <SectionLabel title={t('settings.about.licences')} />
@@ -38,7 +52,11 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
           />
         ))}
       </ListCard>
-      <Sheet isVisible={isNoticeVisible} title={notice.name} onClose={() => setIsNoticeVisible(false)}>
+      <Sheet
+        isVisible={isNoticeVisible}
+        title={notice.name}
+        onClose={() => setIsNoticeVisible(false)}
+      >
         <AppText variant="caption" color="textSecondary">
           {notice.text}
         </AppText>

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, ListCard, Screen, SectionLabel, SegmentedControl, Stepper, SwitchRow } from '../../components';
+import {
+  Button,
+  ListCard,
+  Screen,
+  SectionLabel,
+  SegmentedControl,
+  Stepper,
+  SwitchRow,
+} from '../../components';
 import { MAX_HR_RANGE } from '../../domain/settings';
 import { DEFAULT_ZONE_THRESHOLDS_PCT, ZONE_COUNT } from '../../domain/zones';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,7 +17,9 @@ import { useStores } from '../../stores/StoresContext';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { ZoneRow } from './ZoneRow';
 
-export function HeartRateSettingsScreen({ navigation }: ScreenProps<'HeartRateSettings'>): ReactElement {
+export function HeartRateSettingsScreen({
+  navigation,
+}: ScreenProps<'HeartRateSettings'>): ReactElement {
   const { t } = useTranslation();
   const settings = useStore(useStores().settings);
   const updateSettings = useUpdateSettings();
@@ -20,8 +30,18 @@ export function HeartRateSettingsScreen({ navigation }: ScreenProps<'HeartRateSe
   return (
     <Screen title={t('common.metrics.heartRate')} onBack={navigation.goBack}>
       <ListCard>
-        <Stepper label={t('settings.heartRate.maximum')} unit={t('common.units.bpm')} value={settings.maxHr} {...MAX_HR_RANGE} onChange={maxHr => updateSettings({ maxHr })} />
-        <SwitchRow label={t('settings.heartRate.beep')} value={settings.zoneBeep} onChange={zoneBeep => updateSettings({ zoneBeep })} />
+        <Stepper
+          label={t('settings.heartRate.maximum')}
+          unit={t('common.units.bpm')}
+          value={settings.maxHr}
+          {...MAX_HR_RANGE}
+          onChange={maxHr => updateSettings({ maxHr })}
+        />
+        <SwitchRow
+          label={t('settings.heartRate.beep')}
+          value={settings.zoneBeep}
+          onChange={zoneBeep => updateSettings({ zoneBeep })}
+        />
       </ListCard>
       <SegmentedControl
         label={t('settings.heartRate.display')}
@@ -36,10 +56,20 @@ export function HeartRateSettingsScreen({ navigation }: ScreenProps<'HeartRateSe
       <SectionLabel title={t('settings.heartRate.zones')} />
       <ListCard>
         {Array.from({ length: ZONE_COUNT }, (_, zoneIndex) => (
-          <ZoneRow key={zoneIndex} zoneIndex={zoneIndex} zones={settings} onChange={zoneThresholdsPct => updateSettings({ zoneThresholdsPct })} />
+          <ZoneRow
+            key={zoneIndex}
+            zoneIndex={zoneIndex}
+            zones={settings}
+            onChange={zoneThresholdsPct => updateSettings({ zoneThresholdsPct })}
+          />
         ))}
       </ListCard>
-      <Button variant="secondary" label={t('settings.heartRate.reset')} isDisabled={hasDefaultZones} onPress={() => updateSettings({ zoneThresholdsPct: DEFAULT_ZONE_THRESHOLDS_PCT })} />
+      <Button
+        variant="secondary"
+        label={t('settings.heartRate.reset')}
+        isDisabled={hasDefaultZones}
+        onPress={() => updateSettings({ zoneThresholdsPct: DEFAULT_ZONE_THRESHOLDS_PCT })}
+      />
     </Screen>
   );
 }

@@ -62,7 +62,11 @@ export function ZoneRow({ zoneIndex, zones, onChange }: ZoneRowProps): ReactElem
             value={thresholdsPct[thresholdIndex]}
             {...ZONE_THRESHOLD_RANGE_PCT}
             validate={getOrderError}
-            onChange={changedPct => onChange(thresholdsPct.map((pct, index) => (index === thresholdIndex ? changedPct : pct)))}
+            onChange={changedPct =>
+              onChange(
+                thresholdsPct.map((pct, index) => (index === thresholdIndex ? changedPct : pct)),
+              )
+            }
           />
         )
       }
@@ -71,5 +75,11 @@ export function ZoneRow({ zoneIndex, zones, onChange }: ZoneRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 36, minHeight: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  badge: {
+    minWidth: 36,
+    minHeight: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
 });

@@ -23,7 +23,13 @@ export function PaceUnitPicker({ value, onChange }: PaceUnitPickerProps): ReactE
   return (
     <View style={styles.container}>
       <AppText>{t('settings.paceUnit')}</AppText>
-      <SegmentedControl isRaised label={t('settings.paceUnit')} options={PACE_UNITS.map(unit => ({ value: unit, label: labels[unit] }))} value={value} onChange={onChange} />
+      <SegmentedControl
+        isRaised
+        label={t('settings.paceUnit')}
+        options={PACE_UNITS.map(unit => ({ value: unit, label: labels[unit] }))}
+        value={value}
+        onChange={onChange}
+      />
       <FieldMessage hint={t('settings.paceUnitHint')} />
     </View>
   );

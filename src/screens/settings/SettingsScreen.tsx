@@ -31,18 +31,57 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
       <SectionLabel title={t('settings.training')} />
       <ListCard>
-        <ListRow icon={HeartPulse} title={t('common.metrics.heartRate')} subtitle={t('settings.heartRateSummary', { maxHr: settings.maxHr })} onPress={() => navigation.navigate('HeartRateSettings')} />
-        <ListRow icon={Bluetooth} title={t('settings.monitor')} subtitle={monitorName ?? t('settings.noMonitor')} onPress={() => navigation.navigate('Connect')} />
-        <Stepper label={t('settings.inactivity')} hint={t('settings.inactivityHint')} value={settings.inactivityMin} {...INACTIVITY_RANGE_MIN} onChange={inactivityMin => updateSettings({ inactivityMin })} />
-        <PaceUnitPicker value={settings.paceUnit} onChange={paceUnit => updateSettings({ paceUnit })} />
+        <ListRow
+          icon={HeartPulse}
+          title={t('common.metrics.heartRate')}
+          subtitle={t('settings.heartRateSummary', { maxHr: settings.maxHr })}
+          onPress={() => navigation.navigate('HeartRateSettings')}
+        />
+        <ListRow
+          icon={Bluetooth}
+          title={t('settings.monitor')}
+          subtitle={monitorName ?? t('settings.noMonitor')}
+          onPress={() => navigation.navigate('Connect')}
+        />
+        <Stepper
+          label={t('settings.inactivity')}
+          hint={t('settings.inactivityHint')}
+          value={settings.inactivityMin}
+          {...INACTIVITY_RANGE_MIN}
+          onChange={inactivityMin => updateSettings({ inactivityMin })}
+        />
+        <PaceUnitPicker
+          value={settings.paceUnit}
+          onChange={paceUnit => updateSettings({ paceUnit })}
+        />
       </ListCard>
 
       <SectionLabel title={t('settings.general')} />
       <ListCard>
-        <ListRow icon={Cloud} title={t('settings.logbook')} subtitle={t('settings.logbookHint')} onPress={() => navigation.navigate('Logbook')} />
-        <ListRow icon={HardDrive} title={t('settings.data')} subtitle={t('settings.dataHint')} onPress={() => navigation.navigate('Data')} />
-        <ListRow icon={Languages} title={t('settings.language')} subtitle={LANGUAGE_NAMES[language]} onPress={() => navigation.navigate('Language')} />
-        <ListRow icon={Info} title={t('settings.about.title')} subtitle={t('settings.about.version', { version: stores.services.buildConfig.version })} onPress={() => navigation.navigate('About')} />
+        <ListRow
+          icon={Cloud}
+          title={t('settings.logbook')}
+          subtitle={t('settings.logbookHint')}
+          onPress={() => navigation.navigate('Logbook')}
+        />
+        <ListRow
+          icon={HardDrive}
+          title={t('settings.data')}
+          subtitle={t('settings.dataHint')}
+          onPress={() => navigation.navigate('Data')}
+        />
+        <ListRow
+          icon={Languages}
+          title={t('settings.language')}
+          subtitle={LANGUAGE_NAMES[language]}
+          onPress={() => navigation.navigate('Language')}
+        />
+        <ListRow
+          icon={Info}
+          title={t('settings.about.title')}
+          subtitle={t('settings.about.version', { version: stores.services.buildConfig.version })}
+          onPress={() => navigation.navigate('About')}
+        />
       </ListCard>
     </Screen>
   );

@@ -21,7 +21,15 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement
         const isSelected = themeName === value;
         const name = t(`settings.themes.${themeName}`);
         return (
-          <Touchable key={themeName} role="radio" aria-label={name} aria-checked={isSelected} haptic="light" onPress={() => onChange(themeName)} style={styles.option}>
+          <Touchable
+            key={themeName}
+            role="radio"
+            aria-label={name}
+            aria-checked={isSelected}
+            haptic="light"
+            onPress={() => onChange(themeName)}
+            style={styles.option}
+          >
             <View style={[styles.frame, isSelected && styles.selectedFrame]}>
               <ThemeProvider themeName={themeName}>
                 <ThemePreview />
@@ -32,7 +40,11 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement
                 </View>
               )}
             </View>
-            <AppText variant="captionStrong" align="center" color={isSelected ? 'accent' : 'textSecondary'}>
+            <AppText
+              variant="captionStrong"
+              align="center"
+              color={isSelected ? 'accent' : 'textSecondary'}
+            >
               {name}
             </AppText>
           </Touchable>
@@ -47,5 +59,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   option: { flex: 1, gap: spacing.xs },
   frame: { padding: 2, borderWidth: 2, borderRadius: radii.card, borderColor: colors.border },
   selectedFrame: { borderColor: colors.accent },
-  badge: { position: 'absolute', top: -7, end: -5, padding: 4, borderRadius: radii.round, backgroundColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    top: -7,
+    end: -5,
+    padding: 4,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
 }));

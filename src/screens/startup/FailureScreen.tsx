@@ -12,7 +12,12 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps): ReactElem
   const { t } = useTranslation();
   return (
     <Screen>
-      <EmptyState icon={TriangleAlert} tone="warning" title={t(`startup.${cause}.title`)} message={t(`startup.${cause}.message`)}>
+      <EmptyState
+        icon={TriangleAlert}
+        tone="warning"
+        title={t(`startup.${cause}.title`)}
+        message={t(`startup.${cause}.message`)}
+      >
         <Button label={t('common.actions.retry')} onPress={onRetry} />
       </EmptyState>
     </Screen>

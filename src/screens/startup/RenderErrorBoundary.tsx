@@ -10,7 +10,10 @@ interface RenderErrorBoundaryState {
 }
 
 /** Replaces the screens after a render error. Recording runs outside React and continues. */
-export class RenderErrorBoundary extends Component<RenderErrorBoundaryProps, RenderErrorBoundaryState> {
+export class RenderErrorBoundary extends Component<
+  RenderErrorBoundaryProps,
+  RenderErrorBoundaryState
+> {
   state: RenderErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): RenderErrorBoundaryState {
