@@ -15,11 +15,16 @@ import type { BluetoothState } from '../services/monitor/MonitorLink';
 import { createMonitorScanner } from '../services/monitor/monitorScanner';
 import { createPacketLog } from '../services/monitor/packetLog';
 import { getIsoTimestamp } from '../services/platform/Clock';
+import type { Services } from '../services/Services';
 import { createEmitter } from '../utils/emitter';
 import type { StoreDependencies } from './StoreDependencies';
 
 export interface ConnectionStore extends StoreApi<ConnectionState>, ConnectionActions {
   dispose(): void;
+}
+
+interface ConnectionDependencies extends Omit<StoreDependencies, 'services'> {
+  services: Pick<Services, 'clock' | 'monitorLink' | 'createDemoMonitor'>;
 }
 
 type MonitorState = Pick<ConnectionState, 'monitor' | 'machineType' | 'dragFactor'>;
@@ -35,7 +40,7 @@ export async function createConnectionStore({
   database,
   settings,
   i18n,
-}: StoreDependencies): Promise<ConnectionStore> {
+}: ConnectionDependencies): Promise<ConnectionStore> {
   const { clock, monitorLink } = services;
   const events = createEmitter<ConnectionEvent>();
   const packetLog = createPacketLog();
@@ -139,7 +144,8 @@ export async function createConnectionStore({
 
   function connect(monitor: MonitorIdentity | null = getSavedIdentity()): void {
     const state = store.getState();
-    if (monitor === null || (monitor.id === state.monitor?.id && state.status !== 'disconnected')) {
+    const activeId = state.isDemo || state.status === 'disconnected' ? null : state.monitor?.id;
+    if (monitor === null || monitor.id === activeId) {
       return;
     }
     disconnect();
@@ -155,7 +161,7 @@ export async function createConnectionStore({
     disconnect();
     demoMonitor = services.createDemoMonitor(model, clock);
     const monitor = { id: demoMonitor.monitorId, name: i18n.t('connect.demoName') };
-    store.setState({ ...getMonitorState(monitor), isDemo: true });
+    store.setState({ monitor, machineType: null, dragFactor: null, isDemo: true });
     machine.connect(demoMonitor.link, monitor);
   }
 
