@@ -1,4 +1,6 @@
 import notifee from 'react-native-notify-kit';
+import validateChannel from 'react-native-notify-kit/src/validators/validateAndroidChannel';
+import validateNotification from 'react-native-notify-kit/src/validators/validateAndroidNotification';
 import { createBackgroundService } from '../backgroundService';
 import { resetPermissions } from './fakePermissions';
 import { flushPromises, setAppState, setPlatform } from './fakePlatform';
@@ -25,9 +27,9 @@ beforeEach(() => {
   Object.assign(notifee, {
     registerForegroundService: runner => (runTask = runner),
     onBackgroundEvent: jest.fn(),
-    createChannel: async channel => channel.id,
+    createChannel: async channel => validateChannel(channel).id,
     displayNotification: jest.fn(async displayed => {
-      notification = displayed;
+      notification = { ...displayed, android: validateNotification(displayed.android) };
       isTaskPending = true;
       runTask().then(() => (isTaskPending = false));
     }),
