@@ -1,0 +1,126 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Goal, Interval } from '../../domain/exercise';
+import { computeWatts } from '../../domain/pace';
+import { estimatePlanSec, isPyramid, isSameGoal, sumWork, type PlanContent } from '../../domain/plan';
+import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../domain/planLimits';
+import { computeTarget } from '../../domain/targets';
+import type { MachineType } from '../../domain/workout';
+import { useFormat } from '../../i18n/format';
+import { useStores } from '../../stores/StoresContext';
+
+/** More unequal intervals than this are too many to spell out in a title. */
+const MAX_LISTED_INTERVAL_COUNT = 3;
+
+export interface PlanText {
+  /** The plan's name, or else a title from its structure. */
+  formatTitle(plan: PlanContent): string;
+  /** The duration and work of an interval plan, or the pace and power of a ghost. */
+  formatFacts(plan: PlanContent): string;
+  /** `2:00.0 /500 m`, in the user's pace unit. */
+  formatPaceWithUnit(pace500Tenths: number): string;
+  /** The time or distance that a pace implies for `goal`. */
+  formatTarget(goal: Goal, pace500Tenths: number): string;
+  formatLimit(limit: PlanLimit): string;
+  formatViolation(violation: PlanViolation): string;
+}
+
+export function joinFacts(facts: (string | false)[]): string {
+  return facts.filter(fact => fact !== false).join(' · ');
+}
+
+/** A plan fits every machine, so its paces are shown for the one last used. */
+export function usePlanMachineType(): MachineType {
+  return useStore(useStores().connection, state => state.machineType) ?? 'rower';
+}
+
+export function usePlanText(): PlanText {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const machineType = usePlanMachineType();
+  const paceUnit = format.getPaceUnitLabel(machineType);
+
+  function formatIntervalsTitle(intervals: Interval[]): string {
+    if (isPyramid(intervals)) {
+      const peak = intervals[(intervals.length - 1) / 2];
+      return t('plans.titles.pyramid', { peak: format.formatGoal(peak) });
+    }
+    const isListed =
+      intervals.length <= MAX_LISTED_INTERVAL_COUNT &&
+      intervals.some(interval => !isSameGoal(interval, intervals[0]));
+    return isListed
+      ? intervals.map(format.formatGoal).join(' + ')
+      : format.formatIntervalsTitle(intervals);
+  }
+
+  function formatTitle(plan: PlanContent): string {
+    if (plan.name !== '') {
+      return plan.name;
+    }
+    return plan.type === 'intervals'
+      ? formatIntervalsTitle(plan.intervals)
+      : t('plans.titles.race', {
+          distance: format.formatDistance(plan.distanceM),
+          time: format.formatDuration(plan.targetTimeTenths),
+        });
+  }
+
+  function formatFacts(plan: PlanContent): string {
+    const structure = plan.name !== '' && formatTitle({ ...plan, name: '' });
+    if (plan.type === 'ghost') {
+      const pace = format.formatAveragePace(plan.targetTimeTenths, plan.distanceM, machineType);
+      const watts = computeWatts(plan.targetTimeTenths, plan.distanceM, machineType);
+      const power = `${format.formatNumber(watts)} ${t('common.units.watts')}`;
+      return joinFacts([structure, `${pace} ${paceUnit}`, power]);
+    }
+    const { distanceM, timeSec } = sumWork(plan.intervals);
+    const workGoals: Goal[] = [
+      { type: 'distance', value: distanceM },
+      { type: 'time', value: timeSec },
+    ];
+    const amount = workGoals.filter(goal => goal.value > 0).map(format.formatGoal).join(' + ');
+    const durationMin = Math.max(1, Math.round(estimatePlanSec(plan) / 60));
+    return joinFacts([
+      structure,
+      t('plans.facts.duration', { duration: format.formatLongDuration(durationMin * 600) }),
+      t('plans.facts.work', { amount }),
+    ]);
+  }
+
+  function formatPaceWithUnit(pace500Tenths: number): string {
+    return `${format.formatPace(pace500Tenths, machineType)} ${paceUnit}`;
+  }
+
+  function formatTarget(goal: Goal, pace500Tenths: number): string {
+    const { type, value } = computeTarget(goal, pace500Tenths);
+    return type === 'time' ? format.formatDuration(value) : format.formatDistance(value);
+  }
+
+  function formatLimit(limit: PlanLimit): string {
+    const formatSeconds = (seconds: number): string => format.formatClock(seconds * 10);
+    const formatValue: (value: number) => string = {
+      distance: format.formatDistance,
+      raceDistance: format.formatDistance,
+      time: formatSeconds,
+      rest: formatSeconds,
+      pace: formatPaceWithUnit,
+      stepCount: format.formatNumber,
+      nameLength: format.formatNumber,
+    }[limit];
+    const { min, max } = PLAN_LIMITS[limit];
+    return t(`plans.limits.${limit}`, { min: formatValue(min), max: formatValue(max) });
+  }
+
+  function formatViolation({ limit, step }: PlanViolation): string {
+    if (step === null) {
+      return formatLimit(limit);
+    }
+    const stepName =
+      typeof step === 'number'
+        ? t('plans.editor.interval', { number: step + 1 })
+        : t(`common.roles.${step}`);
+    return t('plans.limits.inStep', { step: stepName, limit: formatLimit(limit) });
+  }
+
+  return { formatTitle, formatFacts, formatPaceWithUnit, formatTarget, formatLimit, formatViolation };
+}
