@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Goal, Interval } from '../../domain/exercise';
 import { computeWatts } from '../../domain/pace';
-import { estimatePlanSec, isPyramid, isSameGoal, sumWork, type PlanContent } from '../../domain/plan';
+import {
+  estimatePlanSec,
+  isPyramid,
+  isSameGoal,
+  sumWork,
+  type PlanContent,
+} from '../../domain/plan';
 import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../domain/planLimits';
 import { computeTarget } from '../../domain/targets';
 import type { MachineType } from '../../domain/workout';
@@ -78,7 +84,10 @@ export function usePlanText(): PlanText {
       { type: 'distance', value: distanceM },
       { type: 'time', value: timeSec },
     ];
-    const amount = workGoals.filter(goal => goal.value > 0).map(format.formatGoal).join(' + ');
+    const amount = workGoals
+      .filter(goal => goal.value > 0)
+      .map(format.formatGoal)
+      .join(' + ');
     const durationMin = Math.max(1, Math.round(estimatePlanSec(plan) / 60));
     return joinFacts([
       structure,
@@ -122,5 +131,12 @@ export function usePlanText(): PlanText {
     return t('plans.limits.inStep', { step: stepName, limit: formatLimit(limit) });
   }
 
-  return { formatTitle, formatFacts, formatPaceWithUnit, formatTarget, formatLimit, formatViolation };
+  return {
+    formatTitle,
+    formatFacts,
+    formatPaceWithUnit,
+    formatTarget,
+    formatLimit,
+    formatViolation,
+  };
 }
