@@ -4,7 +4,7 @@ import { buildDeleteSamples, buildInsertSamples, getSamples } from './samples';
 import { buildDeleteSplits, buildUpsertSplits, getSplits } from './splits';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { mapWorkoutData, SELECT_WORKOUTS, type WorkoutRow } from './workoutRow';
-import { buildUpsertWorkout } from './workouts';
+import { buildUpsertRecording, buildUpsertWorkout } from './workouts';
 
 /** Stores a workout whose id is not in the database yet, with its personal-best efforts. */
 export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
@@ -34,7 +34,7 @@ export function buildCloseRecording(detail: WorkoutDetail): SqlStatement[] {
   return [
     buildDeleteSplits(workout.id),
     buildDeleteEfforts(workout.id),
-    buildUpsertWorkout(workout),
+    buildUpsertRecording(workout),
     ...buildUpsertSplits(workout.id, splits),
     ...buildInsertEfforts(detail),
   ];

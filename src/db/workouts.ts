@@ -6,20 +6,38 @@ import { mapWorkout, SELECT_WORKOUTS, WORKOUT_DATA_COLUMNS, type WorkoutRow } fr
 const COLUMN_NAMES = Object.keys(WORKOUT_DATA_COLUMNS);
 const COLUMN_GETTERS = Object.values(WORKOUT_DATA_COLUMNS);
 
-const UPSERT_WORKOUT = `INSERT INTO workouts (${COLUMN_NAMES.join(', ')}, sync_state)
-  VALUES (${COLUMN_NAMES.map(() => '?').join(', ')}, ?)
-  ON CONFLICT (id) DO UPDATE SET
-  ${COLUMN_NAMES.filter(name => name !== 'id')
+/** Advances `updated_at` to `timestampSql`, or by 1 ms if the phone's clock was set back. */
+function buildUpdatedAtAssignment(timestampSql: string): string {
+  return `updated_at =
+    max(${timestampSql}, strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds'))`;
+}
+
+function buildAssignments(excludedColumns: string[]): string {
+  return COLUMN_NAMES.filter(name => !excludedColumns.includes(name))
     .map(name => `${name} = excluded.${name}`)
-    .join(', ')}`;
+    .join(', ');
+}
+
+const INSERT_WORKOUT = `INSERT INTO workouts (${COLUMN_NAMES.join(', ')}, sync_state)
+  VALUES (${COLUMN_NAMES.map(() => '?').join(', ')}, ?)`;
+const UPSERT_WORKOUT = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET ${buildAssignments(['id'])}`;
+const UPSERT_RECORDING = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET
+  ${buildAssignments(['id', 'name', 'note', 'updated_at'])},
+  ${buildUpdatedAtAssignment('excluded.updated_at')}`;
+
+function getInsertParams(workout: WorkoutData): SqlValue[] {
+  const initialSyncState = workout.kind === 'demo' ? 'never' : 'local';
+  return [...COLUMN_GETTERS.map(getValue => getValue(workout)), initialSyncState];
+}
 
 /** Inserts `workout`, or updates its data and keeps its sync state and remote id. */
 export function buildUpsertWorkout(workout: WorkoutData): SqlStatement {
-  const initialSyncState = workout.kind === 'demo' ? 'never' : 'local';
-  return {
-    sql: UPSERT_WORKOUT,
-    params: [...COLUMN_GETTERS.map(getValue => getValue(workout)), initialSyncState],
-  };
+  return { sql: UPSERT_WORKOUT, params: getInsertParams(workout) };
+}
+
+/** Like `buildUpsertWorkout`, but also keeps a name or note that the user has set meanwhile. */
+export function buildUpsertRecording(workout: WorkoutData): SqlStatement {
+  return { sql: UPSERT_RECORDING, params: getInsertParams(workout) };
 }
 
 /** Returns the workouts that `clauses` (`WHERE`, `ORDER BY`, `LIMIT`) select. */
@@ -66,7 +84,6 @@ export function listWorkouts(
   );
 }
 
-/** Changes the name or the note. `updated_at` advances even if the phone's clock was set back. */
 export function updateWorkoutText(
   database: SqlDatabase,
   id: string,
@@ -76,8 +93,7 @@ export function updateWorkoutText(
   return database.executeBatch([
     {
       sql: `UPDATE workouts SET name = coalesce(?, name), note = coalesce(?, note),
-        updated_at = max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds'))
-        WHERE id = ?`,
+        ${buildUpdatedAtAssignment('?')} WHERE id = ?`,
       params: [name ?? null, note ?? null, updatedAt, id],
     },
   ]);
