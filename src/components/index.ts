@@ -1,8 +1,7 @@
 export { BarChart, type Bar } from './charts/BarChart';
 export { LineChart } from './charts/LineChart';
-export { SampleChart } from './charts/SampleChart';
-export { SAMPLE_METRICS, type SampleMetric, type ChartSample } from './charts/sampleSeries';
-export { type ChartPoint, type ChartRange } from './charts/series';
+export { CHART_METRICS, MetricChart, type ChartMetric } from './charts/MetricChart';
+export { type PlotPoint, type ChartRange } from './charts/series';
 export { ZoneBar } from './charts/ZoneBar';
 export { AppText } from './common/AppText';
 export { Banner } from './common/Banner';

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import type { LineGeometry } from './lineGeometry';
-import type { ChartPoint } from './series';
+import type { PlotPoint } from './series';
 
 interface ChartCursorProps {
   geometry: LineGeometry;
   x: number;
   /** Null where the series has a gap. */
-  point: ChartPoint | null;
+  point: PlotPoint | null;
   color: string;
 }
 

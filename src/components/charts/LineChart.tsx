@@ -35,19 +35,20 @@ const TICK_LABEL_HALF_HEIGHT = 7;
 /** A chart in a card. Dragging across the plot shows the value under the finger in the header. */
 export function LineChart(props: LineChartProps): ReactElement {
   const { title, unit, color, formatX, formatY, formatYTick = formatY, height } = props;
-  const { points, xRange, isInverted, maxGapX = Infinity, minSpanY, baselineY } = props;
+  const { points, xRange, isInverted, minSpanY, baselineY } = props;
   const { isInspectable = true, hasXAxis = true } = props;
   const { t } = useTranslation();
   const [size, setSize] = useState<PlotSize>();
   const [cursorX, setCursorX] = useState<number | null>(null);
 
   const [minY, maxY] = useMemo(() => extent(points, point => point.y), [points]);
+  const isEmpty = minY === undefined || maxY === undefined;
   const geometry = useMemo(
     () =>
-      size && points.length > 0
-        ? computeLineGeometry({ points, xRange, isInverted, maxGapX, minSpanY, baselineY }, size)
+      size && !isEmpty
+        ? computeLineGeometry({ points, xRange, isInverted, minSpanY, baselineY }, size)
         : null,
-    [points, xRange, isInverted, maxGapX, minSpanY, baselineY, size],
+    [points, xRange, isInverted, minSpanY, baselineY, size, isEmpty],
   );
 
   function moveCursor(event: { x: number }): void {
@@ -63,7 +64,7 @@ export function LineChart(props: LineChartProps): ReactElement {
     onDeactivate: () => setCursorX(null),
   });
 
-  const cursorPoint = cursorX === null ? null : findNearestPoint(points, cursorX, maxGapX);
+  const cursorPoint = cursorX === null ? null : findNearestPoint(points, cursorX);
   const headline =
     cursorX === null
       ? { value: props.value, valueLabel: props.valueLabel }
@@ -71,10 +72,9 @@ export function LineChart(props: LineChartProps): ReactElement {
           value: cursorPoint ? formatY(cursorPoint.y) : MISSING_VALUE,
           valueLabel: formatX(cursorPoint?.x ?? cursorX),
         };
-  const description =
-    minY === undefined || maxY === undefined
-      ? t('common.chart.empty')
-      : t('common.chart.range', { label: title, min: formatY(minY), max: formatY(maxY) });
+  const description = isEmpty
+    ? t('common.chart.empty')
+    : t('common.chart.range', { label: title, min: formatY(minY), max: formatY(maxY) });
   const [startX, endX] = geometry?.xScale.domain() ?? [0, 0];
   const fillStyle = height === undefined && styles.fill;
 
@@ -107,14 +107,14 @@ export function LineChart(props: LineChartProps): ReactElement {
               {geometry && cursorX !== null && (
                 <ChartCursor geometry={geometry} x={cursorX} point={cursorPoint} color={color} />
               )}
-              {points.length === 0 && (
+              {isEmpty && (
                 <AppText variant="caption" color="textSecondary" align="center">
                   {description}
                 </AppText>
               )}
             </View>
           </GestureDetector>
-          {points.length > 0 && (
+          {!isEmpty && (
             <View style={styles.yAxis}>
               {geometry?.yTicks.map(tick => (
                 <AxisLabel

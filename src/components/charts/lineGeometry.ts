@@ -1,7 +1,8 @@
 import { quantileSorted } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import { downsampleIntoSegments, type ChartPoint, type ChartRange } from './series';
+import type { ChartPoint } from '../../domain/chartSeries';
+import { downsampleIntoSegments, type ChartRange, type PlotPoint } from './series';
 
 export interface PlotSize {
   width: number;
@@ -9,14 +10,13 @@ export interface PlotSize {
 }
 
 export interface SeriesOptions {
-  /** Ascending in x. */
+  /** Ascending in x; a null y is a gap. */
   points: readonly ChartPoint[];
   /** Defaults to the range of the points. */
   xRange?: ChartRange;
   /** Draws lower values higher, as for pace. */
   isInverted?: boolean;
-  /** A longer step between two points is drawn as a gap. */
-  maxGapX?: number;
+
   /** The least range of the y axis, so that noise in a steady value does not fill the chart. */
   minSpanY?: number;
   /** Keeps this value on the y axis, marks it, and fills the area towards it. */
@@ -29,7 +29,7 @@ export interface LineGeometry extends PlotSize {
   yTicks: number[];
   linePath: string;
   areaPath: string;
-  lastPoint: ChartPoint;
+  lastPoint: PlotPoint;
 }
 
 const BUCKET_COUNT = 120;
@@ -61,26 +61,26 @@ export function computeYDomain(
   return [(bottom - padding) * sign, (top + padding) * sign];
 }
 
-/** `options.points` must not be empty. */
+/** `options.points` must have at least one value. */
 export function computeLineGeometry(
   options: SeriesOptions,
   { width, height }: PlotSize,
 ): LineGeometry {
-  const { points, xRange, maxGapX = Infinity, baselineY } = options;
-  const segments = downsampleIntoSegments(points, BUCKET_COUNT, maxGapX);
-  const lastPoint = points[points.length - 1];
+  const { points, xRange, baselineY } = options;
+  const segments = downsampleIntoSegments(points, BUCKET_COUNT);
+  const plotPoints = segments.flat();
   const xScale = scaleLinear(
-    [xRange?.start ?? points[0].x, xRange?.end ?? lastPoint.x],
+    [xRange?.start ?? points[0].x, xRange?.end ?? points[points.length - 1].x],
     [1, width - PLOT_INSET],
   ).clamp(true);
   const yDomain = computeYDomain(
-    segments.flat().map(point => point.y),
+    plotPoints.map(point => point.y),
     options,
   );
   const yScale = scaleLinear(yDomain, [height - PLOT_INSET, PLOT_INSET]).clamp(true);
 
-  const getX = (point: ChartPoint): number => xScale(point.x);
-  const getY = (point: ChartPoint): number => yScale(point.y);
+  const getX = (point: PlotPoint): number => xScale(point.x);
+  const getY = (point: PlotPoint): number => yScale(point.y);
   const createLinePath = line(getX, getY).digits(1);
   const createAreaPath = area(
     getX,
@@ -95,6 +95,6 @@ export function computeLineGeometry(
     yTicks: yScale.ticks(Math.min(Math.max(Math.floor(height / MIN_TICK_SPACING), 2), 4)),
     linePath: segments.map(segment => createLinePath(segment)).join(''),
     areaPath: segments.map(segment => createAreaPath(segment)).join(''),
-    lastPoint,
+    lastPoint: plotPoints[plotPoints.length - 1],
   };
 }

@@ -1,6 +1,8 @@
 import { bisector } from 'd3-array';
+import type { ChartPoint } from '../../domain/chartSeries';
 
-export interface ChartPoint {
+/** A point that has a value. */
+export interface PlotPoint {
   x: number;
   y: number;
 }
@@ -10,8 +12,12 @@ export interface ChartRange {
   end: number;
 }
 
+export function hasValue(point: ChartPoint): point is PlotPoint {
+  return point.y !== null;
+}
+
 /** Returns the first, lowest, highest and last point of `bucket`, in order and without repeats. */
-function selectExtremes(bucket: readonly ChartPoint[]): ChartPoint[] {
+function selectExtremes(bucket: readonly PlotPoint[]): PlotPoint[] {
   const lowest = bucket.reduce((best, point) => (point.y < best.y ? point : best));
   const highest = bucket.reduce((best, point) => (point.y > best.y ? point : best));
   const extremes = new Set([bucket[0], lowest, highest, bucket[bucket.length - 1]]);
@@ -20,46 +26,51 @@ function selectExtremes(bucket: readonly ChartPoint[]): ChartPoint[] {
 
 /**
  * Reduces `points`, which ascend in x, to at most four in each of `bucketCount` equal ranges of x,
- * keeping every range's extremes. A step longer than `maxGapX` between ranges starts a new segment.
+ * keeping the extremes of every range. A null between two ranges starts a new segment; one inside
+ * a range is too narrow to see.
  */
 export function downsampleIntoSegments(
   points: readonly ChartPoint[],
   bucketCount: number,
-  maxGapX: number,
-): ChartPoint[][] {
-  if (points.length === 0) {
-    return [];
-  }
-  const firstX = points[0].x;
-  const bucketWidth = (points[points.length - 1].x - firstX) / bucketCount || 1;
-  const buckets = new Map<number, ChartPoint[]>();
+): PlotPoint[][] {
+  const firstX = points[0]?.x ?? 0;
+  const bucketWidth = ((points[points.length - 1]?.x ?? 0) - firstX) / bucketCount || 1;
+  const bucketsBySegment: PlotPoint[][][] = [];
+  let bucket: PlotPoint[] = [];
+  let bucketIndex = -1;
+  let isAfterGap = true;
   for (const point of points) {
-    const bucketIndex = Math.min(Math.floor((point.x - firstX) / bucketWidth), bucketCount - 1);
-    const bucket = buckets.get(bucketIndex) ?? [];
-    bucket.push(point);
-    buckets.set(bucketIndex, bucket);
-  }
-
-  const segments: ChartPoint[][] = [];
-  let previousX = firstX;
-  for (const bucket of buckets.values()) {
-    if (segments.length === 0 || bucket[0].x - previousX > maxGapX) {
-      segments.push([]);
+    if (!hasValue(point)) {
+      isAfterGap = true;
+      continue;
     }
-    segments[segments.length - 1].push(...selectExtremes(bucket));
-    previousX = bucket[bucket.length - 1].x;
+    const pointBucketIndex = Math.min(
+      Math.floor((point.x - firstX) / bucketWidth),
+      bucketCount - 1,
+    );
+    if (pointBucketIndex !== bucketIndex) {
+      if (isAfterGap) {
+        bucketsBySegment.push([]);
+      }
+      bucket = [];
+      bucketIndex = pointBucketIndex;
+      bucketsBySegment[bucketsBySegment.length - 1].push(bucket);
+    }
+    bucket.push(point);
+    isAfterGap = false;
   }
-  return segments;
+  return bucketsBySegment.map(buckets => buckets.flatMap(selectExtremes));
 }
 
 const pointBisector = bisector((point: ChartPoint) => point.x);
 
-/** Returns the point nearest to `x`, or null if none is within `maxGapX`. */
-export function findNearestPoint(
-  points: readonly ChartPoint[],
-  x: number,
-  maxGapX: number,
-): ChartPoint | null {
-  const point: ChartPoint | undefined = points[pointBisector.center(points, x)];
-  return point !== undefined && Math.abs(point.x - x) <= maxGapX ? point : null;
+/** Returns the point nearest to `x`, or null if `x` lies in a gap or outside the series. */
+export function findNearestPoint(points: readonly ChartPoint[], x: number): PlotPoint | null {
+  const index = pointBisector.left(points, x);
+  const after: ChartPoint | undefined = points[index];
+  const before: ChartPoint | undefined = after?.x === x ? after : points[index - 1];
+  if (before === undefined || after === undefined || !hasValue(before) || !hasValue(after)) {
+    return null;
+  }
+  return x - before.x < after.x - x ? before : after;
 }

@@ -88,7 +88,7 @@ export function DataTable<Row>({
           // A new sort order starts at the top.
           key={`${sort.columnId}-${sort.isDescending}`}
           role="rowgroup"
-          tabIndex={0}
+
           data={sortedRows}
           keyExtractor={getKey}
           renderItem={({ item }) => renderRow(item)}

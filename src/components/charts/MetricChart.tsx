@@ -5,53 +5,39 @@ import { getZoneLowerBounds, type ZoneSettings } from '../../domain/zones';
 import { useFormat } from '../../i18n/format';
 import { useTheme } from '../../theme';
 import { LineChart, type LineChartProps } from './LineChart';
-import {
-  selectMetricPoints,
-  selectRestRanges,
-  type ChartSample,
-  type SampleMetric,
-} from './sampleSeries';
 
-interface SampleChartProps extends Pick<
-  LineChartProps,
-  'value' | 'valueLabel' | 'height' | 'isInspectable' | 'hasXAxis' | 'style'
-> {
-  metric: SampleMetric;
-  samples: readonly ChartSample[];
+export const CHART_METRICS = ['pace', 'power', 'rate', 'heartRate'] as const;
+export type ChartMetric = (typeof CHART_METRICS)[number];
+
+interface MetricChartProps extends Omit<LineChartProps, 'title' | 'color' | 'formatX' | 'formatY'> {
+  metric: ChartMetric;
   machineType: MachineType;
-  maxGapTenths: number;
   zoneSettings: ZoneSettings;
 }
 
-type MetricDisplay = Pick<LineChartProps, 'title' | 'color' | 'minSpanY'> & Partial<LineChartProps>;
+type MetricDisplay = Pick<LineChartProps, 'title' | 'color'> & Partial<LineChartProps>;
 
 const MAX_HEART_RATE_READING = 255;
 
-/** One metric of a workout over time, with rests shaded and link outages as gaps. */
-export function SampleChart({
+/** One metric of a workout. In `points`, x is in seconds and a pace is in tenths per 500 m. */
+export function MetricChart({
   metric,
-  samples,
+  points,
   machineType,
-  maxGapTenths,
   zoneSettings,
   ...chartProps
-}: SampleChartProps): ReactElement {
+}: MetricChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const paceDistanceM = format.getDisplayPaceDistanceM(machineType);
   const { maxHr, zoneThresholdsPct } = zoneSettings;
 
-  const series = useMemo(
-    () => ({
-      points: selectMetricPoints(samples, metric, paceDistanceM),
-      shadedRanges: selectRestRanges(samples),
-      xRange: {
-        start: samples[0]?.offsetTenths ?? 0,
-        end: samples[samples.length - 1]?.offsetTenths ?? 0,
-      },
-    }),
-    [samples, metric, paceDistanceM],
+  // Converting before plotting puts the axis ticks on round values of the displayed unit.
+  const factor = metric === 'pace' ? format.getDisplayPaceDistanceM(machineType) / 500 : 1;
+  const displayPoints = useMemo(
+    () =>
+      factor === 1 ? points : points.map(({ x, y }) => ({ x, y: y === null ? null : y * factor })),
+    [points, factor],
   );
   const zoneBands = useMemo(() => {
     const bounds = [0, ...getZoneLowerBounds({ maxHr, zoneThresholdsPct }), MAX_HEART_RATE_READING];
@@ -62,7 +48,7 @@ export function SampleChart({
     }));
   }, [colors, maxHr, zoneThresholdsPct]);
 
-  const displays: Record<SampleMetric, MetricDisplay> = {
+  const displays: Record<ChartMetric, MetricDisplay> = {
     pace: {
       title: t('common.metrics.pace'),
       unit: format.getPaceUnitLabel(machineType),
@@ -95,10 +81,9 @@ export function SampleChart({
 
   return (
     <LineChart
-      formatX={format.formatClock}
+      points={displayPoints}
+      formatX={seconds => format.formatClock(Math.round(seconds * 10))}
       formatY={format.formatNumber}
-      maxGapX={maxGapTenths}
-      {...series}
       {...displays[metric]}
       {...chartProps}
     />
