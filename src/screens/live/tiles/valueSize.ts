@@ -33,7 +33,7 @@ export function measureUnitEm(unit: string): number {
   return sum(unit, character => (/[mwMW%]/.test(character) ? UNIT_WIDE_LETTER_EM : UNIT_LETTER_EM));
 }
 
-interface ValueText {
+interface ValueExtent {
   text: string;
   /** The widest text that the value takes in an ordinary workout. */
   widestText: string;
@@ -47,7 +47,7 @@ interface ValueText {
  */
 export function computeValueFontSize(
   box: Size,
-  { text, widestText, suffixWidth }: ValueText,
+  { text, widestText, suffixWidth }: ValueExtent,
 ): number {
   const widthEm = Math.max(measureValueEm(widestText), measureValueEm(text));
   const fontSize = Math.min(

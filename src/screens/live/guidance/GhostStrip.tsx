@@ -1,0 +1,93 @@
+import Ghost from 'lucide-react-native/icons/ghost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Label, MACHINE_ICONS, NumberText } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import { spacing } from '../../../theme';
+import { useLiveSelector } from '../useLiveSelector';
+import { GhostLane } from './GhostLane';
+
+interface GhostStripProps {
+  /** Lays the strip out in one line. */
+  isWide: boolean;
+}
+
+const GAP_FONT_SIZE = 40;
+
+function getStanding(gapM: number): 'ahead' | 'behind' | 'level' {
+  if (gapM === 0) {
+    return 'level';
+  }
+  return gapM > 0 ? 'ahead' : 'behind';
+}
+
+/** Both positions of a ghost race, and the gap in metres and seconds. */
+export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatSignedNumber } = useFormat();
+  const { metres, seconds, standing, machineType } = useLiveSelector(state => {
+    const { gapM = 0, gapSec = 0 } = state.ghost ?? {};
+    return {
+      metres: formatSignedNumber(gapM),
+      seconds: formatSignedNumber(gapSec, Math.abs(gapSec) < 100 ? 1 : 0),
+      standing: getStanding(gapM),
+      machineType: state.machineType,
+    };
+  });
+  const color = standing === 'behind' ? 'danger' : 'success';
+  return (
+    <Card aria-label={t('common.titles.ghost')} style={[styles.card, isWide && styles.wideCard]}>
+      <View style={[styles.gaps, isWide && styles.column]}>
+        <View style={styles.column}>
+          <NumberText
+            value={metres}
+            unit={t('common.units.m')}
+            size={GAP_FONT_SIZE}
+            color={color}
+          />
+        </View>
+        <Label color={color} numberOfLines={1} style={styles.standing}>
+          {t(`live.ghost.${standing}`)}
+        </Label>
+        <View style={[styles.column, styles.seconds]}>
+          <NumberText
+            value={seconds}
+            unit={t('common.units.s')}
+            size={GAP_FONT_SIZE}
+            color={color}
+          />
+        </View>
+      </View>
+      <View style={[styles.lanes, isWide && styles.column]}>
+        <GhostLane
+          position="userDistanceM"
+          name={t('live.ghost.you')}
+          icon={MACHINE_ICONS[machineType]}
+          tone="accent"
+        />
+        <GhostLane
+          position="ghostDistanceM"
+          name={t('live.ghost.ghost')}
+          icon={Ghost}
+          tone="textSecondary"
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  wideCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingBottom: spacing.xs,
+  },
+  gaps: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+  standing: { maxWidth: '28%' },
+  seconds: { alignItems: 'flex-end' },
+  lanes: { gap: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Label } from '../../../components';
+import { spacing, type Tone } from '../../../theme';
+import { RemainderValue } from './RemainderValue';
+
+interface ProgressStripProps {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  /** Lays the strip out in one line. */
+  isWide: boolean;
+  /** The picture of the progress. */
+  children: ReactNode;
+}
+
+export function ProgressStrip({
+  title,
+  subtitle,
+  tone = 'accent',
+  isWide,
+  children,
+}: ProgressStripProps): ReactElement {
+  return (
+    <Card aria-label={title} style={[styles.card, isWide && styles.wideCard]}>
+      <View style={styles.row}>
+        <View style={isWide ? styles.fixedText : styles.text}>
+          <Label color={tone} numberOfLines={1}>
+            {title}
+          </Label>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {isWide && <View style={styles.text}>{children}</View>}
+        <View style={[styles.remainder, isWide && styles.fixedText]}>
+          <RemainderValue />
+        </View>
+      </View>
+      {!isWide && children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.gap },
+  wideCard: { paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  fixedText: { width: 168 },
+  remainder: { alignItems: 'flex-end' },
+});

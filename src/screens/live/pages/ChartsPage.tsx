@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SampleMetric } from '../../../components';
+import { spacing } from '../../../theme';
+import { TileArea } from '../tiles/TileArea';
+import { useDisplay } from '../useDisplay';
+import { LiveChart } from './LiveChart';
+
+const PORTRAIT_ROWS: SampleMetric[][] = [['pace'], ['power'], ['rate'], ['heartRate']];
+const LANDSCAPE_ROWS: SampleMetric[][] = [
+  ['pace', 'power'],
+  ['rate', 'heartRate'],
+];
+const MIN_ROW_HEIGHT = 106;
+
+export function ChartsPage(): ReactElement {
+  const rows = useDisplay().isLandscape ? LANDSCAPE_ROWS : PORTRAIT_ROWS;
+  return (
+    <TileArea minHeight={rows.length * MIN_ROW_HEIGHT}>
+      {() => (
+        <View style={styles.rows}>
+          {rows.map(metrics => (
+            <View key={metrics[0]} style={styles.row}>
+              {metrics.map(metric => (
+                <LiveChart key={metric} metric={metric} />
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
+    </TileArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flex: 1, gap: spacing.gap },
+  row: { flex: 1, flexDirection: 'row', gap: spacing.gap },
+});

@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SampleChart, type SampleMetric } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import { useSettings } from '../../../stores/StoresContext';
+import { useLiveSelector } from '../useLiveSelector';
+import { convertToChartSamples, getMaxPointGapTenths, type ChartField } from './chartSamples';
+
+interface LiveChartProps {
+  metric: SampleMetric;
+}
+
+const CHART_FIELDS: Record<SampleMetric, ChartField> = {
+  pace: 'pace500Tenths',
+  power: 'watts',
+  rate: 'spm',
+  heartRate: 'hr',
+};
+
+export function LiveChart({ metric }: LiveChartProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const maxHr = useSettings(settings => settings.maxHr);
+  const zoneThresholdsPct = useSettings(settings => settings.zoneThresholdsPct);
+  const field = CHART_FIELDS[metric];
+  const { series, machineType, value, zoneIndex, zoneTime } = useLiveSelector(state => {
+    const current = state.metrics[field];
+    const currentZoneIndex = metric === 'heartRate' ? state.metrics.zoneIndex : null;
+    return {
+      series: state.charts[field],
+      machineType: state.machineType,
+      value:
+        metric === 'pace'
+          ? format.formatPace(current, state.machineType)
+          : format.formatNumber(current),
+      zoneIndex: currentZoneIndex,
+      zoneTime:
+        currentZoneIndex === null
+          ? null
+          : format.formatClock(state.zoneSeconds[currentZoneIndex] * 10),
+    };
+  });
+  const samples = useMemo(() => convertToChartSamples(series, field), [series, field]);
+  return (
+    <SampleChart
+      metric={metric}
+      samples={samples}
+      machineType={machineType}
+      maxGapTenths={getMaxPointGapTenths(series)}
+      zoneSettings={{ maxHr, zoneThresholdsPct }}
+      value={value}
+      valueLabel={
+        zoneIndex === null
+          ? undefined
+          : t('live.zoneTime', { number: zoneIndex + 1, time: zoneTime })
+      }
+      isInspectable={false}
+      hasXAxis={false}
+    />
+  );
+}

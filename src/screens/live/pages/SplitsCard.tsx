@@ -1,0 +1,70 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Chip, SplitsTable } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import { sizes, spacing } from '../../../theme';
+import { useLayouts } from '../useLayouts';
+import { useLiveSelector } from '../useLiveSelector';
+
+interface SplitsCardProps {
+  onChangeStep(): void;
+}
+
+/** The real intervals of an interval workout, and otherwise splits at the chosen step. */
+export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatGoal } = useFormat();
+  const { intervalStep } = useLayouts();
+  const { splits, machineType, hasIntervals } = useLiveSelector(state => ({
+    splits: state.splits,
+    machineType: state.machineType,
+    hasIntervals: state.structure === 'intervals',
+  }));
+  const currentSplit = useLiveSelector(state => state.currentSplit);
+  const rows = currentSplit === null ? splits : [...splits, currentSplit];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          {t(hasIntervals ? 'common.titles.intervals' : 'common.table.splits')}
+        </AppText>
+        {!hasIntervals && (
+          <Chip
+            label={t('live.splits.every', { step: formatGoal(intervalStep) })}
+            trailingIcon={ChevronDown}
+            onPress={onChangeStep}
+          />
+        )}
+      </View>
+      {rows.length === 0 ? (
+        <View style={styles.empty}>
+          <AppText color="textSecondary" align="center">
+            {t('live.splits.empty')}
+          </AppText>
+        </View>
+      ) : (
+        <SplitsTable
+          isLarge
+          isScrollable
+          splits={rows}
+          machineType={machineType}
+          currentIndex={currentSplit?.index}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, paddingVertical: spacing.xs },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  empty: { flex: 1, justifyContent: 'center' },
+});

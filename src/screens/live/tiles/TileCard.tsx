@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { createThemedStyles, radii, spacing, type ForegroundColorName } from '../../../theme';
+import { useDisplay } from '../useDisplay';
+import type { Size } from './tileGrid';
+import { TileSurface, type TileProps } from './TileSurface';
+import { TileText } from './TileText';
+
+interface TileCardProps extends TileProps {
+  description: string;
+  label: string;
+  labelUnit?: string;
+  labelColor?: ForegroundColorName;
+  /** Stands at the end of the label's line. */
+  badge?: ReactNode;
+  /** Omitted when the tile is too low for it. `height` is in dp at a text scale of 1. */
+  footer?: { height: number; content: ReactNode };
+  isCentered?: boolean;
+  surface?: Pick<ViewStyle, 'backgroundColor' | 'borderColor'>;
+  /** Receives the size that is left between the label and the footer. */
+  children(box: Size): ReactNode;
+}
+
+const HEADER_HEIGHT = 18;
+const BORDER_WIDTH = 1;
+const MIN_ROOMY_SIZE: Size = { width: 150, height: 110 };
+const MIN_BOX_HEIGHT_WITH_FOOTER = 64;
+
+export function TileCard({
+  label,
+  labelUnit,
+  labelColor,
+  badge,
+  footer,
+  isCentered = false,
+  surface,
+  children,
+  ...surfaceProps
+}: TileCardProps): ReactElement {
+  const styles = useStyles();
+  const { textScale } = useDisplay();
+  const { width, height } = surfaceProps.frame;
+  const paddingHorizontal = width < MIN_ROOMY_SIZE.width ? spacing.gap : spacing.lg;
+  const paddingVertical = height < MIN_ROOMY_SIZE.height ? spacing.sm : spacing.md;
+  const headerHeight = HEADER_HEIGHT * textScale;
+  const bodyHeight = height - 2 * (paddingVertical + BORDER_WIDTH) - headerHeight;
+  const footerHeight = (footer?.height ?? 0) * textScale;
+  const hasFooter = bodyHeight - footerHeight >= MIN_BOX_HEIGHT_WITH_FOOTER;
+  const box = {
+    width: width - 2 * (paddingHorizontal + BORDER_WIDTH),
+    height: hasFooter ? bodyHeight - footerHeight : bodyHeight,
+  };
+  return (
+    <TileSurface
+      {...surfaceProps}
+      style={[styles.card, { paddingHorizontal, paddingVertical }, surface]}
+    >
+      <View style={[styles.header, { height: headerHeight }]}>
+        <TileText variant="label" color={labelColor} style={styles.label}>
+          {label}
+        </TileText>
+        <TileText variant="small" color={labelColor} style={styles.labelUnit}>
+          {labelUnit}
+        </TileText>
+        {badge}
+      </View>
+      <View style={[styles.body, isCentered && styles.centered]}>{children(box)}</View>
+      {footer && hasFooter && (
+        <View style={[styles.footer, { height: footerHeight }]}>{footer.content}</View>
+      )}
+    </TileSurface>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    borderRadius: radii.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+  labelUnit: { flex: 1 },
+  body: { flex: 1, justifyContent: 'flex-end' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  footer: { justifyContent: 'flex-end' },
+}));

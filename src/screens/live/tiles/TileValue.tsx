@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NumberText } from '../../../components';
+import { spacing, type ForegroundColorName } from '../../../theme';
+import { TEXT_VARIANTS } from '../../../theme/typography';
+import { useDisplay } from '../useDisplay';
+import type { ValueText } from './quantities';
+import type { Size } from './tileGrid';
+import { TileText } from './TileText';
+import { computeValueFontSize, measureUnitEm } from './valueSize';
+
+interface TileValueProps {
+  box: Size;
+  value: ValueText;
+  widestValue: ValueText;
+  color?: ForegroundColorName;
+  unitColor?: ForegroundColorName;
+  /** Replaces `color` with the colour of a heart-rate zone. */
+  zoneColor?: string;
+}
+
+/** Leading of the number font above and below its digits that is trimmed, in em. */
+const TRIM_EM = { top: 0.2, bottom: 0.12 };
+/** Below this box width, in dp, the unit takes the smallest text size. */
+const MIN_WIDTH_FOR_REGULAR_UNIT = 110;
+
+/** A value at the largest size at which its widest text fits `box`. */
+export function TileValue({
+  box,
+  value,
+  widestValue,
+  color,
+  unitColor,
+  zoneColor,
+}: TileValueProps): ReactElement {
+  const { textScale } = useDisplay();
+  const unitVariant = box.width < MIN_WIDTH_FOR_REGULAR_UNIT ? 'small' : 'unit';
+  const unitWidth = measureUnitEm(widestValue.unit) * TEXT_VARIANTS[unitVariant].fontSize;
+  const fontSize = computeValueFontSize(box, {
+    text: value.text,
+    widestText: widestValue.text,
+    suffixWidth: value.unit === '' ? 0 : unitWidth * textScale + spacing.xs,
+  });
+  const trim = { marginTop: -TRIM_EM.top * fontSize, marginBottom: -TRIM_EM.bottom * fontSize };
+  return (
+    <View style={[styles.row, trim]}>
+      <NumberText
+        value={value.text}
+        size={fontSize}
+        isScalable={false}
+        color={color}
+        style={zoneColor !== undefined && { color: zoneColor }}
+      />
+      {value.unit !== '' && (
+        <TileText variant={unitVariant} color={unitColor}>
+          {value.unit}
+        </TileText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

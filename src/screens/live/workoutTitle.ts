@@ -1,0 +1,26 @@
+import type { TFunction } from 'i18next';
+import type { Formatter } from '../../i18n/format';
+import type { LiveState } from '../../services/recording/LiveState';
+
+type TitleState = Pick<LiveState, 'exercise' | 'goal' | 'structure' | 'machineType'>;
+
+export function getWorkoutTitle(
+  { exercise, goal, structure, machineType }: TitleState,
+  format: Formatter,
+  t: TFunction,
+): string {
+  if (exercise !== null && exercise.name !== '') {
+    return exercise.name;
+  }
+  if (exercise?.type === 'ghost') {
+    return t('live.ghostTitle', {
+      distance: format.formatDistance(exercise.target.distanceM),
+      time: format.formatDuration(exercise.target.targetTimeTenths),
+    });
+  }
+  if (structure === 'intervals') {
+    const steps = exercise?.type === 'intervals' ? exercise.steps : [];
+    return format.formatIntervalsTitle(steps.filter(step => step.role === 'work'));
+  }
+  return goal === null ? t(`common.titles.${machineType}`) : format.formatGoal(goal);
+}
