@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SampleMetric } from '../../../components';
+import type { ChartMetric } from '../../../components';
 import { spacing } from '../../../theme';
 import { TileArea } from '../tiles/TileArea';
 import { useDisplay } from '../useDisplay';
 import { LiveChart } from './LiveChart';
 
-const PORTRAIT_ROWS: SampleMetric[][] = [['pace'], ['power'], ['rate'], ['heartRate']];
-const LANDSCAPE_ROWS: SampleMetric[][] = [
+const PORTRAIT_ROWS: ChartMetric[][] = [['pace'], ['power'], ['rate'], ['heartRate']];
+const LANDSCAPE_ROWS: ChartMetric[][] = [
   ['pace', 'power'],
   ['rate', 'heartRate'],
 ];

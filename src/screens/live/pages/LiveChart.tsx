@@ -1,21 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SampleChart, type SampleMetric } from '../../../components';
+import { MetricChart, type ChartMetric } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { useSettings } from '../../../stores/StoresContext';
 import { useLiveSelector } from '../useLiveSelector';
-import { convertToChartSamples, getMaxPointGapTenths, type ChartField } from './chartSamples';
 
 interface LiveChartProps {
-  metric: SampleMetric;
+  metric: ChartMetric;
 }
 
-const CHART_FIELDS: Record<SampleMetric, ChartField> = {
+const CHART_FIELDS = {
   pace: 'pace500Tenths',
   power: 'watts',
   rate: 'spm',
   heartRate: 'hr',
-};
+} as const;
 
 export function LiveChart({ metric }: LiveChartProps): ReactElement {
   const { t } = useTranslation();
@@ -40,13 +39,11 @@ export function LiveChart({ metric }: LiveChartProps): ReactElement {
           : format.formatClock(state.zoneSeconds[currentZoneIndex] * 10),
     };
   });
-  const samples = useMemo(() => convertToChartSamples(series, field), [series, field]);
   return (
-    <SampleChart
+    <MetricChart
       metric={metric}
-      samples={samples}
+      points={series}
       machineType={machineType}
-      maxGapTenths={getMaxPointGapTenths(series)}
       zoneSettings={{ maxHr, zoneThresholdsPct }}
       value={value}
       valueLabel={
