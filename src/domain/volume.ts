@@ -96,3 +96,22 @@ export function sumZoneSeconds(days: DayVolume[]): number[] {
     days.reduce((total, day) => total + day.zoneSeconds[zoneIndex], 0),
   );
 }
+
+/** Returns the seven days of the last week of `range`. */
+export function getWeekDays(range: BucketRange): BucketRange {
+  const lastDate = getPeriodStart({ ...range, period: 'week' }).add(6, 'day').format(DATE_FORMAT);
+  return { ...range, period: 'day', count: 7, lastDate };
+}
+
+/** Returns the days of `month` (`YYYY-MM-01`) in rows of seven; null pads the first and last row. */
+export function listCalendarWeeks(month: string, firstWeekday: number): (string | null)[][] {
+  const firstDay = parseLocalDate(month);
+  const leadingCount = (firstDay.day() - firstWeekday + 7) % 7;
+  const weekCount = Math.ceil((leadingCount + firstDay.daysInMonth()) / 7);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => {
+      const date = firstDay.add(weekIndex * 7 + dayIndex - leadingCount, 'day');
+      return date.month() === firstDay.month() ? date.format(DATE_FORMAT) : null;
+    }),
+  );
+}

@@ -18,7 +18,7 @@ export type RootStackParams = {
   StartExercise: { exercise: Exercise } | { ghostWorkoutId: string; stretch?: EffortResult };
   Programme: undefined;
   Progress: undefined;
-  Efforts: { machineType: MachineType; lengthId: EffortLengthId };
+  Efforts: { machineType: MachineType; isDemo: boolean; lengthId: EffortLengthId };
   Import: undefined;
   Data: undefined;
   Settings: undefined;

@@ -1,3 +1,56 @@
-export function ProgressScreen(): null {
-  return null;
+import Play from 'lucide-react-native/icons/play';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner, Button, EmptyState, QueryState, Screen, SegmentedControl } from '../../components';
+import { listMonthVolumes } from '../../db/volumes';
+import { MACHINE_TYPES } from '../../domain/workout';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { BestsList } from './BestsList';
+import { CalendarCard } from './CalendarCard';
+import { LifetimeCard } from './LifetimeCard';
+import { VolumeCard } from './VolumeCard';
+import { WeeklyZonesCard } from './WeeklyZonesCard';
+
+export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
+  const { t } = useTranslation();
+  const { getMachineName } = useFormat();
+  const { connection } = useStores();
+  const isDemo = useStore(connection, state => state.isDemo);
+  const [machineType, setMachineType] = useState(connection.getState().machineType ?? 'rower');
+  const scope = { machineType, isDemo };
+  const monthsQuery = useDatabaseQuery(['progress', 'months', scope], database => listMonthVolumes(database, scope));
+
+  const emptyState = (
+    <EmptyState icon={Trophy} title={t('progress.emptyTitle')} message={t('progress.emptyMessage')}>
+      <Button label={t('progress.import')} onPress={() => navigation.navigate('Import')} />
+      <Button variant="secondary" label={t('home.exercises')} onPress={() => navigation.navigate('Exercises')} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('home.progress')} onBack={navigation.goBack}>
+      <SegmentedControl label={t('progress.machine')} options={MACHINE_TYPES.map(value => ({ value, label: getMachineName(value) }))} value={machineType} onChange={setMachineType} />
+      {isDemo && <Banner tone="warning" icon={Play} title={t('progress.demoNotice')} />}
+      <QueryState query={monthsQuery}>
+        {months =>
+          months.length === 0 ? (
+            emptyState
+          ) : (
+            <>
+              <VolumeCard scope={scope} months={months} />
+              <LifetimeCard months={months} />
+              <BestsList scope={scope} />
+              <CalendarCard scope={scope} firstMonth={months[0].startDate} />
+              <WeeklyZonesCard scope={scope} />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

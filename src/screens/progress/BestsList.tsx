@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Ghost from 'lucide-react-native/icons/ghost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, ListCard, ListRow, QueryState, SectionLabel } from '../../components';
+import { listBestEfforts, type EffortScope, type StoredEffort } from '../../db/efforts';
+import { getLocalDate } from '../../domain/localTime';
+import { useFormat } from '../../i18n/format';
+import { getToday } from '../../services/platform/Clock';
+import { useStores } from '../../stores/StoresContext';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { EffortRow } from './EffortRow';
+import { useEffortFormat } from './useEffortFormat';
+
+interface BestsListProps {
+  scope: EffortScope;
+}
+
+export function BestsList({ scope }: BestsListProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { formatAveragePace, formatRelativeDay, getPaceUnitLabel } = useFormat();
+  const { formatLength } = useEffortFormat();
+  const today = getToday(useStores().services.clock);
+  const query = useDatabaseQuery(['bestEfforts', scope], database => listBestEfforts(database, scope));
+
+  function renderBest(best: StoredEffort): ReactElement {
+    const { lengthId, timeTenths, distanceM } = best;
+    const pace = formatAveragePace(timeTenths, distanceM, scope.machineType);
+    const day = formatRelativeDay(getLocalDate(best), today);
+    return (
+      <EffortRow
+        key={lengthId}
+        effort={best}
+        title={formatLength(lengthId)}
+        detail={`${pace} ${getPaceUnitLabel(scope.machineType)} · ${day}`}
+        onPress={() => navigate('Efforts', { ...scope, lengthId })}
+        action={
+          <IconButton icon={Ghost} variant="secondary" label={t('progress.race', { length: formatLength(lengthId) })} onPress={() => navigate('StartExercise', { ghostWorkoutId: best.workoutId, stretch: best })} />
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionLabel title={t('progress.bests')} />
+      <QueryState query={query}>
+        {bests => <ListCard>{bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}</ListCard>}
+      </QueryState>
+    </>
+  );
+}

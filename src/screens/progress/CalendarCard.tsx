@@ -1,0 +1,69 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, IconButton, SectionLabel } from '../../components';
+import type { VolumeScope } from '../../db/volumes';
+import { listBucketBounds, listCalendarWeeks, getWeekDays, sumVolumes } from '../../domain/volume';
+import { useFormat } from '../../i18n/format';
+import { useDayVolumes } from '../../stores/useDayVolumes';
+import { useRecentRange } from '../../stores/useRecentRange';
+import { spacing } from '../../theme';
+import { CalendarDay } from './CalendarDay';
+import { VolumeCaption } from './VolumeCaption';
+
+interface CalendarCardProps {
+  scope: VolumeScope;
+  /** The earliest month with a workout, as `YYYY-MM-01`. */
+  firstMonth: string;
+}
+
+export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const [monthsBack, setMonthsBack] = useState(0);
+  const range = useRecentRange('month', monthsBack + 1);
+  const [month] = listBucketBounds(range);
+  const days = useDayVolumes(scope, { ...range, count: 1, lastDate: month }).data ?? [];
+  const weekdays = listBucketBounds(getWeekDays(range)).slice(0, -1);
+
+  return (
+    <>
+      <SectionLabel title={t('progress.calendar')} />
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <View style={styles.fill}>
+            <AppText variant="heading">{formatDate(month, 'monthYear')}</AppText>
+            <VolumeCaption volume={sumVolumes(days)} />
+          </View>
+          <IconButton isDirectional icon={ChevronLeft} variant="secondary" label={t('progress.previousMonth')} isDisabled={month <= firstMonth} onPress={() => setMonthsBack(monthsBack + 1)} />
+          <IconButton isDirectional icon={ChevronRight} variant="secondary" label={t('progress.nextMonth')} isDisabled={monthsBack === 0} onPress={() => setMonthsBack(monthsBack - 1)} />
+        </View>
+        <View aria-hidden style={styles.week}>
+          {weekdays.map(date => (
+            <AppText key={date} variant="small" color="textSecondary" align="center" style={styles.fill}>
+              {formatDate(date, 'weekdayInitial')}
+            </AppText>
+          ))}
+        </View>
+        {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {week.map((date, dayIndex) => (
+              <View key={dayIndex} style={styles.fill}>
+                {date && <CalendarDay date={date} isToday={date === range.lastDate} distanceM={days.find(day => day.startDate === date)?.distanceM ?? null} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  week: { flexDirection: 'row', gap: spacing.xs },
+  fill: { flex: 1 },
+});

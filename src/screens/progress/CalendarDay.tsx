@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { NumberText } from '../../components';
+import { parseLocalDate } from '../../domain/localTime';
+import { useFormat } from '../../i18n/format';
+import { createThemedStyles, radii } from '../../theme';
+
+interface CalendarDayProps {
+  date: string;
+  isToday: boolean;
+  /** Null on a day without a workout. */
+  distanceM: number | null;
+}
+
+export function CalendarDay({ date, isToday, distanceM }: CalendarDayProps): ReactElement {
+  const styles = useStyles();
+  const { formatDate, formatDistance } = useFormat();
+  const hasWorkout = distanceM !== null;
+  const dateText = formatDate(date, 'weekdayDayMonth');
+  return (
+    <View accessible role="img" aria-label={hasWorkout ? `${dateText}: ${formatDistance(distanceM)}` : dateText} style={[styles.day, hasWorkout && styles.trainingDay, isToday && styles.today]}>
+      <NumberText value={String(parseLocalDate(date).date())} size={17} color={hasWorkout ? 'onAccent' : 'textSecondary'} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: { minHeight: 38, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  trainingDay: { backgroundColor: colors.accent },
+  today: { borderWidth: 2, borderColor: colors.textPrimary },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, NumberText, Touchable } from '../../components';
+import type { Effort } from '../../domain/efforts';
+import { sizes, spacing, type Tone } from '../../theme';
+import { useEffortFormat } from './useEffortFormat';
+
+interface EffortRowProps {
+  effort: Effort;
+  title: string;
+  detail?: string;
+  resultTone?: Tone;
+  /** A control beside the row. */
+  action?: ReactNode;
+  onPress(): void;
+}
+
+export function EffortRow({ effort, title, detail, resultTone, action, onPress }: EffortRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatResult } = useEffortFormat();
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onPress} style={[styles.row, styles.main]}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          )}
+          {effort.isStretch && (
+            <AppText variant="small" color="textSecondary">
+              {t('progress.stretch')}
+            </AppText>
+          )}
+        </View>
+        <NumberText value={formatResult(effort)} size={24} color={resultTone} />
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  main: { flex: 1, minHeight: sizes.row, paddingVertical: spacing.md, gap: spacing.sm },
+  text: { flex: 1, gap: 1 },
+});
