@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createManualClock, type ManualClock } from '../dev/node/manualClock';
 import { createMemoryStore } from '../dev/node/memoryStore';
 import { createMigratedDatabase } from '../dev/node/nodeDatabase';
+import { createDemoMonitor } from '../dev/simulator/createDemoMonitor';
 import type { MonitorLink } from '../src/services/monitor/MonitorLink';
 import type { PagerProps } from '../src/services/platform/Pager';
 import type { Services } from '../src/services/Services';
@@ -39,7 +40,7 @@ export async function createTestServices(
     keyValueStore: createMemoryStore(),
     secretStore: createMemoryStore(),
     monitorLink: createLinkWithoutMonitors(),
-    createDemoMonitor: jest.fn(),
+    createDemoMonitor,
     audioPlayer: { play: jest.fn() },
     haptics: { trigger: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../../src/db/SqlDatabase';
 import type { WorkoutDetail } from '../../src/domain/workout';
 import type { SoundName } from '../../src/services/platform/feedback';
+import type { PreviewSimulator } from './simulator/createPreviewSimulator';
 import type { ScaledClock } from './standIns/scaledClock';
 
 /** What the app has asked of the device. */
@@ -19,6 +20,7 @@ export interface PreviewApi {
   clock: ScaledClock;
   database: SqlDatabase;
   device: DeviceLog;
+  simulator: PreviewSimulator;
   storeWorkouts(details: WorkoutDetail[]): Promise<void>;
   loadSampleHistory(workoutCount: number, seed?: number): Promise<void>;
   clearHistory(): Promise<void>;

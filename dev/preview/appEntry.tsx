@@ -6,6 +6,7 @@ import type { WorkoutDetail } from '../../src/domain/workout';
 import type { Services } from '../../src/services/Services';
 import { generateSampleHistory } from '../sampleData/sampleHistory';
 import type { DeviceLog } from './PreviewApi';
+import { createPreviewSimulator } from './simulator/createPreviewSimulator';
 import { browserAuth } from './standIns/browserAuth';
 import { createBrowserDevice, createLocalStore } from './standIns/browserDevice';
 import { createBrowserFileAccess } from './standIns/browserFileAccess';
@@ -14,6 +15,7 @@ import { ScrollPager } from './standIns/ScrollPager';
 import { createWorkerDatabase } from './standIns/workerDatabase';
 
 const clock = createScaledClock();
+const simulator = createPreviewSimulator(clock);
 const database = createWorkerDatabase();
 const device: DeviceLog = {
   playedSounds: [],
@@ -32,8 +34,8 @@ const services: Services = {
   openDatabase: async () => database,
   keyValueStore: createLocalStore('app.'),
   secretStore: createLocalStore('secret.'),
-  monitorLink: undefined as never,
-  createDemoMonitor: undefined as never,
+  monitorLink: simulator.link,
+  createDemoMonitor: simulator.createDemoMonitor,
   fileAccess: createBrowserFileAccess(device),
   authBrowser: browserAuth,
   Pager: ScrollPager,
@@ -48,6 +50,7 @@ window.preview = {
   clock,
   database,
   device,
+  simulator,
   storeWorkouts,
   loadSampleHistory: (workoutCount, seed = 1) =>
     storeWorkouts(generateSampleHistory({ workoutCount, seed, clock })),

@@ -99,7 +99,9 @@ export function sumZoneSeconds(days: DayVolume[]): number[] {
 
 /** Returns the seven days of the last week of `range`. */
 export function getWeekDays(range: BucketRange): BucketRange {
-  const lastDate = getPeriodStart({ ...range, period: 'week' }).add(6, 'day').format(DATE_FORMAT);
+  const lastDate = getPeriodStart({ ...range, period: 'week' })
+    .add(6, 'day')
+    .format(DATE_FORMAT);
   return { ...range, period: 'day', count: 7, lastDate };
 }
 

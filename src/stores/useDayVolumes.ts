@@ -4,5 +4,7 @@ import type { BucketRange, DayVolume } from '../domain/volume';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useDayVolumes(scope: VolumeScope, range: BucketRange): UseQueryResult<DayVolume[]> {
-  return useDatabaseQuery(['dayVolumes', scope, range], database => listDayVolumes(database, scope, range));
+  return useDatabaseQuery(['dayVolumes', scope, range], database =>
+    listDayVolumes(database, scope, range),
+  );
 }

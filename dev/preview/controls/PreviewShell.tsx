@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { PreviewApi } from '../PreviewApi';
+import { SimulatorControls } from '../simulator/SimulatorControls';
 import { HistoryControls } from './HistoryControls';
 
 const TIME_SCALES = [1, 2, 5, 10, 30];
@@ -50,6 +51,7 @@ export function PreviewShell(): ReactElement {
               </label>
               <button onClick={restartApp}>Restart the app</button>
             </fieldset>
+            <SimulatorControls simulator={preview.simulator} />
             <HistoryControls preview={preview} onChanged={restartApp} />
           </>
         )}

@@ -18,7 +18,10 @@ test('Home and Progress with a history', async ({ app, page, t, captureScreen })
   await captureScreen('progress-seasons');
   await page.getByText(t('progress.calendar')).evaluate(label => label.scrollIntoView());
   await captureScreen('progress-calendar');
-  await page.getByRole('button', { name: /^2\D?000/ }).first().click();
+  await page
+    .getByRole('button', { name: /^2\D?000/ })
+    .first()
+    .click();
   await page.getByText(t('progress.raceBest')).waitFor();
   await captureScreen('progress-efforts');
 });

@@ -9,7 +9,9 @@ test('Settings and heart rate', async ({ page, t, captureScreen }) => {
   await captureScreen('settings');
   await page.getByRole('button', { name: t('settings.heartRateSummary', { maxHr: 190 }) }).click();
   await captureScreen('settings-heart-rate');
-  await page.getByRole('button', { name: t('settings.heartRate.threshold', { number: 3 }) }).click();
+  await page
+    .getByRole('button', { name: t('settings.heartRate.threshold', { number: 3 }) })
+    .click();
   await page.getByRole('button', { name: '4', exact: true }).click();
   await page.getByRole('button', { name: '5', exact: true }).click();
   await page.getByRole('button', { name: t('common.actions.done'), exact: true }).click();

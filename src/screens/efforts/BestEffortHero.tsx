@@ -24,8 +24,16 @@ export function BestEffortHero({ best, machineType }: BestEffortHeroProps): Reac
       <FigureStrip
         labelColor="textPrimary"
         figures={[
-          { label: t('common.metrics.pace'), value: formatAveragePace(timeTenths, distanceM, machineType), unit: getPaceUnitLabel(machineType) },
-          { label: t('common.metrics.power'), value: formatNumber(computeWatts(timeTenths, distanceM, machineType)), unit: t('common.units.watts') },
+          {
+            label: t('common.metrics.pace'),
+            value: formatAveragePace(timeTenths, distanceM, machineType),
+            unit: getPaceUnitLabel(machineType),
+          },
+          {
+            label: t('common.metrics.power'),
+            value: formatNumber(computeWatts(timeTenths, distanceM, machineType)),
+            unit: t('common.units.watts'),
+          },
         ]}
       />
     </HeroCard>

@@ -13,14 +13,18 @@ interface EffortTrendChartProps {
 }
 
 /** Plots the efforts' paces at equal spacing, oldest first. */
-export function EffortTrendChart({ newestFirst, machineType }: EffortTrendChartProps): ReactElement {
+export function EffortTrendChart({
+  newestFirst,
+  machineType,
+}: EffortTrendChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatClock, formatDuration, formatStart, getDisplayPaceDistanceM, getPaceUnitLabel } = useFormat();
+  const { formatClock, formatDuration, formatStart, getDisplayPaceDistanceM, getPaceUnitLabel } =
+    useFormat();
   const efforts = [...newestFirst].reverse();
   const points = efforts.map(({ timeTenths, distanceM }, index) => ({
     x: index,
-    y: computePaceTenths(timeTenths, distanceM, getDisplayPaceDistanceM(machineType)),
+    y: computePaceTenths(timeTenths, distanceM, getDisplayPaceDistanceM(machineType)) ?? 0,
   }));
   return (
     <LineChart

@@ -3,7 +3,14 @@ import Ghost from 'lucide-react-native/icons/ghost';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, ListCard, QueryState, Screen, SegmentedControl } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  QueryState,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import { listEfforts, type EffortListOptions } from '../../db/efforts';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +22,10 @@ import { EffortTrendChart } from './EffortTrendChart';
 
 const PAGE_SIZE = 20;
 
-export function EffortsScreen({ navigation, route: { params } }: ScreenProps<'Efforts'>): ReactElement {
+export function EffortsScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'Efforts'>): ReactElement {
   const { t } = useTranslation();
   const { formatAveragePace, formatStart, getPaceUnitLabel } = useFormat();
   const { formatLength } = useEffortFormat();
@@ -41,15 +51,30 @@ export function EffortsScreen({ navigation, route: { params } }: ScreenProps<'Ef
     <Screen
       title={formatLength(params.lengthId)}
       onBack={navigation.goBack}
-      footer={best && <Button icon={Ghost} label={t('progress.raceBest')} onPress={() => navigation.navigate('StartExercise', { ghostWorkoutId: best.workoutId, stretch: best })} />}
+      footer={
+        best && (
+          <Button
+            icon={Ghost}
+            label={t('progress.raceBest')}
+            onPress={() =>
+              navigation.navigate('StartExercise', {
+                ghostWorkoutId: best.workoutId,
+                stretch: best,
+              })
+            }
+          />
+        )
+      }
     >
       <QueryState query={query}>
         {({ efforts, recent }) =>
           best ? (
             <>
               <BestEffortHero best={best} machineType={machineType} />
-              {recent.length > 1 && <EffortTrendChart newestFirst={recent} machineType={machineType} />}
-              <SegmentedControl
+              {recent.length > 1 && (
+                <EffortTrendChart newestFirst={recent} machineType={machineType} />
+              )}
+              <SegmentedControl<typeof order>
                 label={t('progress.order')}
                 options={[
                   { value: 'best', label: t('progress.fastest') },
@@ -70,7 +95,13 @@ export function EffortsScreen({ navigation, route: { params } }: ScreenProps<'Ef
                   />
                 ))}
               </ListCard>
-              {efforts.length > limit && <Button variant="secondary" label={t('progress.showMore')} onPress={() => setLimit(limit + PAGE_SIZE)} />}
+              {efforts.length > limit && (
+                <Button
+                  variant="secondary"
+                  label={t('progress.showMore')}
+                  onPress={() => setLimit(limit + PAGE_SIZE)}
+                />
+              )}
             </>
           ) : (
             <EmptyState icon={Trophy} title={t('progress.noBests')} />

@@ -25,5 +25,11 @@ export function HomeTile({ icon, title, hint, onPress }: HomeTileProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.gap, padding: spacing.md, paddingStart: 14 },
+  card: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: spacing.gap,
+    padding: spacing.md,
+    paddingStart: 14,
+  },
 });

@@ -29,6 +29,10 @@ export function MonitorChip(): ReactElement {
   );
   const statusText = t(`home.status.${status}`);
   return (
-    <StatusChip tone={STATUS_TONES[status]} label={name ? `${name} · ${statusText}` : statusText} onPress={() => navigation.navigate('Connect')} />
+    <StatusChip
+      tone={STATUS_TONES[status]}
+      label={name ? `${name} · ${statusText}` : statusText}
+      onPress={() => navigation.navigate('Connect')}
+    />
   );
 }

@@ -25,7 +25,11 @@ export function WeekCard(): ReactElement {
     <Card style={styles.card}>
       <View style={styles.figures}>
         <Label>{isDemo ? `${title} · ${t('common.demo')}` : title}</Label>
-        <NumberText value={data ? formatNumber(total.distanceM) : MISSING_VALUE} unit={t('common.units.m')} size={34} />
+        <NumberText
+          value={data ? formatNumber(total.distanceM) : MISSING_VALUE}
+          unit={t('common.units.m')}
+          size={34}
+        />
         <VolumeCaption volume={total} />
       </View>
       <View style={styles.chart}>

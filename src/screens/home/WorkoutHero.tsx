@@ -22,7 +22,10 @@ export function WorkoutHero(): ReactElement {
 
   const idleHint = isConnected ? 'ready' : 'connect';
   const hint = t(`home.workoutHints.${isRecording ? 'recording' : idleHint}`);
-  const facts = [machineType && getMachineName(machineType), dragFactor && t('home.drag', { value: dragFactor })];
+  const facts = [
+    machineType && getMachineName(machineType),
+    dragFactor && t('home.drag', { value: dragFactor }),
+  ];
 
   function openWorkout(): void {
     if (isConnected || isRecording) {
@@ -33,7 +36,11 @@ export function WorkoutHero(): ReactElement {
   }
 
   return (
-    <HeroCard aria-label={`${t('home.workout')}. ${hint}`} onPress={openWorkout} style={styles.card}>
+    <HeroCard
+      aria-label={`${t('home.workout')}. ${hint}`}
+      onPress={openWorkout}
+      style={styles.card}
+    >
       <View style={styles.row}>
         <IconTile isSolid icon={MACHINE_ICONS[machineType ?? 'rower']} size={54} />
         <Label color="textPrimary" align="end" style={styles.text}>

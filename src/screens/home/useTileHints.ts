@@ -7,17 +7,31 @@ import { useFormat } from '../../i18n/format';
 import { getToday } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { useNextSession } from '../programme/useNextSession';
+
+export function useProgrammeHint(): string | null {
+  const { t } = useTranslation();
+  const next = useNextSession();
+  return next?.status === 'inProgress'
+    ? t('home.nextSession', { week: next.weekNumber, title: next.title })
+    : null;
+}
 
 export function useLastWorkoutHint(): string | null {
   const { t } = useTranslation();
   const { formatDistance, formatRelativeDay } = useFormat();
   const { clock } = useStores().services;
-  const { data } = useDatabaseQuery(['lastWorkout'], database => listWorkouts(database, { limit: 1 }));
+  const { data } = useDatabaseQuery(['lastWorkout'], database =>
+    listWorkouts(database, { limit: 1 }),
+  );
   const workout = data?.[0];
   if (!workout) {
     return null;
   }
-  const day = workout.kind === 'demo' ? t('common.demo') : formatRelativeDay(getLocalDate(workout), getToday(clock));
+  const day =
+    workout.kind === 'demo'
+      ? t('common.demo')
+      : formatRelativeDay(getLocalDate(workout), getToday(clock));
   return `${day} · ${formatDistance(workout.distanceM)}`;
 }
 
@@ -29,5 +43,10 @@ export function useBestHint(): string | null {
   const { data: best } = useDatabaseQuery(['bestEffort', machineType, '2000m'], database =>
     getBestEffort(database, machineType, '2000m'),
   );
-  return best ? t('home.best', { length: formatDistance(best.distanceM), result: formatDuration(best.timeTenths) }) : null;
+  return best
+    ? t('home.best', {
+        length: formatDistance(best.distanceM),
+        result: formatDuration(best.timeTenths),
+      })
+    : null;
 }

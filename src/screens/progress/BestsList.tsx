@@ -22,7 +22,9 @@ export function BestsList({ scope }: BestsListProps): ReactElement {
   const { formatAveragePace, formatRelativeDay, getPaceUnitLabel } = useFormat();
   const { formatLength } = useEffortFormat();
   const today = getToday(useStores().services.clock);
-  const query = useDatabaseQuery(['bestEfforts', scope], database => listBestEfforts(database, scope));
+  const query = useDatabaseQuery(['bestEfforts', scope], database =>
+    listBestEfforts(database, scope),
+  );
 
   function renderBest(best: StoredEffort): ReactElement {
     const { lengthId, timeTenths, distanceM } = best;
@@ -36,7 +38,14 @@ export function BestsList({ scope }: BestsListProps): ReactElement {
         detail={`${pace} ${getPaceUnitLabel(scope.machineType)} · ${day}`}
         onPress={() => navigate('Efforts', { ...scope, lengthId })}
         action={
-          <IconButton icon={Ghost} variant="secondary" label={t('progress.race', { length: formatLength(lengthId) })} onPress={() => navigate('StartExercise', { ghostWorkoutId: best.workoutId, stretch: best })} />
+          <IconButton
+            icon={Ghost}
+            variant="secondary"
+            label={t('progress.race', { length: formatLength(lengthId) })}
+            onPress={() =>
+              navigate('StartExercise', { ghostWorkoutId: best.workoutId, stretch: best })
+            }
+          />
         }
       />
     );
@@ -46,7 +55,11 @@ export function BestsList({ scope }: BestsListProps): ReactElement {
     <>
       <SectionLabel title={t('progress.bests')} />
       <QueryState query={query}>
-        {bests => <ListCard>{bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}</ListCard>}
+        {bests => (
+          <ListCard>
+            {bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}
+          </ListCard>
+        )}
       </QueryState>
     </>
   );

@@ -37,12 +37,32 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
             <AppText variant="heading">{formatDate(month, 'monthYear')}</AppText>
             <VolumeCaption volume={sumVolumes(days)} />
           </View>
-          <IconButton isDirectional icon={ChevronLeft} variant="secondary" label={t('progress.previousMonth')} isDisabled={month <= firstMonth} onPress={() => setMonthsBack(monthsBack + 1)} />
-          <IconButton isDirectional icon={ChevronRight} variant="secondary" label={t('progress.nextMonth')} isDisabled={monthsBack === 0} onPress={() => setMonthsBack(monthsBack - 1)} />
+          <IconButton
+            isDirectional
+            icon={ChevronLeft}
+            variant="secondary"
+            label={t('progress.previousMonth')}
+            isDisabled={month <= firstMonth}
+            onPress={() => setMonthsBack(monthsBack + 1)}
+          />
+          <IconButton
+            isDirectional
+            icon={ChevronRight}
+            variant="secondary"
+            label={t('progress.nextMonth')}
+            isDisabled={monthsBack === 0}
+            onPress={() => setMonthsBack(monthsBack - 1)}
+          />
         </View>
         <View aria-hidden style={styles.week}>
           {weekdays.map(date => (
-            <AppText key={date} variant="small" color="textSecondary" align="center" style={styles.fill}>
+            <AppText
+              key={date}
+              variant="small"
+              color="textSecondary"
+              align="center"
+              style={styles.fill}
+            >
               {formatDate(date, 'weekdayInitial')}
             </AppText>
           ))}
@@ -51,7 +71,13 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
           <View key={weekIndex} style={styles.week}>
             {week.map((date, dayIndex) => (
               <View key={dayIndex} style={styles.fill}>
-                {date && <CalendarDay date={date} isToday={date === range.lastDate} distanceM={days.find(day => day.startDate === date)?.distanceM ?? null} />}
+                {date && (
+                  <CalendarDay
+                    date={date}
+                    isToday={date === range.lastDate}
+                    distanceM={days.find(day => day.startDate === date)?.distanceM ?? null}
+                  />
+                )}
               </View>
             ))}
           </View>
@@ -63,7 +89,12 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   week: { flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },
 });

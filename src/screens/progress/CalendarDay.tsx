@@ -18,14 +18,28 @@ export function CalendarDay({ date, isToday, distanceM }: CalendarDayProps): Rea
   const hasWorkout = distanceM !== null;
   const dateText = formatDate(date, 'weekdayDayMonth');
   return (
-    <View accessible role="img" aria-label={hasWorkout ? `${dateText}: ${formatDistance(distanceM)}` : dateText} style={[styles.day, hasWorkout && styles.trainingDay, isToday && styles.today]}>
-      <NumberText value={String(parseLocalDate(date).date())} size={17} color={hasWorkout ? 'onAccent' : 'textSecondary'} />
+    <View
+      accessible
+      role="img"
+      aria-label={hasWorkout ? `${dateText}: ${formatDistance(distanceM)}` : dateText}
+      style={[styles.day, hasWorkout && styles.trainingDay, isToday && styles.today]}
+    >
+      <NumberText
+        value={String(parseLocalDate(date).date())}
+        size={17}
+        color={hasWorkout ? 'onAccent' : 'textSecondary'}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  day: { minHeight: 38, alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
+  day: {
+    minHeight: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
   trainingDay: { backgroundColor: colors.accent },
   today: { borderWidth: 2, borderColor: colors.textPrimary },
 }));

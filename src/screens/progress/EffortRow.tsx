@@ -16,7 +16,14 @@ interface EffortRowProps {
   onPress(): void;
 }
 
-export function EffortRow({ effort, title, detail, resultTone, action, onPress }: EffortRowProps): ReactElement {
+export function EffortRow({
+  effort,
+  title,
+  detail,
+  resultTone,
+  action,
+  onPress,
+}: EffortRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatResult } = useEffortFormat();
   return (

@@ -16,7 +16,12 @@ export function LifetimeCard({ months }: LifetimeCardProps): ReactElement {
   return (
     <HeroCard>
       <Label color="textPrimary">{t('progress.lifetime')}</Label>
-      <NumberText value={formatNumber(total.distanceM)} unit={t('common.units.m')} unitColor="textPrimary" size={38} />
+      <NumberText
+        value={formatNumber(total.distanceM)}
+        unit={t('common.units.m')}
+        unitColor="textPrimary"
+        size={38}
+      />
       <VolumeCaption volume={total} color="textPrimary" />
     </HeroCard>
   );

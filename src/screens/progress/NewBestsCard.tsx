@@ -20,7 +20,9 @@ export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | nul
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatLength, formatResult } = useEffortFormat();
-  const { data = [] } = useDatabaseQuery(['workoutBests', workout.id], database => listWorkoutBests(database, workout));
+  const { data = [] } = useDatabaseQuery(['workoutBests', workout.id], database =>
+    listWorkoutBests(database, workout),
+  );
   // A first workout is the best at every length inside it, which is no achievement.
   const bests = data.filter(({ effort, runnerUp }) => !effort.isStretch || runnerUp !== null);
   if (bests.length === 0) {
@@ -41,7 +43,9 @@ export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | nul
           key={effort.lengthId}
           effort={effort}
           title={formatLength(effort.lengthId)}
-          detail={runnerUp ? t('progress.improvement', { result: formatResult(runnerUp) }) : undefined}
+          detail={
+            runnerUp ? t('progress.improvement', { result: formatResult(runnerUp) }) : undefined
+          }
           onPress={() => navigate('Efforts', { ...scope, lengthId: effort.lengthId })}
         />
       ))}

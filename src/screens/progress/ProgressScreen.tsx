@@ -23,18 +23,29 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   const isDemo = useStore(connection, state => state.isDemo);
   const [machineType, setMachineType] = useState(connection.getState().machineType ?? 'rower');
   const scope = { machineType, isDemo };
-  const monthsQuery = useDatabaseQuery(['progress', 'months', scope], database => listMonthVolumes(database, scope));
+  const monthsQuery = useDatabaseQuery(['progress', 'months', scope], database =>
+    listMonthVolumes(database, scope),
+  );
 
   const emptyState = (
     <EmptyState icon={Trophy} title={t('progress.emptyTitle')} message={t('progress.emptyMessage')}>
       <Button label={t('progress.import')} onPress={() => navigation.navigate('Import')} />
-      <Button variant="secondary" label={t('home.exercises')} onPress={() => navigation.navigate('Exercises')} />
+      <Button
+        variant="secondary"
+        label={t('home.exercises')}
+        onPress={() => navigation.navigate('Exercises')}
+      />
     </EmptyState>
   );
 
   return (
     <Screen title={t('home.progress')} onBack={navigation.goBack}>
-      <SegmentedControl label={t('progress.machine')} options={MACHINE_TYPES.map(value => ({ value, label: getMachineName(value) }))} value={machineType} onChange={setMachineType} />
+      <SegmentedControl<typeof machineType>
+        label={t('progress.machine')}
+        options={MACHINE_TYPES.map(value => ({ value, label: getMachineName(value) }))}
+        value={machineType}
+        onChange={setMachineType}
+      />
       {isDemo && <Banner tone="warning" icon={Play} title={t('progress.demoNotice')} />}
       <QueryState query={monthsQuery}>
         {months =>

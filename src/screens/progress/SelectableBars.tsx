@@ -8,7 +8,11 @@ interface SelectableBarsProps extends Pick<ComponentProps<typeof BarChart>, 'lab
 }
 
 /** A bar chart in which a touch or a drag selects the bar under the finger. */
-export function SelectableBars({ selectedIndex, onSelect, ...chartProps }: SelectableBarsProps): ReactElement {
+export function SelectableBars({
+  selectedIndex,
+  onSelect,
+  ...chartProps
+}: SelectableBarsProps): ReactElement {
   const [width, setWidth] = useState(0);
 
   function selectBar(event: GestureResponderEvent): void {

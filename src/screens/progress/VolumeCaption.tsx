@@ -11,7 +11,10 @@ interface VolumeCaptionProps {
 }
 
 /** The workout count and time that go under a distance. */
-export function VolumeCaption({ volume, color = 'textSecondary' }: VolumeCaptionProps): ReactElement {
+export function VolumeCaption({
+  volume,
+  color = 'textSecondary',
+}: VolumeCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { formatLongDuration } = useFormat();
   const workouts = t('progress.workoutCount', { count: volume.workoutCount });

@@ -5,7 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Label, NumberText, SegmentedControl } from '../../components';
 import type { VolumeScope } from '../../db/volumes';
 import { parseLocalDate } from '../../domain/localTime';
-import { sumVolumesByBucket, VOLUME_PERIODS, type DatedVolume, type VolumePeriod } from '../../domain/volume';
+import {
+  sumVolumesByBucket,
+  VOLUME_PERIODS,
+  type DatedVolume,
+  type VolumePeriod,
+} from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
@@ -28,7 +33,8 @@ export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
   const [metric, setMetric] = useState<keyof typeof METRIC_FIELDS>('distance');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const range = useRecentRange(period, BAR_COUNTS[period]);
-  const days = useDayVolumes(scope, { ...range, period: 'week', count: BAR_COUNTS.week }).data ?? [];
+  const days =
+    useDayVolumes(scope, { ...range, period: 'week', count: BAR_COUNTS.week }).data ?? [];
 
   const buckets = sumVolumesByBucket(period === 'week' ? days : months, range);
   const lastIndex = buckets.length - 1;
@@ -58,7 +64,11 @@ export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
       />
       <View style={styles.readout}>
         <View aria-live="polite" style={styles.figures}>
-          <Label>{shownIndex === lastIndex ? t(`progress.currentPeriods.${period}`) : formatPeriod(shown)}</Label>
+          <Label>
+            {shownIndex === lastIndex
+              ? t(`progress.currentPeriods.${period}`)
+              : formatPeriod(shown)}
+          </Label>
           <NumberText value={formatNumber(shown.distanceM)} unit={t('common.units.m')} size={38} />
           <VolumeCaption volume={shown} />
         </View>
@@ -86,6 +96,11 @@ export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  readout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  readout: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   figures: { flexShrink: 1, gap: 2 },
 });

@@ -13,8 +13,12 @@ export function useEffortFormat(): EffortFormatter {
   const { formatDistance, formatDuration, formatGoal } = useFormat();
   return {
     formatLength: lengthId =>
-      lengthId === 'halfMarathon' || lengthId === 'marathon' ? t(`progress.lengths.${lengthId}`) : formatGoal(EFFORT_LENGTHS[lengthId]),
+      lengthId === 'halfMarathon' || lengthId === 'marathon'
+        ? t(`progress.lengths.${lengthId}`)
+        : formatGoal(EFFORT_LENGTHS[lengthId]),
     formatResult: ({ lengthId, timeTenths, distanceM }) =>
-      EFFORT_LENGTHS[lengthId].type === 'distance' ? formatDuration(timeTenths) : formatDistance(distanceM),
+      EFFORT_LENGTHS[lengthId].type === 'distance'
+        ? formatDuration(timeTenths)
+        : formatDistance(distanceM),
   };
 }
