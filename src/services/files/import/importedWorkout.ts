@@ -1,0 +1,143 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import { EFFORT_LENGTHS } from '../../../domain/efforts';
+import { computePaceTenths, computeWatts } from '../../../domain/pace';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  type WorkoutData,
+  type WorkoutStructure,
+} from '../../../domain/workout';
+import { MAX_DISTANCE_M, MAX_TIME_TENTHS } from '../../../domain/workoutSchema';
+import { ZONE_COUNT } from '../../../domain/zones';
+import { getIsoTimestamp, type Clock } from '../../platform/Clock';
+import type { ReadContext } from './ParsedFile';
+
+/** Changing it changes the id of every imported workout, and so breaks duplicate detection. */
+const ID_NAMESPACE = '6f1c0b52-7a43-4d5e-9a0c-3c1f5d8e2b74';
+const EARLIEST_START = '1980';
+const LATEST_START = '2100';
+/** The bike's record is about 20 m/s. */
+const SPEED_RANGE_MPS = { min: 0.05, max: 25 };
+const ROUND_DISTANCE_M = 250;
+const ROUND_TIME_TENTHS = 300;
+export const MS_PER_MINUTE = 60_000;
+
+export type Start = Pick<WorkoutData, 'startedAt' | 'timeZone' | 'utcOffsetMinutes'>;
+type Totals = Pick<WorkoutData, 'totalTimeTenths' | 'distanceM'>;
+export type ImportedFields = Start &
+  Totals &
+  Pick<WorkoutData, 'machineType' | 'source' | 'structure'> &
+  Partial<WorkoutData>;
+
+/** Returns the same UUID for the same `identity`, on every phone. */
+export function createImportId(identity: string): string {
+  return createNameBasedUuid(identity, ID_NAMESPACE);
+}
+
+/** Places an instant in the phone's time zone, unless the file states another offset. */
+export function resolveInstant(clock: Clock, epochMs: number, statedOffset?: number): Start {
+  const phoneOffset = clock.getUtcOffsetMinutes(epochMs);
+  const utcOffsetMinutes = statedOffset ?? phoneOffset;
+  return {
+    startedAt: new Date(epochMs).toISOString(),
+    // An offset does not identify a zone, so the name is the phone's only where the two agree.
+    timeZone: utcOffsetMinutes === phoneOffset ? clock.getTimeZone() : 'UTC',
+    utcOffsetMinutes,
+  };
+}
+
+/** Like `resolveInstant`, for a wall-clock time that is given as if it were UTC. */
+export function resolveWallClock(clock: Clock, wallClockMs: number, statedOffset?: number): Start {
+  const estimateMs = wallClockMs - clock.getUtcOffsetMinutes(wallClockMs) * MS_PER_MINUTE;
+  const offset = statedOffset ?? clock.getUtcOffsetMinutes(estimateMs);
+  return resolveInstant(clock, wallClockMs - offset * MS_PER_MINUTE, offset);
+}
+
+/** A continuous piece that ends exactly on a round distance or time was set to it. */
+export function inferStructure({ totalTimeTenths, distanceM }: Totals): WorkoutStructure {
+  const isStandardDistance = Object.values(EFFORT_LENGTHS).some(
+    goal => goal.type === 'distance' && goal.value === distanceM,
+  );
+  if (isStandardDistance || distanceM % ROUND_DISTANCE_M === 0) {
+    return 'distance';
+  }
+  return totalTimeTenths % ROUND_TIME_TENTHS === 0 ? 'time' : 'open';
+}
+
+export function isPlausibleWorkout(workout: WorkoutData): boolean {
+  const speedMps = (workout.distanceM * 10) / workout.totalTimeTenths;
+  return (
+    speedMps >= SPEED_RANGE_MPS.min &&
+    speedMps <= SPEED_RANGE_MPS.max &&
+    workout.totalTimeTenths + workout.restTimeTenths <= MAX_TIME_TENTHS &&
+    workout.distanceM + workout.restDistanceM <= MAX_DISTANCE_M &&
+    workout.startedAt >= EARLIEST_START &&
+    workout.startedAt < LATEST_START
+  );
+}
+
+/** Rounds a reading, and returns null if it is absent, 0 or above `max`. */
+export function normalizeReading(value: number | null | undefined, max: number): number | null {
+  const rounded = Math.round(value ?? 0);
+  return rounded > 0 && rounded <= max ? rounded : null;
+}
+
+export const READING_LIMITS = {
+  pace500Tenths: 36_000,
+  watts: 5000,
+  hr: 254,
+  /** Files have spikes up to 254. */
+  spm: { rower: 120, ski: 120, bike: 200 },
+  dragFactor: 999,
+  count: 10_000_000,
+};
+
+function cleanText(text: string, maxLength: number): string {
+  const cleaned = text.replaceAll('\0', '').trim();
+  return cleaned.length <= maxLength ? cleaned : [...cleaned].slice(0, maxLength).join('');
+}
+
+/** Completes what a file states to a workout; pace and power follow from the totals. */
+export function createImportedWorkout(
+  fields: ImportedFields,
+  { clock, zones }: Pick<ReadContext, 'clock' | 'zones'>,
+): WorkoutData {
+  const { startedAt, totalTimeTenths, distanceM, machineType, externalId = null } = fields;
+  const identity =
+    externalId === null ? `${startedAt}/${totalTimeTenths}/${distanceM}` : `logbook/${externalId}`;
+  return {
+    id: fields.id ?? createImportId(identity),
+    startedAt,
+    timeZone: cleanText(fields.timeZone, MAX_NAME_LENGTH),
+    utcOffsetMinutes: fields.utcOffsetMinutes,
+    hasTimeOfDay: fields.hasTimeOfDay ?? true,
+    machineType,
+    machineModelCode: null,
+    kind: fields.kind ?? (fields.structure === 'intervals' ? 'intervals' : 'free'),
+    structure: fields.structure,
+    source: fields.source,
+    externalId,
+    includesRest: fields.includesRest ?? false,
+    planId: null,
+    ghost: null,
+    name: cleanText(fields.name ?? '', MAX_NAME_LENGTH),
+    note: cleanText(fields.note ?? '', MAX_NOTE_LENGTH),
+    totalTimeTenths,
+    distanceM,
+    restTimeTenths: fields.restTimeTenths ?? 0,
+    restDistanceM: fields.restDistanceM ?? 0,
+    strokeCount: normalizeReading(fields.strokeCount, READING_LIMITS.count),
+    calories: normalizeReading(fields.calories, READING_LIMITS.count),
+    avgPace500Tenths: computePaceTenths(totalTimeTenths, distanceM),
+    avgWatts: computeWatts(totalTimeTenths, distanceM, machineType),
+    avgSpm: normalizeReading(fields.avgSpm, READING_LIMITS.spm[machineType]),
+    avgHr: normalizeReading(fields.avgHr, READING_LIMITS.hr),
+    maxHr: normalizeReading(fields.maxHr, READING_LIMITS.hr),
+    dragFactor: normalizeReading(fields.dragFactor, READING_LIMITS.dragFactor),
+    zoneSeconds: fields.zoneSeconds ?? new Array(ZONE_COUNT).fill(0),
+    zoneMaxHr: zones.maxHr,
+    zoneThresholdsPct: [...zones.zoneThresholdsPct],
+    state: fields.state ?? 'complete',
+    updatedAt: getIsoTimestamp(clock),
+  };
+}

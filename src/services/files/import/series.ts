@@ -1,0 +1,151 @@
+import { mean } from 'd3-array';
+import { fillSplitHeartRates } from '../../../domain/heartRateTotals';
+import { computePaceTenths, computeWatts, convertWattsToPace500Tenths } from '../../../domain/pace';
+import { getMaxSampleGapTenths } from '../../../domain/samples';
+import type { MachineType, Sample, Split, WorkoutDetail } from '../../../domain/workout';
+import { MAX_TIME_TENTHS } from '../../../domain/workoutSchema';
+import type { Lap, Readings, TrackPoint } from '../laps';
+import { normalizeReading, READING_LIMITS } from './importedWorkout';
+
+export const MAX_IMPORT_GAP_TENTHS = getMaxSampleGapTenths('tcx');
+/** How far a point may lie beyond the end of its lap before it counts as a spike. */
+const MAX_OVERSHOOT_DM = 500;
+/** Timestamps are whole seconds. */
+const TIMESTAMP_TOLERANCE_TENTHS = 10;
+
+export type Series = Pick<WorkoutDetail, 'splits' | 'samples'>;
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
+/** Removes impossible readings, and derives pace from power or power from pace. */
+function normalizeReadings(point: Readings, machineType: MachineType): Readings {
+  const pace = normalizeReading(point.pace500Tenths, READING_LIMITS.pace500Tenths);
+  const watts = normalizeReading(
+    point.watts ?? (pace && computeWatts(pace, 500, machineType)),
+    READING_LIMITS.watts,
+  );
+  return {
+    pace500Tenths: pace ?? (watts && Math.round(convertWattsToPace500Tenths(watts, machineType))),
+    watts,
+    spm: normalizeReading(point.spm, READING_LIMITS.spm[machineType]),
+    hr: normalizeReading(point.hr, READING_LIMITS.hr),
+  };
+}
+
+/**
+ * Returns the work time of each point since the start of `lap`. Timestamps that span more than
+ * the lap's time contain pauses: the excess is taken from gaps and standstills, and what remains
+ * from all steps alike, so that no stretch appears much faster than it was.
+ */
+function computeLapTimes({ points, startOffsetTenths, timeTenths }: Lap): number[] {
+  let excessTenths = (points.at(-1)?.offsetTenths ?? 0) - startOffsetTenths - timeTenths;
+  let pausedTenths = 0;
+  const times = points.map((point, index) => {
+    const previous: TrackPoint | undefined = points[index - 1];
+    const stepTenths = point.offsetTenths - (previous?.offsetTenths ?? startOffsetTenths);
+    const isPause = stepTenths > MAX_IMPORT_GAP_TENTHS || point.distanceDm === previous?.distanceDm;
+    if (isPause && excessTenths > TIMESTAMP_TOLERANCE_TENTHS && stepTenths > 0) {
+      const removedTenths = Math.min(excessTenths, stepTenths);
+      pausedTenths += removedTenths;
+      excessTenths -= removedTenths;
+    }
+    return point.offsetTenths - startOffsetTenths - pausedTenths;
+  });
+  const scale =
+    excessTenths > TIMESTAMP_TOLERANCE_TENTHS ? timeTenths / (timeTenths + excessTenths) : 1;
+  return points.map((point, index) => point.lapTimeTenths ?? Math.round(times[index] * scale));
+}
+
+function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
+  const samples: Sample[] = [];
+  let intervalIndex = -1;
+  let offsetTenths = 0;
+  let elapsedTenths = 0;
+  let distanceDm = 0;
+
+  for (const lap of laps) {
+    intervalIndex += lap.isRest ? 0 : 1;
+    const lapTimes = computeLapTimes(lap);
+    const lapStart = { elapsedTenths, distanceDm };
+    const lapDistanceDm = lap.isRest ? 0 : Math.round(lap.distanceM * 10);
+    const endTenths = lapStart.elapsedTenths + (lap.isRest ? 0 : lap.timeTenths);
+    const endDm = lapStart.distanceDm + lapDistanceDm;
+
+    lap.points.forEach((point, index) => {
+      const readings = normalizeReadings(point, machineType);
+      if ((readings.pace500Tenths ?? readings.spm ?? readings.hr) === null) {
+        return;
+      }
+      offsetTenths = clampValue(point.offsetTenths, offsetTenths, MAX_TIME_TENTHS);
+      elapsedTenths = clampValue(
+        lapStart.elapsedTenths + lapTimes[index],
+        elapsedTenths,
+        endTenths,
+      );
+      if (point.distanceDm <= lapDistanceDm + MAX_OVERSHOOT_DM) {
+        distanceDm = clampValue(lapStart.distanceDm + point.distanceDm, distanceDm, endDm);
+      }
+      samples.push({
+        offsetTenths,
+        elapsedTenths,
+        distanceDm,
+        intervalIndex: Math.max(intervalIndex, 0),
+        isRest: lap.isRest,
+        isStroke: point.isStroke,
+        pace500Tenths: readings.pace500Tenths,
+        watts: readings.watts,
+        spm: readings.spm,
+        hr: readings.hr,
+        ghostGapDm: null,
+      });
+    });
+    elapsedTenths = endTenths;
+    distanceDm = endDm;
+  }
+  return samples;
+}
+
+/** Returns the mean of the stroke rates that are not spikes. */
+export function computeMeanSpm(points: Readings[], machineType: MachineType): number | null {
+  const limit = READING_LIMITS.spm[machineType];
+  return normalizeReading(
+    mean(points, point => normalizeReading(point.spm, limit)),
+    limit,
+  );
+}
+
+function buildSplit(lap: Lap, index: number, machineType: MachineType): Split {
+  const { isRest, role, timeTenths } = lap;
+  const distanceM = Math.round(lap.distanceM);
+  const spm = normalizeReading(lap.spm, READING_LIMITS.spm[machineType]);
+  return {
+    index,
+    isRest,
+    role,
+    timeTenths,
+    distanceM,
+    avgPace500Tenths: isRest ? null : computePaceTenths(timeTenths, distanceM),
+    avgWatts: isRest
+      ? null
+      : normalizeReading(computeWatts(timeTenths, distanceM, machineType), READING_LIMITS.watts),
+    spm: isRest ? null : (spm ?? computeMeanSpm(lap.points, machineType)),
+    hr: normalizeReading(lap.hr, READING_LIMITS.hr),
+    targetType: null,
+    targetValue: null,
+    isTargetMet: null,
+  };
+}
+
+/** Converts laps to splits and to samples whose offset, time and distance never decrease. */
+export function buildSeries(laps: Lap[], machineType: MachineType, isIntervals: boolean): Series {
+  const samples = buildSamples(laps, machineType);
+  const splits = laps.map((lap, index) => buildSplit(lap, index, machineType));
+  if (!isIntervals) {
+    samples.forEach(sample => {
+      sample.intervalIndex = 0;
+    });
+  }
+  return { splits: fillSplitHeartRates(splits, samples, MAX_IMPORT_GAP_TENTHS), samples };
+}

@@ -1,0 +1,109 @@
+import { SaxesParser } from 'saxes';
+import type { PickedFile } from '../../platform/FileAccess';
+import type { Checkpoint } from '../checkpoint';
+import { FileError } from '../FileError';
+import { forEachTextChunk } from '../fileReading';
+
+const MAX_DEPTH = 32;
+
+/** The text of each leaf element or attribute, by local name. */
+export type TcxValues = Partial<Record<string, string>>;
+
+export interface TcxLap {
+  values: TcxValues;
+  points: TcxValues[];
+}
+
+export interface TcxActivity {
+  values: TcxValues;
+  laps: TcxLap[];
+}
+
+/** `Value` and `Name` say nothing by themselves, so they are stored under their parent's name. */
+const GENERIC_ELEMENTS = ['Value', 'Name'];
+
+function getLocalName(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/**
+ * Collects the activities of a TCX file. Elements are matched by local name and in any order,
+ * because the Logbook's files are not schema-valid and their namespaces vary.
+ */
+export async function readTcxActivities(
+  file: PickedFile,
+  checkpoint: Checkpoint,
+): Promise<TcxActivity[]> {
+  const activities: TcxActivity[] = [];
+  // For each open element, its name and the activity, lap or point that it belongs to.
+  const names: string[] = [];
+  const owners: TcxValues[] = [];
+  let text = '';
+
+  function findOwner(name: string, attributes: Record<string, string>): TcxValues {
+    const activity = activities.at(-1);
+    const lap = activity?.laps.at(-1);
+    if (name === 'Trackpoint' && lap && names.includes('Lap')) {
+      const point = {};
+      lap.points.push(point);
+      return point;
+    }
+    if (name === 'Lap' && activity && names.at(-1) === 'Activity') {
+      const values = { StartTime: attributes.StartTime?.trim() };
+      activity.laps.push({ values, points: [] });
+      return values;
+    }
+    if (name === 'Activity') {
+      const values = { Sport: attributes.Sport };
+      activities.push({ values, laps: [] });
+      return values;
+    }
+    return owners[owners.length - 1] ?? {};
+  }
+
+  function appendText(content: string): void {
+    text += content;
+  }
+
+  const parser = new SaxesParser();
+  parser.on('error', error => {
+    throw new FileError('damaged', `The XML is not well-formed: ${error.message}`);
+  });
+  parser.on('doctype', doctype => {
+    if (doctype.includes('<!ENTITY')) {
+      throw new FileError('entityDeclaration', 'The XML declares entities');
+    }
+  });
+  parser.on('opentag', tag => {
+    const name = getLocalName(tag.name);
+    if (names.length === 0 && name !== 'TrainingCenterDatabase') {
+      throw new FileError('unknownFormat', 'The root element is not TrainingCenterDatabase');
+    }
+    if (names.length >= MAX_DEPTH) {
+      throw new FileError('damaged', `The XML is nested more than ${MAX_DEPTH} elements deep`);
+    }
+    owners.push(findOwner(name, tag.attributes));
+    names.push(name);
+    text = '';
+  });
+  parser.on('text', appendText);
+  parser.on('cdata', appendText);
+  parser.on('closetag', () => {
+    const name = names.pop() ?? '';
+    const owner = owners.pop() ?? {};
+    const value = text.trim();
+    if (value !== '') {
+      owner[GENERIC_ELEMENTS.includes(name) ? names[names.length - 1] : name] = value;
+    }
+    text = '';
+  });
+
+  let isFirstChunk = true;
+  await forEachTextChunk(file, checkpoint, chunk => {
+    // Strava's files have spaces before the XML declaration, which XML forbids.
+    parser.write(isFirstChunk ? chunk.trimStart() : chunk);
+    isFirstChunk = false;
+  });
+  parser.close();
+  return activities;
+}
