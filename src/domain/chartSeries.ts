@@ -1,3 +1,5 @@
+import { greatest, least } from 'd3-array';
+
 export interface ChartPoint {
   /** Seconds since the start of the workout. */
   x: number;
@@ -7,58 +9,40 @@ export interface ChartPoint {
 
 export type ChartSeries = ChartPoint[];
 
-/** The lowest and the highest point of a span of time; both are null points if it has no value. */
-interface Bucket {
-  low: ChartPoint;
-  high: ChartPoint;
-}
-
+/** A series that keeps only the lowest and the highest point of each `bucketWidth` seconds. */
 export interface BoundedSeries {
   bucketWidth: number;
-  buckets: Bucket[];
+  points: ChartSeries;
 }
 
-export const MAX_BUCKET_COUNT = 120;
-export const EMPTY_BOUNDED_SERIES: BoundedSeries = { bucketWidth: 1, buckets: [] };
+export const MAX_CHART_POINT_COUNT = 240;
+export const EMPTY_BOUNDED_SERIES: BoundedSeries = { bucketWidth: 1, points: [] };
 
-function mergeBuckets(first: Bucket, second: Bucket): Bucket {
-  return {
-    low: (second.low.y ?? Infinity) < (first.low.y ?? Infinity) ? second.low : first.low,
-    high: (second.high.y ?? -Infinity) > (first.high.y ?? -Infinity) ? second.high : first.high,
-  };
+/** Returns the lowest and the highest of `bucket` in their order, or its first if all are null. */
+function selectExtremes(bucket: ChartSeries): ChartSeries {
+  const measured = bucket.filter(point => point.y !== null);
+  const extremes = [least(measured, point => point.y), greatest(measured, point => point.y)];
+  return measured.length > 0 ? measured.filter(point => extremes.includes(point)) : [bucket[0]];
 }
 
-function pushBucket(buckets: Bucket[], bucket: Bucket, bucketWidth: number): void {
-  const last = buckets.at(-1);
-  if (last && Math.floor(last.low.x / bucketWidth) === Math.floor(bucket.low.x / bucketWidth)) {
-    buckets[buckets.length - 1] = mergeBuckets(last, bucket);
-  } else {
-    buckets.push(bucket);
-  }
+function pushPoint(points: ChartSeries, point: ChartPoint, bucketWidth: number): void {
+  const bucketStart = Math.floor(point.x / bucketWidth) * bucketWidth;
+  const bucket = points.slice(-2).filter(other => other.x >= bucketStart);
+  points.splice(points.length - bucket.length, bucket.length, ...selectExtremes([...bucket, point]));
 }
 
 /** Adds `point`, whose `x` must not decrease. The bucket width doubles to keep the size bounded. */
 export function appendChartPoint(series: BoundedSeries, point: ChartPoint): BoundedSeries {
   let { bucketWidth } = series;
-  let buckets = [...series.buckets];
-  pushBucket(buckets, { low: point, high: point }, bucketWidth);
-  while (buckets.length > MAX_BUCKET_COUNT) {
-    const widerBuckets: Bucket[] = [];
+  let points = series.points.slice();
+  pushPoint(points, point, bucketWidth);
+  while (points.length > MAX_CHART_POINT_COUNT) {
+    const narrowPoints = points;
     bucketWidth *= 2;
-    for (const bucket of buckets) {
-      pushBucket(widerBuckets, bucket, bucketWidth);
+    points = [];
+    for (const narrowPoint of narrowPoints) {
+      pushPoint(points, narrowPoint, bucketWidth);
     }
-    buckets = widerBuckets;
   }
-  return { bucketWidth, buckets };
-}
-
-/** Returns at most two points for each bucket, in the order of time. */
-export function getChartPoints({ buckets }: BoundedSeries): ChartSeries {
-  return buckets.flatMap(({ low, high }) => {
-    if (low === high) {
-      return [low];
-    }
-    return low.x <= high.x ? [low, high] : [high, low];
-  });
+  return { bucketWidth, points };
 }

@@ -1,8 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Exercise, Goal } from '../domain/exercise';
+import { createCuePlayer } from '../services/audio/cuePlayer';
+import type { ConnectionEvent } from '../services/monitor/connectionTypes';
+import { createBackgroundActivity } from '../services/recording/backgroundActivity';
 import { INITIAL_LIVE_STATE, type LiveState } from '../services/recording/LiveState';
+import { buildLiveView } from '../services/recording/liveView';
+import {
+  createRecorder,
+  type RecorderNotice,
+  type RecorderSnapshot,
+} from '../services/recording/recorder';
 import type { ConnectionStore } from './connectionStore';
 import type { StoreDependencies } from './StoreDependencies';
+
+const DEFAULT_SPLIT_STEP: Goal = { type: 'distance', value: 500 };
 
 export interface LiveStore extends StoreApi<LiveState> {
   /** Applies `exercise` to the next workout, if the monitor's workout is that exercise. */
@@ -16,22 +27,86 @@ export interface LiveStore extends StoreApi<LiveState> {
   dispose(): void;
 }
 
+/** Records what `connection` delivers, plays its cues and publishes it for display. */
 export async function createLiveStore(
-  _dependencies: StoreDependencies,
-  _connection: ConnectionStore,
+  { services, database, settings, i18n }: StoreDependencies,
+  connection: ConnectionStore,
 ): Promise<LiveStore> {
+  const { clock, audioPlayer, haptics } = services;
   const store = createStore<LiveState>(() => INITIAL_LIVE_STATE);
+  let splitStep = DEFAULT_SPLIT_STEP;
+
+  function publish(snapshot: RecorderSnapshot, notice: RecorderNotice = {}): void {
+    const previous = store.getState();
+    const { isStatusOverdue, machineType } = connection.getState();
+    const context = {
+      nowMs: clock.getMonotonicMs(),
+      zones: settings.getState(),
+      splitStep,
+      isStatusOverdue,
+      machineType: machineType ?? previous.machineType,
+    };
+    const view = buildLiveView(snapshot, context, previous);
+    const forceCurves = view.workoutId === previous.workoutId ? previous.forceCurves : null;
+    store.setState({ ...view, forceCurves, ...notice });
+  }
+
+  const recorder = await createRecorder({
+    database,
+    clock,
+    getZoneSettings: settings.getState,
+    getSource: () => {
+      const { monitor, isDemo } = connection.getState();
+      return { monitorId: monitor?.id ?? '', isDemo };
+    },
+    onChange: publish,
+  });
+
+  function republish(): void {
+    publish(recorder.getSnapshot());
+  }
+
+  function handleEvent(event: ConnectionEvent): void {
+    if (event.type === 'forceCurve') {
+      const previous = store.getState().forceCurves?.current ?? null;
+      store.setState({ forceCurves: { current: event.forcesN, previous } });
+    } else {
+      recorder.handleEvent(event);
+    }
+  }
+
+  const backgroundActivity = createBackgroundActivity(services.backgroundService, () => ({
+    channelName: i18n.t('recording.noticeChannel'),
+    title: i18n.t('recording.noticeTitle'),
+    body: i18n.t('recording.noticeBody'),
+  }));
+  const isZoneBeepEnabled = (): boolean => settings.getState().zoneBeep;
+  const subscriptions = [
+    store.subscribe(createCuePlayer({ audioPlayer, haptics, clock, isZoneBeepEnabled })),
+    store.subscribe(backgroundActivity.update),
+    settings.subscribe(republish),
+    connection.subscribeToEvents(handleEvent),
+    connection.subscribe(({ isStatusOverdue }) => isStatusOverdue && republish()),
+  ];
+
   return {
     ...store,
-    armExercise: exercise => store.setState({ exercise }),
-    endWorkout: async () => null,
-    setSplitStep: () => undefined,
+    armExercise: recorder.armExercise,
+    endWorkout: () => recorder.endWorkout(connection.terminateWorkout()),
+    setSplitStep: step => {
+      splitStep = step;
+      republish();
+    },
     clearWorkoutNotices: () =>
       store.setState({
         finishedWorkoutId: null,
         recoveredWorkoutId: null,
         reopenedWorkoutId: null,
       }),
-    dispose: () => undefined,
+    dispose: () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      recorder.dispose();
+      backgroundActivity.stop();
+    },
   };
 }

@@ -30,7 +30,8 @@ export function sampleStatus(state: WorkoutState, offsetMs: number): WorkoutStat
     : state;
 }
 
-function acceptStatus(previous: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
+/** Advances the workout to a status that belongs to it, and samples it. */
+export function acceptStatus(previous: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
   const state = advanceToStatus(previous, status, offsetMs);
   if (isActivePhase(status.phase)) {
     const { summary } = state;

@@ -1,0 +1,268 @@
+import { buildDeleteCheckpoint } from '../../db/recordingCheckpoints';
+import type { SqlDatabase } from '../../db/SqlDatabase';
+import type { Exercise } from '../../domain/exercise';
+import type { WorkoutData } from '../../domain/workout';
+import type { ZoneSettings } from '../../domain/zones';
+import type { ConnectionEvent, DisconnectReason } from '../monitor/connectionTypes';
+import type { MonitorStatus, MonitorStroke } from '../monitor/monitorEvents';
+import { getIsoTimestamp, type CancelTimer, type Clock } from '../platform/Clock';
+import { getMatchingExercise, updateArmedExercise, type ArmedExercise } from './exerciseArming';
+import type { LiveState } from './LiveState';
+import {
+  applyEvent,
+  getOffsetMs,
+  startRecording,
+  type Recording,
+  type RecordingSource,
+} from './Recording';
+import { buildRecordingTransaction } from './recordingTransactions';
+import { loadContinuableRecording, recoverOpenWorkouts } from './recovery';
+import { isResultFinal, RESULT_TIMEOUT_MS, type WorkoutEvent } from './reducer/workoutReducer';
+import { tryReopenRecording } from './reopening';
+import { isWorkoutStarting, type TimedStatus } from './startDetection';
+import { createWriteQueue } from './writeQueue';
+
+/** With a status at least every second, no two writes are more than a second apart. */
+const MIN_WRITE_INTERVAL_MS = 500;
+
+export type RecorderNotice = Partial<
+  Pick<LiveState, 'isSaveFailing' | 'finishedWorkoutId' | 'recoveredWorkoutId' | 'reopenedWorkoutId'>
+>;
+
+export interface RecorderOptions {
+  database: SqlDatabase;
+  clock: Clock;
+  getZoneSettings(): ZoneSettings;
+  getSource(): RecordingSource;
+  /** Called after each change of the snapshot, with the notices that are new. */
+  onChange(snapshot: RecorderSnapshot, notice: RecorderNotice): void;
+}
+
+export interface RecorderSnapshot {
+  /** The open recording, or a closed one until its final write is committed. */
+  recording: Recording | null;
+  isClosed: boolean;
+  /** The latest status; null while the link is down. */
+  status: MonitorStatus | null;
+  /** The armed exercise, if the monitor is ready to run it. */
+  readyExercise: Exercise | null;
+}
+
+export interface Recorder {
+  getSnapshot(): RecorderSnapshot;
+  handleEvent(event: ConnectionEvent): void;
+  armExercise(exercise: Exercise): void;
+  /**
+   * Closes the workout once the monitor has ended it, or without the monitor if `termination`
+   * fails or has no effect. Resolves when it is stored: to its id, or null if it has no distance.
+   */
+  endWorkout(termination: Promise<void>): Promise<string | null>;
+  dispose(): void;
+}
+
+/** Recovers what the last launch left open, then turns connection events into stored workouts. */
+export async function createRecorder(options: RecorderOptions): Promise<Recorder> {
+  const { database, clock } = options;
+  let open: Recording | null = null;
+  /** The last closed recording, while the monitor may still be in its piece. */
+  let continuable: Recording | null = null;
+  let unstored: Recording | null = null;
+  let latest: TimedStatus | null = null;
+  let precedingStroke: MonitorStroke | null = null;
+  let armed: ArmedExercise | null = null;
+  let lastWriteMs = -Infinity;
+  let cancelEndTimer: CancelTimer | null = null;
+  const endRequests = new Map<Recording, ((workoutId: string | null) => void)[]>();
+  const queue = createWriteQueue(database, clock, isSaveFailing => publish({ isSaveFailing }));
+
+  function getSnapshot(): RecorderSnapshot {
+    const status = latest?.status ?? null;
+    const readyExercise = getMatchingExercise(armed, status);
+    return { recording: open ?? unstored, isClosed: open === null, status, readyExercise };
+  }
+
+  function publish(notice: RecorderNotice = {}): void {
+    options.onChange(getSnapshot(), notice);
+  }
+
+  function write(recording: Recording, state: WorkoutData['state'], onStored?: () => void): void {
+    lastWriteMs = clock.getMonotonicMs();
+    void queue.enqueue(recording.header.id, () => {
+      const context = { state, zones: options.getZoneSettings(), updatedAt: getIsoTimestamp(clock) };
+      const { statements, onCommit } = buildRecordingTransaction(recording, context);
+      return {
+        statements,
+        onCommit: () => {
+          onCommit?.();
+          onStored?.();
+        },
+      };
+    });
+  }
+
+  function handleStored(recording: Recording): void {
+    const workoutId = recording.stored === null ? null : recording.header.id;
+    unstored = unstored === recording ? null : unstored;
+    publish(workoutId === null || open === recording ? {} : { finishedWorkoutId: workoutId });
+    endRequests.get(recording)?.forEach(resolve => resolve(workoutId));
+    endRequests.delete(recording);
+  }
+
+  /** `state` applies if neither the monitor nor the athlete has ended the workout. */
+  function close(recording: Recording, state: 'complete' | 'interrupted'): void {
+    const { end, summary, isReplaced } = recording.state;
+    const isEndedOnMonitor = end !== null || summary !== null;
+    const isEndedByAthlete = endRequests.has(recording);
+    if (isEndedOnMonitor || isReplaced) {
+      recording.continuation = null;
+    } else if (isEndedByAthlete) {
+      recording.continuation = 'ignore';
+    }
+    cancelEndTimer?.();
+    cancelEndTimer = null;
+    open = null;
+    unstored = recording;
+    continuable = recording.continuation === null ? null : recording;
+    const finalState = isEndedOnMonitor || isEndedByAthlete ? 'complete' : state;
+    write(recording, finalState, () => handleStored(recording));
+  }
+
+  function closeIfOpen(recording: Recording): void {
+    if (open === recording) {
+      close(recording, 'complete');
+      publish();
+    }
+  }
+
+  function closeOrWrite(recording: Recording): void {
+    const { state } = recording;
+    if (state.isReplaced || isResultFinal(state, getOffsetMs(recording, clock))) {
+      close(recording, 'interrupted');
+      return;
+    }
+    if (state.end === null) {
+      cancelEndTimer?.();
+      cancelEndTimer = null;
+    } else {
+      cancelEndTimer ??= clock.startTimer(() => closeIfOpen(recording), RESULT_TIMEOUT_MS);
+    }
+    if (clock.getMonotonicMs() - lastWriteMs >= MIN_WRITE_INTERVAL_MS) {
+      write(recording, 'recording');
+    }
+  }
+
+  function forgetContinuable(recording: Recording): void {
+    const { id } = recording.header;
+    recording.continuation = null;
+    continuable = null;
+    void queue.enqueue(`${id} checkpoint`, () => ({ statements: [buildDeleteCheckpoint(id)] }));
+  }
+
+  /** Returns false if `status` is not of the piece of the last closed recording. */
+  function continuePiece(recording: Recording, status: MonitorStatus): boolean {
+    if (recording.header.monitorId !== options.getSource().monitorId) {
+      return false;
+    }
+    const outcome = tryReopenRecording(recording, status, clock);
+    if (outcome === 'otherPiece') {
+      forgetContinuable(recording);
+    } else if (outcome === 'reopened') {
+      open = recording;
+      continuable = null;
+      unstored = null;
+      write(recording, 'recording');
+      closeOrWrite(recording);
+      publish({ reopenedWorkoutId: recording.header.id });
+    }
+    return outcome !== 'otherPiece';
+  }
+
+  function handleStatusWithoutRecording(previous: TimedStatus | null, current: TimedStatus): void {
+    const { status } = current;
+    armed = updateArmedExercise(armed, status);
+    if (status.progress === null || (continuable !== null && continuePiece(continuable, status))) {
+      return;
+    }
+    if (isWorkoutStarting(previous, current)) {
+      const exercise = getMatchingExercise(armed, status);
+      const source = options.getSource();
+      open = startRecording({ source, status, exercise, precedingStroke }, clock);
+      armed = null;
+      continuable = null;
+      write(open, 'recording');
+    }
+    precedingStroke = null;
+  }
+
+  function handleWorkoutEvent(event: WorkoutEvent): void {
+    const previous = latest;
+    if (event.type === 'status') {
+      latest = { status: event.status, receivedAtMs: clock.getMonotonicMs() };
+    } else if (event.type === 'linkLost') {
+      latest = null;
+      lastWriteMs = -Infinity;
+    }
+    if (open !== null) {
+      applyEvent(open, event, clock);
+      closeOrWrite(open);
+    } else if (event.type === 'status' && latest !== null) {
+      handleStatusWithoutRecording(previous, latest);
+    } else if (event.type === 'stroke') {
+      precedingStroke = event.stroke;
+    }
+  }
+
+  function handleDisconnection(reason: DisconnectReason): void {
+    latest = null;
+    armed = null;
+    if (open !== null) {
+      close(open, reason === 'inactivity' ? 'complete' : 'interrupted');
+    }
+  }
+
+  continuable = await loadContinuableRecording(database, clock);
+  await recoverOpenWorkouts(database, queue, clock, recoveredWorkoutId =>
+    publish({ recoveredWorkoutId }),
+  );
+
+  return {
+    getSnapshot,
+    handleEvent: event => {
+      if (event.type === 'disconnected') {
+        handleDisconnection(event.reason);
+      } else if (event.type !== 'connected' && event.type !== 'linkRestored') {
+        handleWorkoutEvent(event);
+      }
+      publish();
+    },
+    armExercise: exercise => {
+      armed = updateArmedExercise({ exercise, isLoaded: false }, latest?.status ?? null);
+      publish();
+    },
+    endWorkout: termination =>
+      new Promise(resolve => {
+        const recording = open ?? unstored;
+        armed = null;
+        publish();
+        const closeWithoutMonitor = (): void => {
+          if (recording?.state.end === null) {
+            closeIfOpen(recording);
+          }
+        };
+        termination.then(
+          () => recording && clock.startTimer(closeWithoutMonitor, RESULT_TIMEOUT_MS),
+          closeWithoutMonitor,
+        );
+        if (recording === null) {
+          resolve(null);
+        } else {
+          endRequests.set(recording, [...(endRequests.get(recording) ?? []), resolve]);
+        }
+      }),
+    dispose: () => {
+      open = null;
+      cancelEndTimer?.();
+      queue.dispose();
+    },
+  };
+}

@@ -1,0 +1,134 @@
+import { shallow } from 'zustand/shallow';
+import {
+  buildClearExerciseName,
+  buildDeleteCheckpoint,
+  buildDiscardRecording,
+  buildSaveCheckpoint,
+  buildSaveCheckpointExercise,
+} from '../../db/recordingCheckpoints';
+import { buildInsertSamples } from '../../db/samples';
+import { buildDeleteSplits, buildUpsertSplits } from '../../db/splits';
+import type { SqlStatement } from '../../db/SqlDatabase';
+import { buildCloseRecording } from '../../db/workoutDetails';
+import { buildUpsertRecording } from '../../db/workouts';
+import { fillSplitHeartRates } from '../../domain/heartRateTotals';
+import type { WorkoutData, WorkoutDetail, WorkoutKind } from '../../domain/workout';
+import type { ZoneSettings } from '../../domain/zones';
+import { encodeCheckpoint } from './checkpoint';
+import type { Recording } from './Recording';
+import { MAX_SAMPLE_GAP_TENTHS } from './sampleLog';
+import { buildWorkoutResult } from './workoutResult';
+import type { Transaction } from './writeQueue';
+
+export interface WriteContext {
+  state: WorkoutData['state'];
+  zones: ZoneSettings;
+  updatedAt: string;
+}
+
+function getWorkoutKind({ header, state }: Recording): WorkoutKind {
+  if (header.isDemo) {
+    return 'demo';
+  }
+  if (state.exercise?.type === 'ghost') {
+    return 'ghost';
+  }
+  return state.structure === 'intervals' ? 'intervals' : 'free';
+}
+
+function buildDetail(recording: Recording, context: WriteContext): WorkoutDetail {
+  const { header, state, log } = recording;
+  const { exercise, machine } = state;
+  const { totals, splits } = buildWorkoutResult(state);
+  const workout: WorkoutData = {
+    id: header.id,
+    startedAt: header.startedAt,
+    timeZone: header.timeZone,
+    utcOffsetMinutes: header.utcOffsetMinutes,
+    hasTimeOfDay: true,
+    machineType: machine.type,
+    machineModelCode: machine.modelCode,
+    kind: getWorkoutKind(recording),
+    structure: state.structure,
+    source: 'monitor',
+    externalId: null,
+    includesRest: false,
+    planId: exercise?.planId ?? null,
+    ghost: exercise?.type === 'ghost' ? exercise.target : null,
+    name: exercise?.name ?? '',
+    note: '',
+    ...totals,
+    ...log.getHeartRateSummary(context.zones),
+    zoneMaxHr: context.zones.maxHr,
+    zoneThresholdsPct: [...context.zones.zoneThresholdsPct],
+    state: context.state,
+    updatedAt: context.updatedAt,
+  };
+  return { workout, splits, samples: log.samples };
+}
+
+/** Closes a workout whose samples are stored, or are stored in the same transaction. */
+export function buildCloseStatements(detail: WorkoutDetail): SqlStatement[] {
+  const splits = fillSplitHeartRates(detail.splits, detail.samples, MAX_SAMPLE_GAP_TENTHS);
+  return buildCloseRecording({ ...detail, splits });
+}
+
+function buildProgressStatements({ stored }: Recording, detail: WorkoutDetail): SqlStatement[] {
+  const { workout, splits } = detail;
+  const changedSplits = splits.filter(split => !shallow(split, stored?.splits[split.index]));
+  return [
+    buildUpsertRecording(workout),
+    buildDeleteSplits(workout.id, splits.length),
+    ...buildUpsertSplits(workout.id, changedSplits),
+  ];
+}
+
+function buildCheckpointStatements(recording: Recording): SqlStatement[] {
+  const { header, state, stored, continuation } = recording;
+  const statements: SqlStatement[] = [];
+  if (stored?.exercise && state.exercise === null) {
+    statements.push(buildClearExerciseName(header.id, stored.exercise.name));
+  }
+  if (continuation === null) {
+    return [...statements, buildDeleteCheckpoint(header.id)];
+  }
+  statements.push(...buildSaveCheckpoint(header.id, encodeCheckpoint(recording)));
+  if (state.exercise !== stored?.exercise) {
+    statements.push(buildSaveCheckpointExercise(header.id, JSON.stringify(state.exercise)));
+  }
+  return statements;
+}
+
+/**
+ * Returns the transaction that brings the database up to date with `recording`. Repeating it
+ * changes nothing. A workout without distance is not stored, and `recording.stored` stays null.
+ */
+export function buildRecordingTransaction(
+  recording: Recording,
+  context: WriteContext,
+): Transaction {
+  const detail = buildDetail(recording, context);
+  const { workout, splits, samples } = detail;
+  if (workout.distanceM === 0) {
+    return {
+      statements: [buildDiscardRecording(workout.id)],
+      onCommit: () => {
+        recording.stored = null;
+      },
+    };
+  }
+  const firstIndex = recording.stored?.sampleCount ?? 0;
+  const stored = { sampleCount: samples.length, splits, exercise: recording.state.exercise };
+  return {
+    statements: [
+      ...(context.state === 'recording'
+        ? buildProgressStatements(recording, detail)
+        : buildCloseStatements(detail)),
+      buildInsertSamples(workout.id, firstIndex, samples.slice(firstIndex)),
+      ...buildCheckpointStatements(recording),
+    ],
+    onCommit: () => {
+      recording.stored = stored;
+    },
+  };
+}
