@@ -28,7 +28,11 @@ function selectExtremes(bucket: ChartSeries): ChartSeries {
 function pushPoint(points: ChartSeries, point: ChartPoint, bucketWidth: number): void {
   const bucketStart = Math.floor(point.x / bucketWidth) * bucketWidth;
   const bucket = points.slice(-2).filter(other => other.x >= bucketStart);
-  points.splice(points.length - bucket.length, bucket.length, ...selectExtremes([...bucket, point]));
+  points.splice(
+    points.length - bucket.length,
+    bucket.length,
+    ...selectExtremes([...bucket, point]),
+  );
 }
 
 /** Adds `point`, whose `x` must not decrease. The bucket width doubles to keep the size bounded. */
@@ -45,4 +49,10 @@ export function appendChartPoint(series: BoundedSeries, point: ChartPoint): Boun
     }
   }
   return { bucketWidth, points };
+}
+
+/** Extends `points` with null points, so that they run from 0 to `endX`. */
+export function padChartSeries(points: ChartSeries, endX: number): ChartSeries {
+  const start: ChartSeries = points[0]?.x === 0 ? [] : [{ x: 0, y: null }];
+  return start.concat(points, points.at(-1)?.x === endX ? [] : [{ x: endX, y: null }]);
 }

@@ -80,11 +80,14 @@ export interface ForceCurves {
   previous: number[] | null;
 }
 
+/** The four series start and end at the same `x`, so that their time axes agree. */
 export interface LiveCharts {
   pace500Tenths: ChartSeries;
   watts: ChartSeries;
   spm: ChartSeries;
   hr: ChartSeries;
+  /** Seconds on the `x` axis. */
+  rests: { start: number; end: number }[];
 }
 
 /** Arrays, `forceCurves` and `charts` keep their identity until their content changes. */
@@ -158,7 +161,7 @@ export const INITIAL_LIVE_STATE: LiveState = {
   ghost: null,
   splits: [],
   currentSplit: null,
-  charts: { pace500Tenths: [], watts: [], spm: [], hr: [] },
+  charts: { pace500Tenths: [], watts: [], spm: [], hr: [], rests: [] },
   isSaveFailing: false,
   finishedWorkoutId: null,
   recoveredWorkoutId: null,

@@ -50,7 +50,10 @@ function getIdleView(snapshot: RecorderSnapshot, context: ViewContext): LiveView
 
 function getIntervalRows(state: WorkoutState): Pick<LiveView, 'splits' | 'currentSplit'> {
   const partial = getPartialInterval(state);
-  const rows = buildIntervalSplits(state, partial ? [...state.intervals, partial] : state.intervals);
+  const rows = buildIntervalSplits(
+    state,
+    partial ? [...state.intervals, partial] : state.intervals,
+  );
   return partial === null
     ? { splits: rows, currentSplit: null }
     : { splits: rows.slice(0, -1), currentSplit: rows[rows.length - 1] };

@@ -26,7 +26,10 @@ import { createWriteQueue } from './writeQueue';
 const MIN_WRITE_INTERVAL_MS = 500;
 
 export type RecorderNotice = Partial<
-  Pick<LiveState, 'isSaveFailing' | 'finishedWorkoutId' | 'recoveredWorkoutId' | 'reopenedWorkoutId'>
+  Pick<
+    LiveState,
+    'isSaveFailing' | 'finishedWorkoutId' | 'recoveredWorkoutId' | 'reopenedWorkoutId'
+  >
 >;
 
 export interface RecorderOptions {
@@ -88,7 +91,11 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
   function write(recording: Recording, state: WorkoutData['state'], onStored?: () => void): void {
     lastWriteMs = clock.getMonotonicMs();
     void queue.enqueue(recording.header.id, () => {
-      const context = { state, zones: options.getZoneSettings(), updatedAt: getIsoTimestamp(clock) };
+      const context = {
+        state,
+        zones: options.getZoneSettings(),
+        updatedAt: getIsoTimestamp(clock),
+      };
       const { statements, onCommit } = buildRecordingTransaction(recording, context);
       return {
         statements,

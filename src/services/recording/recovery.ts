@@ -17,7 +17,11 @@ export async function loadContinuableRecording(
 ): Promise<Recording | null> {
   const stored = await getCheckpoint(database);
   const recording = stored && decodeCheckpoint(stored);
-  if (recording === null || recording.state.end !== null || !isWithinReopenPeriod(recording, clock)) {
+  if (
+    recording === null ||
+    recording.state.end !== null ||
+    !isWithinReopenPeriod(recording, clock)
+  ) {
     return null;
   }
   for (const sample of await getSamples(database, recording.header.id)) {

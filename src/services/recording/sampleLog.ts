@@ -1,4 +1,4 @@
-import { appendChartPoint, EMPTY_BOUNDED_SERIES } from '../../domain/chartSeries';
+import { appendChartPoint, EMPTY_BOUNDED_SERIES, padChartSeries } from '../../domain/chartSeries';
 import type { Goal } from '../../domain/exercise';
 import {
   addHeartRate,
@@ -49,6 +49,21 @@ function isAfterGap(sample: Sample, previous: Sample | undefined): boolean {
   return sample.offsetTenths - (previous?.offsetTenths ?? 0) > MAX_SAMPLE_GAP_TENTHS;
 }
 
+function extendRests(
+  rests: LiveCharts['rests'],
+  sample: Sample,
+  previous: Sample | undefined,
+): LiveCharts['rests'] {
+  if (!sample.isRest) {
+    return rests;
+  }
+  const end = sample.offsetTenths / 10;
+  const isSameRest = previous?.isRest && previous.intervalIndex === sample.intervalIndex;
+  return isSameRest
+    ? [...rests.slice(0, -1), { start: rests[rests.length - 1].start, end }]
+    : [...rests, { start: end, end }];
+}
+
 function createChartsFold(samples: readonly Sample[]): () => LiveCharts {
   const bounded = {
     pace500Tenths: EMPTY_BOUNDED_SERIES,
@@ -57,7 +72,7 @@ function createChartsFold(samples: readonly Sample[]): () => LiveCharts {
     hr: EMPTY_BOUNDED_SERIES,
   };
   return createSampleFold(samples, INITIAL_LIVE_STATE.charts, (charts, sample, previous) => {
-    const next = { ...charts };
+    const next = { ...charts, rests: extendRests(charts.rests, sample, previous) };
     for (const field of CHART_FIELDS) {
       if (previous !== undefined && isAfterGap(sample, previous)) {
         const gapMiddleSec = (previous.offsetTenths + sample.offsetTenths) / 20;
@@ -65,7 +80,7 @@ function createChartsFold(samples: readonly Sample[]): () => LiveCharts {
       }
       const point = { x: sample.offsetTenths / 10, y: sample[field] };
       bounded[field] = appendChartPoint(bounded[field], point);
-      next[field] = bounded[field].points;
+      next[field] = padChartSeries(bounded[field].points, point.x);
     }
     return next;
   });

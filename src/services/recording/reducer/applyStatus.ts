@@ -1,5 +1,4 @@
 import { addReading } from '../../../domain/heartRateTotals';
-import type { MonitorStatus } from '../../monitor/monitorEvents';
 import { closeCountedIntervals, createOpenInterval, type Boundary } from './closeIntervals';
 import { matchesExercise } from './exerciseMatch';
 import { filterCalories, filterReadings, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';

@@ -31,12 +31,19 @@ export function sampleStatus(state: WorkoutState, offsetMs: number): WorkoutStat
 }
 
 /** Advances the workout to a status that belongs to it, and samples it. */
-export function acceptStatus(previous: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
+export function acceptStatus(
+  previous: WorkoutState,
+  status: MonitorStatus,
+  offsetMs: number,
+): WorkoutState {
   const state = advanceToStatus(previous, status, offsetMs);
   if (isActivePhase(status.phase)) {
     const { summary } = state;
     const isSummaryStale = summary !== null && offsetMs - summary.offsetMs > MAX_SUMMARY_LEAD_MS;
-    return sampleStatus({ ...state, end: null, summary: isSummaryStale ? null : summary }, offsetMs);
+    return sampleStatus(
+      { ...state, end: null, summary: isSummaryStale ? null : summary },
+      offsetMs,
+    );
   }
   const cause = status.phase === 'finished' ? 'finished' : 'terminated';
   const ended: WorkoutState = { ...state, end: state.end ?? { cause, offsetMs } };
