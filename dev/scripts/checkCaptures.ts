@@ -36,7 +36,12 @@ function compareWorkout(actual: ReplayedWorkout, expected: ExpectedWorkout): str
   const extra = expected.workSplits.length - 1;
   return [
     compareValue('state', actual.state, expected.state),
-    compareValue('totalTimeTenths', actual.totalTimeTenths, expected.totalTimeTenths, tenths + extra),
+    compareValue(
+      'totalTimeTenths',
+      actual.totalTimeTenths,
+      expected.totalTimeTenths,
+      tenths + extra,
+    ),
     compareValue('distanceM', actual.distanceM, expected.distanceM, metres + extra),
     compareValue('restDistanceM', actual.restDistanceM, expected.restDistanceM, metres + extra),
     compareValue('strokeCount', actual.strokeCount, expected.strokeCount),
@@ -64,7 +69,9 @@ async function checkCaptures(args: string[]): Promise<void> {
         ? actual.flatMap((workout, index) => compareWorkout(workout, expected[index]))
         : compareValue('workout count', actual.length, expected.length);
     failureCount += differences.length > 0 ? 1 : 0;
-    console.log(differences.length > 0 ? `FAIL ${name}: ${differences.join('; ')}` : `ok   ${name}`);
+    console.log(
+      differences.length > 0 ? `FAIL ${name}: ${differences.join('; ')}` : `ok   ${name}`,
+    );
   }
   if (failureCount > 0) {
     throw new Error(`${failureCount} of ${expectations.length} captures differ from expected.json`);

@@ -51,7 +51,10 @@ export async function replayCapture(text: string): Promise<ReplayedWorkout[]> {
 
   const workouts = await queryWorkouts(nodeDatabase, 'ORDER BY row_id');
   const replayed = await Promise.all(
-    workouts.map(async workout => ({ ...workout, splits: await getSplits(nodeDatabase, workout.id) })),
+    workouts.map(async workout => ({
+      ...workout,
+      splits: await getSplits(nodeDatabase, workout.id),
+    })),
   );
   nodeDatabase.close();
   return replayed;
