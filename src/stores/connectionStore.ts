@@ -150,7 +150,7 @@ export async function createConnectionStore({
     }
     disconnect();
     store.setState(getMonitorState({ id: monitor.id, name: monitor.name }));
-    if (state.bluetoothState === 'ready' || state.bluetoothState === null) {
+    if (state.bluetoothState === 'ready') {
       machine.connect(monitorLink, monitor);
     } else {
       store.setState({ disconnectReason: null });

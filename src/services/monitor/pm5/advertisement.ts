@@ -1,3 +1,4 @@
+import type { MachineType } from '../../../domain/workout';
 import type { Advertisement } from '../MonitorLink';
 import { ADVERTISED_SERVICE_IDS, getUuid } from './characteristics';
 
@@ -10,4 +11,16 @@ export function isMonitorAdvertisement({ name, serviceUuids }: Advertisement): b
     name?.startsWith(MONITOR_NAME_PREFIX) ||
     serviceUuids.some(uuid => ADVERTISED_SERVICE_UUIDS.includes(uuid))
   );
+}
+
+const MACHINE_TYPES_BY_SUFFIX: Record<string, MachineType> = {
+  Row: 'rower',
+  Ski: 'ski',
+  Bike: 'bike',
+};
+
+/** Good enough for an icon in a list. A workout takes its machine type from the monitor's data. */
+export function guessMachineType(name: string): MachineType | null {
+  const entries = Object.entries(MACHINE_TYPES_BY_SUFFIX);
+  return entries.find(([suffix]) => name.includes(suffix))?.[1] ?? null;
 }

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../../../test/e2e/fixtures';
+import type { SimulatorSettings } from '../../simulator/settings';
+
+const MONITOR_NAME = 'PM5 430000001 Row';
+
+function updateSimulator(page: Page, changes: Partial<SimulatorSettings>): Promise<void> {
+  return page.evaluate(settings => window.preview.simulator.update(settings), changes);
+}
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name }).last().click();
+}
+
+test('Connect on first use', async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await app.setTimeScale(0);
+  await updateSimulator(page, { nearbyMonitorCount: 0 });
+  await page
+    .getByRole('button', { name: t('home.workout') })
+    .first()
+    .click();
+  await expect(page.getByText(t('connect.scanning'))).toBeVisible();
+  await captureScreen('connect-scanning');
+
+  await app.advance(31);
+  await captureScreen('connect-none-found');
+
+  await updateSimulator(page, { nearbyMonitorCount: 3 });
+  await pressButton(page, t('connect.searchAgain'));
+  await app.advance(1);
+  await captureScreen('connect-list');
+
+  for (const bluetoothState of ['off', 'denied', 'blocked', 'unsupported'] as const) {
+    await updateSimulator(page, { bluetoothState });
+    await captureScreen(`connect-bluetooth-${bluetoothState}`);
+  }
+
+  await pressButton(page, t('connect.demo.title'));
+  await captureScreen('connect-demo-machines');
+});
+
+test('Connect with a known monitor, and Help', async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await app.setTimeScale(0);
+  await pressButton(page, t('home.help'));
+  await captureScreen('help');
+  await pressButton(page, t('common.actions.back'));
+
+  await pressButton(page, t('home.status.disconnected'));
+  await expect(page.getByText(t('connect.scanning'))).toBeVisible();
+  await app.advance(1);
+  await pressButton(page, MONITOR_NAME);
+  await app.advance(1);
+  await captureScreen('connect-connected');
+
+  await updateSimulator(page, { statusIntervalMs: null });
+  await app.advance(6);
+  await captureScreen('connect-no-data');
+
+  await updateSimulator(page, { statusIntervalMs: 500, isLinkUp: false });
+  await captureScreen('connect-searching');
+
+  await updateSimulator(page, { isLinkUp: true });
+  await app.advance(4);
+  await pressButton(page, t('connect.disconnect'));
+  await captureScreen('connect-disconnected');
+
+  await pressButton(page, t('connect.forget'));
+  await captureScreen('connect-forget');
+  await pressButton(page, t('common.actions.cancel'));
+
+  await pressButton(page, t('connect.demo.title'));
+  await pressButton(page, t('common.machines.bike'));
+  await app.advance(1);
+  await captureScreen('connect-demo');
+
+  await pressButton(page, t('connect.trouble'));
+  await pressButton(page, t('help.showDetails'));
+  await captureScreen('help-events');
+});
