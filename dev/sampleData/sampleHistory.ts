@@ -1,6 +1,6 @@
 import type { WorkoutDetail } from '../../src/domain/workout';
 import type { Clock } from '../../src/services/platform/Clock';
-import { createRandom } from './random';
+import { createRandom } from '../simulator/random';
 import { generateWorkout, type WorkoutTemplate } from './sampleWorkout';
 
 const DAY_MS = 86_400_000;

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EffortLengthId, EffortResult } from '../domain/efforts';
 import type { Exercise } from '../domain/exercise';
+import type { PlanContent } from '../domain/plan';
 import type { MachineType } from '../domain/workout';
 
 export type RootStackParams = {
@@ -12,8 +13,9 @@ export type RootStackParams = {
   Strokes: { workoutId: string };
   History: undefined;
   Exercises: undefined;
-  IntervalEditor: { planId?: string; programmeSessionId?: string } | undefined;
-  GhostEditor: { planId?: string } | undefined;
+  IntervalEditor:
+    { planId?: string; programmeSessionId?: string; template?: PlanContent } | undefined;
+  GhostEditor: { planId?: string; template?: PlanContent } | undefined;
   PlanImport: undefined;
   StartExercise: { exercise: Exercise } | { ghostWorkoutId: string; stretch?: EffortResult };
   Programme: undefined;

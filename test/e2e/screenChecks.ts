@@ -20,6 +20,22 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
  */
 export function findClippedText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
+    /** Leaves out spaces, which hang over the edge at the end of a wrapped line. */
+    function measureWords(node: Node): Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'> {
+      const rects = [...node.textContent!.matchAll(/\S+/g)].map(word => {
+        const range = document.createRange();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        return range.getBoundingClientRect();
+      });
+      return {
+        left: Math.min(...rects.map(rect => rect.left)),
+        right: Math.max(...rects.map(rect => rect.right)),
+        top: Math.min(...rects.map(rect => rect.top)),
+        bottom: Math.max(...rects.map(rect => rect.bottom)),
+      };
+    }
+
     const tolerancePx = 1.5;
     const problems: string[] = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -29,9 +45,7 @@ export function findClippedText(page: Page): Promise<string[]> {
       if (!text || !owner?.checkVisibility({ opacityProperty: true, visibilityProperty: true })) {
         continue;
       }
-      const range = document.createRange();
-      range.selectNode(walker.currentNode);
-      const rect = range.getBoundingClientRect();
+      const rect = measureWords(walker.currentNode);
       // A text's box includes its font's ascent and descent, which hold no ink in most glyphs.
       const blankPx = parseFloat(getComputedStyle(owner).fontSize) * 0.35;
       let scrollsX = false;

@@ -24,7 +24,7 @@ export function EffortTrendChart({
   const efforts = [...newestFirst].reverse();
   const points = efforts.map(({ timeTenths, distanceM }, index) => ({
     x: index,
-    y: computePaceTenths(timeTenths, distanceM, getDisplayPaceDistanceM(machineType)) ?? 0,
+    y: computePaceTenths(timeTenths, distanceM, getDisplayPaceDistanceM(machineType)),
   }));
   return (
     <LineChart
