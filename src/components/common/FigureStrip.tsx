@@ -9,6 +9,8 @@ export interface Figure {
   value: string;
   unit?: string;
   tone?: Tone;
+/** A remark under the value. */
+caption?: string;
 }
 
 interface FigureStripProps {
@@ -31,18 +33,19 @@ export function FigureStrip({
       : { width: `${Math.floor(100 / columnCount)}%` as const };
   return (
     <View style={styles.strip}>
-      {figures.map(({ label, value, unit, tone }) => (
+      {figures.map(({ label, value, unit, tone, caption }) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={[label, value, unit].join(' ').trim()}
+          aria-label={[label, value, unit, caption].filter(Boolean).join(' ')}
           style={[styles.cell, cellStyle]}
         >
           <AppText variant="caption" color={labelColor}>
             {label}
           </AppText>
           <NumberText value={value} unit={unit} size={size} color={tone} unitColor={labelColor} />
+{caption !== undefined && <AppText variant="small" color={labelColor}>{caption}</AppText>}
         </View>
       ))}
     </View>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { Header, type HeaderProps } from './Header';
+import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps extends Partial<HeaderProps> {
   children: ReactNode;
@@ -27,7 +28,7 @@ export function Screen({
     paddingTop: insets.top,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
-  const bottomInset = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  const bottomInset = { paddingBottom: useBottomInset() };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
       {title !== undefined && (

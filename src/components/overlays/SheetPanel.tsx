@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { useBottomInset } from '../common/useBottomInset';
 import { useEntrance } from './useEntrance';
 
 export interface SheetPanelProps {
@@ -23,7 +24,8 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const entrance = useEntrance(ENTRANCE_OFFSET);
+  const paddingBottom = useBottomInset();
+const entrance = useEntrance(ENTRANCE_OFFSET);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -40,7 +42,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          { paddingBottom: Math.max(insets.bottom, spacing.lg), transform: entrance.transform },
+          { paddingBottom, transform: entrance.transform },
         ]}
       >
         <View style={styles.header}>

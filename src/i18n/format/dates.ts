@@ -4,7 +4,8 @@ import { getWallClockStart, parseLocalDate, type LocalStart } from '../../domain
 const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekday: { weekday: 'long' },
-  dayMonth: { day: 'numeric', month: 'short' },
+  weekdayDay: { weekday: 'short', day: 'numeric' },
+dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },

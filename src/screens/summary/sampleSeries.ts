@@ -1,38 +1,42 @@
+import type { ChartMetric, ChartRange } from '../../components';
 import type { ChartPoint } from '../../domain/chartSeries';
 import type { Sample } from '../../domain/workout';
-import type { ChartMetric, ChartRange } from '../../components';
 
-const SAMPLE_FIELDS = {
-  pace: 'pace500Tenths',
-  power: 'watts',
-  rate: 'spm',
-  heartRate: 'hr',
-} as const;
+const SAMPLE_FIELDS = { pace: 'pace500Tenths', power: 'watts', rate: 'spm', heartRate: 'hr' } as const;
 
-/**
- * Returns a metric over seconds, with a null wherever two readings are more than `maxGapTenths`
- * apart. Only heart rate continues through a rest.
- */
-export function selectMetricPoints(
-  samples: readonly Sample[],
-  metric: ChartMetric,
-  maxGapTenths: number,
-): ChartPoint[] {
-  const field = SAMPLE_FIELDS[metric];
+/** Returns the points that have a value, with a null between two that are over `maxGapTenths` apart. */
+function selectPoints(samples: readonly Sample[], maxGapTenths: number, getPoint: (sample: Sample) => ChartPoint): ChartPoint[] {
   const points: ChartPoint[] = [];
   let previousTenths = Infinity;
   for (const sample of samples) {
-    const value = sample[field];
-    if (value === null || (sample.isRest && metric !== 'heartRate')) {
+    const point = getPoint(sample);
+    if (point.y === null) {
       continue;
     }
     if (sample.offsetTenths - previousTenths > maxGapTenths) {
-      points.push({ x: (previousTenths + sample.offsetTenths) / 20, y: null });
+      points.push({ x: (points[points.length - 1].x + point.x) / 2, y: null });
     }
-    points.push({ x: sample.offsetTenths / 10, y: value });
+    points.push(point);
     previousTenths = sample.offsetTenths;
   }
   return points;
+}
+
+/** Returns a metric over seconds. Only heart rate continues through a rest. */
+export function selectMetricPoints(samples: readonly Sample[], metric: ChartMetric, maxGapTenths: number): ChartPoint[] {
+  const field = SAMPLE_FIELDS[metric];
+  return selectPoints(samples, maxGapTenths, sample => ({
+    x: sample.offsetTenths / 10,
+    y: sample.isRest && metric !== 'heartRate' ? null : sample[field],
+  }));
+}
+
+/** Returns the gap to the ghost over the athlete's distance, both in metres. */
+export function selectGhostGapPoints(samples: readonly Sample[], maxGapTenths: number): ChartPoint[] {
+  return selectPoints(samples, maxGapTenths, ({ distanceDm, ghostGapDm }) => ({
+    x: distanceDm / 10,
+    y: ghostGapDm === null ? null : ghostGapDm / 10,
+  }));
 }
 
 /** Returns each rest in seconds, from its first sample to the next work sample. */

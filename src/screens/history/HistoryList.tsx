@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SectionLabel, useBottomInset } from '../../components';
+import { listBestWorkoutIds } from '../../db/efforts';
+import { listMonthVolumes } from '../../db/volumes';
+import type { MachineType } from '../../domain/workout';
+import { useFormat } from '../../i18n/format';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { spacing } from '../../theme';
+import type { HistoryItem } from './historyItems';
+import { HistoryRow } from './HistoryRow';
+
+interface HistoryListProps {
+  items: readonly HistoryItem[];
+  machineType: MachineType | null;
+  onEndReached(): void;
+}
+
+export function HistoryList({ items, machineType, onEndReached }: HistoryListProps): ReactElement {
+  const { formatDate, formatDistance, formatLongDuration } = useFormat();
+  const paddingBottom = useBottomInset();
+  const { data: monthVolumes } = useDatabaseQuery(['historyMonthVolumes', machineType], database =>
+    listMonthVolumes(database, { machineType, isDemo: false }),
+  );
+  const { data: bestWorkoutIds } = useDatabaseQuery(['bestWorkoutIds'], listBestWorkoutIds);
+
+  function renderItem({ item }: { item: HistoryItem }): ReactElement {
+    if (item.type === 'workout') {
+      return <HistoryRow item={item} isPersonalBest={bestWorkoutIds?.includes(item.workout.id) ?? false} />;
+    }
+    const volume = monthVolumes?.find(month => month.startDate === item.startDate);
+    return (
+      <View style={styles.heading}>
+        <SectionLabel
+          title={formatDate(item.startDate, 'monthYear')}
+          detail={volume && `${formatDistance(volume.distanceM)} · ${formatLongDuration(volume.timeTenths)}`}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => (item.type === 'month' ? item.startDate : item.workout.id)}
+      getItemType={item => item.type}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      // A workout added at the top must come into view, and not be inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FigureStrip, HeroCard, Label, NumberText, type Figure } from '../../components';
+import type { Workout } from '../../domain/workout';
+import { useFormat } from '../../i18n/format';
+import { NUMBER_METRICS, spacing } from '../../theme';
+
+interface SummaryHeroProps {
+  workout: Workout;
+}
+
+const MAX_TOTAL_SIZE = 52;
+/** The gutters, the card's padding, the unit and the gap between the two totals. */
+const RESERVED_WIDTH = 90;
+
+export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width } = useWindowDimensions();
+  const { machineType, totalTimeTenths, distanceM } = workout;
+
+  const distance = format.formatNumber(distanceM);
+  const time = format.formatDuration(totalTimeTenths);
+  const totalSize = Math.min(
+    MAX_TOTAL_SIZE,
+    Math.floor((width - RESERVED_WIDTH) / (distance.length + time.length) / NUMBER_METRICS.digitWidth),
+  );
+  const facts = [
+    format.getMachineName(machineType),
+    format.formatStart(workout, 'full'),
+    ...(workout.hasTimeOfDay ? [format.formatStart(workout, 'time')] : []),
+  ];
+  const figures: Figure[] = [
+    {
+      label: `${t('common.metrics.pace')} ${format.getPaceUnitLabel(machineType)}`,
+      value: format.formatAveragePace(totalTimeTenths, distanceM, machineType),
+    },
+    { label: t('common.metrics.power'), value: format.formatNumber(workout.avgWatts), unit: t('common.units.watts') },
+    { label: t('common.metrics.rate'), value: format.formatNumber(workout.avgSpm) },
+    { label: t('summary.averageHeartRate'), value: format.formatNumber(workout.avgHr) },
+  ];
+
+  return (
+    <HeroCard style={styles.card}>
+      <View style={styles.row}>
+        <Label color="textPrimary" style={styles.facts}>
+          {facts.join(' · ')}
+        </Label>
+      </View>
+      <View style={styles.row}>
+        <NumberText value={distance} unit={t('common.units.m')} unitColor="textPrimary" size={totalSize} testID="summary-distance" />
+        <NumberText value={time} size={totalSize} testID="summary-time" />
+      </View>
+      <FigureStrip figures={figures} labelColor="textPrimary" />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  facts: { flexShrink: 1 },
+});
