@@ -51,3 +51,4 @@ export { QueryState } from './states/QueryState';
 export { type Column, type TableSort } from './tables/columns';
 export { DataTable } from './tables/DataTable';
 export { SplitsTable } from './tables/SplitsTable';
+export { type RowDecoration } from './tables/TableRow';

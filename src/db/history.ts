@@ -8,13 +8,19 @@ export interface WorkoutWithSplits {
   splits: Split[];
 }
 
-export async function getWorkoutWithSplits(database: SqlDatabase, id: string): Promise<WorkoutWithSplits | null> {
+export async function getWorkoutWithSplits(
+  database: SqlDatabase,
+  id: string,
+): Promise<WorkoutWithSplits | null> {
   const [workout, splits] = await Promise.all([getWorkout(database, id), getSplits(database, id)]);
   return workout && { workout, splits };
 }
 
 /** Like `listWorkouts`. Only an unnamed interval workout has its splits, which its title needs. */
-export async function listHistoryPage(database: SqlDatabase, options: WorkoutListOptions): Promise<WorkoutWithSplits[]> {
+export async function listHistoryPage(
+  database: SqlDatabase,
+  options: WorkoutListOptions,
+): Promise<WorkoutWithSplits[]> {
   const workouts = await listWorkouts(database, options);
   return Promise.all(
     workouts.map(async workout => {
@@ -25,7 +31,10 @@ export async function listHistoryPage(database: SqlDatabase, options: WorkoutLis
 }
 
 /** Returns the last complete workout of the same plan and machine. Demo and real ones never pair. */
-export async function getPreviousPlanWorkout(database: SqlDatabase, workout: Workout): Promise<WorkoutWithSplits | null> {
+export async function getPreviousPlanWorkout(
+  database: SqlDatabase,
+  workout: Workout,
+): Promise<WorkoutWithSplits | null> {
   const [previous] = await queryWorkouts(
     database,
     `WHERE plan_id = ? AND started_at < ? AND machine_type = ? AND (kind = 'demo') = ?

@@ -9,8 +9,8 @@ export interface Figure {
   value: string;
   unit?: string;
   tone?: Tone;
-/** A remark under the value. */
-caption?: string;
+  /** A remark under the value. */
+  caption?: string;
 }
 
 interface FigureStripProps {
@@ -45,7 +45,11 @@ export function FigureStrip({
             {label}
           </AppText>
           <NumberText value={value} unit={unit} size={size} color={tone} unitColor={labelColor} />
-{caption !== undefined && <AppText variant="small" color={labelColor}>{caption}</AppText>}
+          {caption !== undefined && (
+            <AppText variant="small" color={labelColor}>
+              {caption}
+            </AppText>
+          )}
         </View>
       ))}
     </View>

@@ -25,7 +25,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-const entrance = useEntrance(ENTRANCE_OFFSET);
+  const entrance = useEntrance(ENTRANCE_OFFSET);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -40,10 +40,7 @@ const entrance = useEntrance(ENTRANCE_OFFSET);
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          { paddingBottom, transform: entrance.transform },
-        ]}
+        style={[styles.panel, { paddingBottom, transform: entrance.transform }]}
       >
         <View style={styles.header}>
           <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>

@@ -5,7 +5,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekday: { weekday: 'long' },
   weekdayDay: { weekday: 'short', day: 'numeric' },
-dayMonth: { day: 'numeric', month: 'short' },
+  dayMonth: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },

@@ -5,15 +5,15 @@ export interface NumberFormatter {
   decimalSeparator: string;
   formatNumber(value: number | null, fractionDigits?: number): string;
   /** `ratio` is from 0 to 1. */
-formatPercent(ratio: number): string;
-/** Prefixes + or −; a value that rounds to zero has no sign. */
+  formatPercent(ratio: number): string;
+  /** Prefixes + or −; a value that rounds to zero has no sign. */
   formatSignedNumber(value: number | null, fractionDigits?: number): string;
 }
 
 export function createNumberFormatter(intlLocale: string): NumberFormatter {
   // Constructing an Intl formatter crosses to native code on Hermes and costs far more than a call.
   const formatsByFractionDigits = new Map<number, Intl.NumberFormat>();
-const percentFormat = new Intl.NumberFormat(intlLocale, { style: 'percent' });
+  const percentFormat = new Intl.NumberFormat(intlLocale, { style: 'percent' });
 
   function formatNumber(value: number | null, fractionDigits: number = 0): string {
     if (value === null) {
@@ -37,7 +37,12 @@ const percentFormat = new Intl.NumberFormat(intlLocale, { style: 'percent' });
     return (magnitude === 0 ? '' : getSign(value)) + formatNumber(magnitude, fractionDigits);
   }
 
-  return { decimalSeparator: formatNumber(1.5, 1).charAt(1), formatNumber, formatSignedNumber, formatPercent: ratio => percentFormat.format(ratio) };
+  return {
+    decimalSeparator: formatNumber(1.5, 1).charAt(1),
+    formatNumber,
+    formatSignedNumber,
+    formatPercent: ratio => percentFormat.format(ratio),
+  };
 }
 
 export function getSign(value: number): string {

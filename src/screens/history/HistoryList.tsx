@@ -27,14 +27,22 @@ export function HistoryList({ items, machineType, onEndReached }: HistoryListPro
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.type === 'workout') {
-      return <HistoryRow item={item} isPersonalBest={bestWorkoutIds?.includes(item.workout.id) ?? false} />;
+      return (
+        <HistoryRow
+          item={item}
+          isPersonalBest={bestWorkoutIds?.includes(item.workout.id) ?? false}
+        />
+      );
     }
     const volume = monthVolumes?.find(month => month.startDate === item.startDate);
     return (
       <View style={styles.heading}>
         <SectionLabel
           title={formatDate(item.startDate, 'monthYear')}
-          detail={volume && `${formatDistance(volume.distanceM)} · ${formatLongDuration(volume.timeTenths)}`}
+          detail={
+            volume &&
+            `${formatDistance(volume.distanceM)} · ${formatLongDuration(volume.timeTenths)}`
+          }
         />
       </View>
     );

@@ -13,7 +13,10 @@ interface HistoryRowProps {
 }
 
 /** The rows of a month join into one card. */
-export const HistoryRow = memo(function HistoryRowContent({ item, isPersonalBest }: HistoryRowProps): ReactElement {
+export const HistoryRow = memo(function HistoryRowContent({
+  item,
+  isPersonalBest,
+}: HistoryRowProps): ReactElement {
   const { workout, splits, isFirstInMonth, isLastInMonth } = item;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -24,15 +27,28 @@ export const HistoryRow = memo(function HistoryRowContent({ item, isPersonalBest
   const day = format.formatStart(workout, 'weekdayDay');
   const tags = [
     { label: t('common.demo'), color: 'textPrimary', applies: isDemo },
-    { label: t('summary.notices.interrupted'), color: 'warning', applies: workout.state === 'interrupted' },
+    {
+      label: t('summary.notices.interrupted'),
+      color: 'warning',
+      applies: workout.state === 'interrupted',
+    },
     { label: t('history.personalBest'), color: 'accent', applies: isPersonalBest },
   ] as const;
 
   return (
-    <View style={[styles.cell, isFirstInMonth && styles.firstCell, isLastInMonth && styles.lastCell]}>
+    <View
+      style={[styles.cell, isFirstInMonth && styles.firstCell, isLastInMonth && styles.lastCell]}
+    >
       {!isFirstInMonth && <Divider />}
-      <Touchable accessibilityHint={format.getMachineName(workout.machineType)} onPress={() => navigation.navigate('Summary', { workoutId: workout.id })} style={styles.row}>
-        <IconTile icon={MACHINE_ICONS[workout.machineType]} tone={isDemo ? 'textSecondary' : 'accent'} />
+      <Touchable
+        accessibilityHint={format.getMachineName(workout.machineType)}
+        onPress={() => navigation.navigate('Summary', { workoutId: workout.id })}
+        style={styles.row}
+      >
+        <IconTile
+          icon={MACHINE_ICONS[workout.machineType]}
+          tone={isDemo ? 'textSecondary' : 'accent'}
+        />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {format.formatWorkoutTitle(workout, splits)}
@@ -62,9 +78,24 @@ export const HistoryRow = memo(function HistoryRowContent({ item, isPersonalBest
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { paddingHorizontal: spacing.lg, borderStartWidth: 1, borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  firstCell: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  lastCell: { marginBottom: spacing.gap, borderBottomWidth: 1, borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
+  cell: {
+    paddingHorizontal: spacing.lg,
+    borderStartWidth: 1,
+    borderEndWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopStartRadius: radii.card,
+    borderTopEndRadius: radii.card,
+  },
+  lastCell: {
+    marginBottom: spacing.gap,
+    borderBottomWidth: 1,
+    borderBottomStartRadius: radii.card,
+    borderBottomEndRadius: radii.card,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },

@@ -2,7 +2,15 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconButton, MACHINE_ICONS, QueryState, Screen, SegmentedControl } from '../../components';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  MACHINE_ICONS,
+  QueryState,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import { MACHINE_TYPES, type MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,8 +34,15 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const emptyState =
     machineType === null ? (
       <EmptyState icon={History} title={t('history.empty')}>
-        <Button label={t('history.connect')} onPress={() => navigation.navigate('Connect', { next: 'live' })} />
-        <Button label={t('history.import')} variant="text" onPress={() => navigation.navigate('Import')} />
+        <Button
+          label={t('history.connect')}
+          onPress={() => navigation.navigate('Connect', { next: 'live' })}
+        />
+        <Button
+          label={t('history.import')}
+          variant="text"
+          onPress={() => navigation.navigate('Import')}
+        />
       </EmptyState>
     ) : (
       <EmptyState icon={MACHINE_ICONS[machineType]} title={t('history.emptyFilter')}>
@@ -39,19 +54,39 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     <Screen
       title={t('history.title')}
       onBack={navigation.goBack}
-      actions={<IconButton icon={ArrowDownUp} label={t('history.importAndExport')} onPress={() => navigation.navigate('Data')} />}
+      actions={
+        <IconButton
+          icon={ArrowDownUp}
+          label={t('history.importAndExport')}
+          onPress={() => navigation.navigate('Data')}
+        />
+      }
       isScrollable={isEmpty}
     >
       {!(isEmpty && machineType === null) && (
         <SegmentedControl<MachineType | 'all'>
           label={t('history.filter.label')}
-          options={[{ value: 'all', label: t('history.filter.all') }, ...MACHINE_TYPES.map(value => ({ value, label: getMachineName(value) }))]}
+          options={[
+            { value: 'all', label: t('history.filter.all') },
+            ...MACHINE_TYPES.map(value => ({ value, label: getMachineName(value) })),
+          ]}
           value={filter}
           onChange={setFilter}
         />
       )}
       <QueryState query={query}>
-        {items => (isEmpty ? emptyState : <HistoryList key={filter} items={items} machineType={machineType} onEndReached={loadNextPage} />)}
+        {items =>
+          isEmpty ? (
+            emptyState
+          ) : (
+            <HistoryList
+              key={filter}
+              items={items}
+              machineType={machineType}
+              onEndReached={loadNextPage}
+            />
+          )
+        }
       </QueryState>
     </Screen>
   );

@@ -17,7 +17,9 @@ export type HistoryItem = MonthItem | WorkoutItem;
 
 /** Puts a heading before the first workout of each month, in the workout's own time zone. */
 export function createHistoryItems(entries: readonly WorkoutWithSplits[]): HistoryItem[] {
-  const monthStarts = entries.map(({ workout }) => `${getLocalDate(workout).slice(0, 'YYYY-MM'.length)}-01`);
+  const monthStarts = entries.map(
+    ({ workout }) => `${getLocalDate(workout).slice(0, 'YYYY-MM'.length)}-01`,
+  );
   return entries.flatMap((entry, index): HistoryItem[] => {
     const startDate = monthStarts[index];
     const isFirstInMonth = startDate !== monthStarts[index - 1];

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { listHistoryPage, type WorkoutWithSplits } from '../../db/history';
 import type { MachineType, Workout } from '../../domain/workout';
 import { useStores } from '../../stores/StoresContext';
@@ -12,13 +16,17 @@ function selectItems(data: InfiniteData<WorkoutWithSplits[]>): HistoryItem[] {
 }
 
 /** Pages by keyset. Like `useDatabaseQuery`, it reads nothing while another screen is in front. */
-export function useHistoryQuery(machineType: MachineType | null): UseInfiniteQueryResult<HistoryItem[]> {
+export function useHistoryQuery(
+  machineType: MachineType | null,
+): UseInfiniteQueryResult<HistoryItem[]> {
   const { database } = useStores();
   return useInfiniteQuery({
     queryKey: ['history', machineType],
-    queryFn: ({ pageParam }) => listHistoryPage(database, { limit: HISTORY_PAGE_SIZE, machineType, after: pageParam }),
+    queryFn: ({ pageParam }) =>
+      listHistoryPage(database, { limit: HISTORY_PAGE_SIZE, machineType, after: pageParam }),
     initialPageParam: null as Workout | null,
-    getNextPageParam: page => (page.length < HISTORY_PAGE_SIZE ? null : page[page.length - 1].workout),
+    getNextPageParam: page =>
+      page.length < HISTORY_PAGE_SIZE ? null : page[page.length - 1].workout,
     select: selectItems,
     subscribed: useIsFocused(),
   });

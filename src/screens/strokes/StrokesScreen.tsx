@@ -11,7 +11,9 @@ export function StrokesScreen({ navigation, route }: ScreenProps<'Strokes'>): Re
   const query = useWorkoutQuery(route.params.workoutId);
   return (
     <Screen title={t('summary.strokes.title')} onBack={navigation.goBack} isScrollable={false}>
-      <QueryState query={query}>{data => (data ? <StrokesTable workout={data.workout} /> : <WorkoutNotFound />)}</QueryState>
+      <QueryState query={query}>
+        {data => (data ? <StrokesTable workout={data.workout} /> : <WorkoutNotFound />)}
+      </QueryState>
     </Screen>
   );
 }

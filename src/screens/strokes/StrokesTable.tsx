@@ -2,7 +2,15 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, DataTable, EmptyState, QueryState, useBottomInset, type RowDecoration } from '../../components';
+import {
+  AppText,
+  Card,
+  DataTable,
+  EmptyState,
+  QueryState,
+  useBottomInset,
+  type RowDecoration,
+} from '../../components';
 import type { Workout } from '../../domain/workout';
 import { useSamplesQuery } from '../summary/workoutQueries';
 import { useStrokeColumns, type Stroke } from './useStrokeColumns';
@@ -16,7 +24,10 @@ export function StrokesTable({ workout }: StrokesTableProps): ReactElement {
   const marginBottom = useBottomInset();
   const query = useSamplesQuery(workout);
   const strokes = useMemo(
-    () => (query.data ?? []).filter(sample => sample.isStroke).map((sample, index) => ({ number: index + 1, sample })),
+    () =>
+      (query.data ?? [])
+        .filter(sample => sample.isStroke)
+        .map((sample, index) => ({ number: index + 1, sample })),
     [query.data],
   );
   const columns = useStrokeColumns(strokes, workout.machineType);
@@ -41,7 +52,14 @@ export function StrokesTable({ workout }: StrokesTableProps): ReactElement {
           <EmptyState icon={ListOrdered} title={t('summary.strokes.empty')} />
         ) : (
           <Card style={[styles.card, { marginBottom }]}>
-            <DataTable label={t('summary.strokes.title')} columns={columns} rows={strokes} getKey={stroke => String(stroke.number)} getDecoration={getDecoration} isScrollable />
+            <DataTable
+              label={t('summary.strokes.title')}
+              columns={columns}
+              rows={strokes}
+              getKey={stroke => String(stroke.number)}
+              getDecoration={getDecoration}
+              isScrollable
+            />
           </Card>
         )
       }

@@ -15,7 +15,9 @@ export function ComparisonCard({ workout, splits }: WorkoutWithSplits): ReactEle
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParams>>();
-  const { data: previous } = useDatabaseQuery(['previousPlanWorkout', workout.id], database => getPreviousPlanWorkout(database, workout));
+  const { data: previous } = useDatabaseQuery(['previousPlanWorkout', workout.id], database =>
+    getPreviousPlanWorkout(database, workout),
+  );
   if (!previous) {
     return null;
   }
@@ -25,9 +27,17 @@ export function ComparisonCard({ workout, splits }: WorkoutWithSplits): ReactEle
     ...totals,
     pace: computePaceTenths(totals.timeTenths, totals.distanceM, paceDistanceM),
   }));
-  const numberFormats = { formatValue: format.formatNumber, formatChange: format.formatSignedNumber };
+  const numberFormats = {
+    formatValue: format.formatNumber,
+    formatChange: format.formatSignedNumber,
+  };
   const metrics = [
-    { field: 'pace', label: t('common.metrics.pace'), formatValue: format.formatDuration, formatChange: format.formatSignedDuration },
+    {
+      field: 'pace',
+      label: t('common.metrics.pace'),
+      formatValue: format.formatDuration,
+      formatChange: format.formatSignedDuration,
+    },
     { field: 'spm', label: t('common.metrics.rate'), ...numberFormats },
     { field: 'hr', label: t('common.metrics.heartRate'), ...numberFormats },
   ] as const;
@@ -46,7 +56,10 @@ export function ComparisonCard({ workout, splits }: WorkoutWithSplits): ReactEle
 
   return (
     <Card onPress={() => navigation.push('Summary', { workoutId: previous.workout.id })}>
-      <CardHeader title={t('summary.comparison.title')} detail={format.formatStart(previous.workout, 'dayMonthYear')} />
+      <CardHeader
+        title={t('summary.comparison.title')}
+        detail={format.formatStart(previous.workout, 'dayMonthYear')}
+      />
       <FigureStrip figures={figures} columnCount={3} />
     </Card>
   );

@@ -16,14 +16,24 @@ export function DetailsCard({ workout }: DetailsCardProps): ReactElement | null 
   const strokes = machineType === 'bike' ? null : strokeCount;
   const metres = t('common.units.m');
 
-  function createFigure(label: string, value: number | null, unit?: string, formatValue: (value: number) => string = formatNumber): Figure[] {
+  function createFigure(
+    label: string,
+    value: number | null,
+    unit?: string,
+    formatValue: (value: number) => string = formatNumber,
+  ): Figure[] {
     return value ? [{ label, value: formatValue(value), unit }] : [];
   }
 
   const figures = [
     createFigure(t('common.metrics.calories'), workout.calories, t('common.units.kcal')),
     createFigure(t('common.metrics.strokes'), strokes),
-    createFigure(t('summary.details.distancePerStroke'), strokes && distanceM / strokes, metres, value => formatNumber(value, 1)),
+    createFigure(
+      t('summary.details.distancePerStroke'),
+      strokes && distanceM / strokes,
+      metres,
+      value => formatNumber(value, 1),
+    ),
     createFigure(t('summary.details.maxHeartRate'), workout.maxHr, t('common.units.bpm')),
     createFigure(t('common.metrics.dragFactor'), workout.dragFactor),
     createFigure(t('summary.details.restTime'), workout.restTimeTenths, undefined, formatClock),

@@ -17,7 +17,10 @@ export function GhostGapChart({ samples, source }: GhostGapChartProps): ReactEle
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance, formatSignedNumber } = useFormat();
-  const points = useMemo(() => selectGhostGapPoints(samples, getMaxSampleGapTenths(source)), [samples, source]);
+  const points = useMemo(
+    () => selectGhostGapPoints(samples, getMaxSampleGapTenths(source)),
+    [samples, source],
+  );
   const xRange = useMemo(() => ({ start: 0, end: points[points.length - 1]?.x ?? 0 }), [points]);
   if (points.length < 2) {
     return null;

@@ -11,7 +11,12 @@ interface GhostOutcomeCardProps {
   ghost: GhostTarget;
 }
 
-const RESULT_TONES = { won: 'success', tied: 'success', lost: 'danger', unfinished: 'textSecondary' } as const;
+const RESULT_TONES = {
+  won: 'success',
+  tied: 'success',
+  lost: 'danger',
+  unfinished: 'textSecondary',
+} as const;
 
 export function GhostOutcomeCard({ workout, ghost }: GhostOutcomeCardProps): ReactElement {
   const { t } = useTranslation();
@@ -23,10 +28,18 @@ export function GhostOutcomeCard({ workout, ghost }: GhostOutcomeCardProps): Rea
       tone={tone}
       icon={Ghost}
       title={t(`summary.ghost.${outcome.result}`)}
-      message={t('summary.ghost.target', { distance: formatDistance(ghost.distanceM), time: formatDuration(ghost.targetTimeTenths) })}
+      message={t('summary.ghost.target', {
+        distance: formatDistance(ghost.distanceM),
+        time: formatDuration(ghost.targetTimeTenths),
+      })}
       trailing={
         outcome.result !== 'unfinished' && (
-          <NumberText value={formatSignedNumber(outcome.marginTenths / 10, 1)} unit={t('common.units.s')} size={30} color={tone} />
+          <NumberText
+            value={formatSignedNumber(outcome.marginTenths / 10, 1)}
+            unit={t('common.units.s')}
+            size={30}
+            color={tone}
+          />
         )
       }
     />

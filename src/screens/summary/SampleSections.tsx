@@ -29,7 +29,11 @@ export function SampleSections({ workout }: SampleSectionsProps): ReactElement {
         {(hasStrokes || canRace) && (
           <ListCard>
             {hasStrokes && (
-              <ListRow icon={ListOrdered} title={t('summary.strokes.title')} onPress={() => navigation.navigate('Strokes', { workoutId: workout.id })} />
+              <ListRow
+                icon={ListOrdered}
+                title={t('summary.strokes.title')}
+                onPress={() => navigation.navigate('Strokes', { workoutId: workout.id })}
+              />
             )}
             {canRace && (
               <ListRow

@@ -16,7 +16,10 @@ export function SplitsCard({ workout, splits }: WorkoutWithSplits): ReactElement
 
   const { machineType } = workout;
   const judgedSplits = splits.filter(split => split.isTargetMet !== null);
-  const targetCounts = { met: judgedSplits.filter(split => split.isTargetMet).length, total: judgedSplits.length };
+  const targetCounts = {
+    met: judgedSplits.filter(split => split.isTargetMet).length,
+    total: judgedSplits.length,
+  };
   // Without a warm-up or cool-down, the main set's figures are the workout's own.
   const mainSet = computeMainSetTotals(splits);
   const hasSeparateMainSet = mainSet.distanceM > 0 && splits.some(split => split.role !== 'work');
@@ -25,7 +28,9 @@ export function SplitsCard({ workout, splits }: WorkoutWithSplits): ReactElement
     <Card style={styles.card}>
       <View style={styles.header}>
         <CardHeader
-          title={t(workout.structure === 'intervals' ? 'common.titles.intervals' : 'common.table.splits')}
+          title={t(
+            workout.structure === 'intervals' ? 'common.titles.intervals' : 'common.table.splits',
+          )}
           detail={targetCounts.total > 0 ? t('summary.splits.onTarget', targetCounts) : undefined}
         />
       </View>
@@ -40,8 +45,15 @@ export function SplitsCard({ workout, splits }: WorkoutWithSplits): ReactElement
             size={22}
             figures={[
               { label: t('common.metrics.time'), value: formatDuration(mainSet.timeTenths) },
-              { label: t('common.metrics.distance'), value: formatNumber(mainSet.distanceM), unit: t('common.units.m') },
-              { label: t('common.metrics.pace'), value: formatAveragePace(mainSet.timeTenths, mainSet.distanceM, machineType) },
+              {
+                label: t('common.metrics.distance'),
+                value: formatNumber(mainSet.distanceM),
+                unit: t('common.units.m'),
+              },
+              {
+                label: t('common.metrics.pace'),
+                value: formatAveragePace(mainSet.timeTenths, mainSet.distanceM, machineType),
+              },
               { label: t('common.metrics.rate'), value: formatNumber(mainSet.spm) },
             ]}
           />

@@ -24,7 +24,9 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
   const time = format.formatDuration(totalTimeTenths);
   const totalSize = Math.min(
     MAX_TOTAL_SIZE,
-    Math.floor((width - RESERVED_WIDTH) / (distance.length + time.length) / NUMBER_METRICS.digitWidth),
+    Math.floor(
+      (width - RESERVED_WIDTH) / (distance.length + time.length) / NUMBER_METRICS.digitWidth,
+    ),
   );
   const facts = [
     format.getMachineName(machineType),
@@ -36,7 +38,11 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
       label: `${t('common.metrics.pace')} ${format.getPaceUnitLabel(machineType)}`,
       value: format.formatAveragePace(totalTimeTenths, distanceM, machineType),
     },
-    { label: t('common.metrics.power'), value: format.formatNumber(workout.avgWatts), unit: t('common.units.watts') },
+    {
+      label: t('common.metrics.power'),
+      value: format.formatNumber(workout.avgWatts),
+      unit: t('common.units.watts'),
+    },
     { label: t('common.metrics.rate'), value: format.formatNumber(workout.avgSpm) },
     { label: t('summary.averageHeartRate'), value: format.formatNumber(workout.avgHr) },
   ];
@@ -49,7 +55,13 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
         </Label>
       </View>
       <View style={styles.row}>
-        <NumberText value={distance} unit={t('common.units.m')} unitColor="textPrimary" size={totalSize} testID="summary-distance" />
+        <NumberText
+          value={distance}
+          unit={t('common.units.m')}
+          unitColor="textPrimary"
+          size={totalSize}
+          testID="summary-distance"
+        />
         <NumberText value={time} size={totalSize} testID="summary-time" />
       </View>
       <FigureStrip figures={figures} labelColor="textPrimary" />
@@ -59,6 +71,11 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   facts: { flexShrink: 1 },
 });

@@ -19,7 +19,12 @@ interface SummarySheetsProps {
   onOpenSheetChange(name: SummarySheetName | null): void;
 }
 
-export function SummarySheets({ workout, title, openSheet, onOpenSheetChange }: SummarySheetsProps): ReactElement {
+export function SummarySheets({
+  workout,
+  title,
+  openSheet,
+  onOpenSheetChange,
+}: SummarySheetsProps): ReactElement {
   const { t } = useTranslation();
   const { database, services } = useStores();
   const { showToast } = useToast();
@@ -30,7 +35,12 @@ export function SummarySheets({ workout, title, openSheet, onOpenSheetChange }: 
   }
 
   function saveText(changes: { name?: string; note?: string }): Promise<void> {
-    return updateWorkoutText(database, workout.id, changes, new Date(services.clock.getEpochMs()).toISOString());
+    return updateWorkoutText(
+      database,
+      workout.id,
+      changes,
+      new Date(services.clock.getEpochMs()).toISOString(),
+    );
   }
 
   const deletion = useMutation({
@@ -50,8 +60,17 @@ export function SummarySheets({ workout, title, openSheet, onOpenSheetChange }: 
         title={title}
         onClose={closeSheet}
         actions={[
-          { label: t('common.actions.rename'), icon: Type, onPress: () => onOpenSheetChange('name') },
-          { label: t('common.actions.delete'), icon: Trash, isDestructive: true, onPress: () => onOpenSheetChange('delete') },
+          {
+            label: t('common.actions.rename'),
+            icon: Type,
+            onPress: () => onOpenSheetChange('name'),
+          },
+          {
+            label: t('common.actions.delete'),
+            icon: Trash,
+            isDestructive: true,
+            onPress: () => onOpenSheetChange('delete'),
+          },
         ]}
       />
       <TextEditSheet
@@ -85,7 +104,11 @@ export function SummarySheets({ workout, title, openSheet, onOpenSheetChange }: 
         onConfirm={() => deletion.mutate()}
         onCancel={closeSheet}
       />
-      <WorkoutExportSheet workoutId={workout.id} isVisible={openSheet === 'export'} onClose={closeSheet} />
+      <WorkoutExportSheet
+        workoutId={workout.id}
+        isVisible={openSheet === 'export'}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -23,9 +23,12 @@ export function WorkoutCharts({ workout, samples }: WorkoutChartsProps): ReactEl
     const maxGapTenths = getMaxSampleGapTenths(source);
     const shadedRanges = selectRestRanges(samples);
     const xRange = { start: 0, end: (samples[samples.length - 1]?.offsetTenths ?? 0) / 10 };
-    return CHART_METRICS.map(metric => ({ metric, points: selectMetricPoints(samples, metric, maxGapTenths), shadedRanges, xRange })).filter(
-      chart => chart.points.length > 1,
-    );
+    return CHART_METRICS.map(metric => ({
+      metric,
+      points: selectMetricPoints(samples, metric, maxGapTenths),
+      shadedRanges,
+      xRange,
+    })).filter(chart => chart.points.length > 1);
   }, [samples, source]);
 
   const averages: Record<ChartMetric, string> = {

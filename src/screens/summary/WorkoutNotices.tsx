@@ -15,7 +15,12 @@ export function WorkoutNotices({ workout }: WorkoutNoticesProps): ReactElement {
   const { t } = useTranslation();
   const notices = [
     { name: 'recording', tone: 'success', icon: CircleDot, applies: workout.state === 'recording' },
-    { name: 'interrupted', tone: 'warning', icon: Unplug, applies: workout.state === 'interrupted' },
+    {
+      name: 'interrupted',
+      tone: 'warning',
+      icon: Unplug,
+      applies: workout.state === 'interrupted',
+    },
     { name: 'includesRest', tone: 'textSecondary', icon: Info, applies: workout.includesRest },
     { name: 'demo', tone: 'textSecondary', icon: Play, applies: workout.kind === 'demo' },
   ] as const;
@@ -24,7 +29,13 @@ export function WorkoutNotices({ workout }: WorkoutNoticesProps): ReactElement {
       {notices
         .filter(notice => notice.applies)
         .map(({ name, tone, icon }) => (
-          <Banner key={name} tone={tone} icon={icon} title={t(`summary.notices.${name}`)} message={t(`summary.notices.${name}Message`)} />
+          <Banner
+            key={name}
+            tone={tone}
+            icon={icon}
+            title={t(`summary.notices.${name}`)}
+            message={t(`summary.notices.${name}Message`)}
+          />
         ))}
     </>
   );

@@ -26,7 +26,12 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
 
   // The recorder owns a reopened workout's row, so nothing here may change or export it.
   if (workout.state === 'recording') {
-    const liveButton = <Button label={t('summary.notices.backToLive')} onPress={() => navigation.navigate('Live', undefined, { pop: true })} />;
+    const liveButton = (
+      <Button
+        label={t('summary.notices.backToLive')}
+        onPress={() => navigation.navigate('Live', undefined, { pop: true })}
+      />
+    );
     return (
       <Screen title={title} onBack={navigation.goBack} footer={liveButton}>
         <WorkoutNotices workout={workout} />
@@ -39,11 +44,22 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
   const hasNote = workout.note !== '';
   const footer = (
     <ButtonRow>
-      <Button label={t(hasNote ? 'summary.note.edit' : 'summary.note.add')} icon={Pencil} variant="secondary" onPress={() => setOpenSheet('note')} />
+      <Button
+        label={t(hasNote ? 'summary.note.edit' : 'summary.note.add')}
+        icon={Pencil}
+        variant="secondary"
+        onPress={() => setOpenSheet('note')}
+      />
       <Button label={t('summary.export')} icon={Share} onPress={() => setOpenSheet('export')} />
     </ButtonRow>
   );
-  const menuButton = <IconButton icon={Ellipsis} label={t('common.actions.more')} onPress={() => setOpenSheet('menu')} />;
+  const menuButton = (
+    <IconButton
+      icon={Ellipsis}
+      label={t('common.actions.more')}
+      onPress={() => setOpenSheet('menu')}
+    />
+  );
 
   return (
     <>
@@ -58,12 +74,19 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
           </Card>
         )}
         <SplitsCard workout={workout} splits={splits} />
-        {workout.planId !== null && workout.state === 'complete' && <ComparisonCard workout={workout} splits={splits} />}
+        {workout.planId !== null && workout.state === 'complete' && (
+          <ComparisonCard workout={workout} splits={splits} />
+        )}
         <ZonesCard zoneSeconds={workout.zoneSeconds} />
         {workout.sampleCount > 0 && <SampleSections workout={workout} />}
         <DetailsCard workout={workout} />
       </Screen>
-      <SummarySheets workout={workout} title={title} openSheet={openSheet} onOpenSheetChange={setOpenSheet} />
+      <SummarySheets
+        workout={workout}
+        title={title}
+        openSheet={openSheet}
+        onOpenSheetChange={setOpenSheet}
+      />
     </>
   );
 }

@@ -30,7 +30,12 @@ export function ZonesCard({ zoneSeconds }: ZonesCardProps): ReactElement | null 
     return (
       <View key={zoneIndex} accessible role="group" aria-label={description} style={styles.row}>
         <View style={[styles.badge, { backgroundColor: colors.zoneFills[zoneIndex] }]}>
-          <NumberText value={String(zoneIndex + 1)} size={15} color="onZoneFill" isScalable={false} />
+          <NumberText
+            value={String(zoneIndex + 1)}
+            size={15}
+            color="onZoneFill"
+            isScalable={false}
+          />
         </View>
         <AppText variant="caption" style={styles.name}>
           {name}
@@ -45,7 +50,10 @@ export function ZonesCard({ zoneSeconds }: ZonesCardProps): ReactElement | null 
 
   return (
     <Card>
-      <CardHeader title={t('summary.zones.title')} detail={t('summary.zones.most', { number: maxIndex(zoneSeconds) + 1 })} />
+      <CardHeader
+        title={t('summary.zones.title')}
+        detail={t('summary.zones.most', { number: maxIndex(zoneSeconds) + 1 })}
+      />
       <View style={styles.bar}>
         <ZoneBar zoneSeconds={zoneSeconds} />
       </View>
@@ -57,7 +65,13 @@ export function ZonesCard({ zoneSeconds }: ZonesCardProps): ReactElement | null 
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  badge: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
+  badge: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+  },
   name: { flex: 1 },
   share: { minWidth: 38 },
 });

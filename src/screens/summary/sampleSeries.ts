@@ -2,10 +2,19 @@ import type { ChartMetric, ChartRange } from '../../components';
 import type { ChartPoint } from '../../domain/chartSeries';
 import type { Sample } from '../../domain/workout';
 
-const SAMPLE_FIELDS = { pace: 'pace500Tenths', power: 'watts', rate: 'spm', heartRate: 'hr' } as const;
+const SAMPLE_FIELDS = {
+  pace: 'pace500Tenths',
+  power: 'watts',
+  rate: 'spm',
+  heartRate: 'hr',
+} as const;
 
 /** Returns the points that have a value, with a null between two that are over `maxGapTenths` apart. */
-function selectPoints(samples: readonly Sample[], maxGapTenths: number, getPoint: (sample: Sample) => ChartPoint): ChartPoint[] {
+function selectPoints(
+  samples: readonly Sample[],
+  maxGapTenths: number,
+  getPoint: (sample: Sample) => ChartPoint,
+): ChartPoint[] {
   const points: ChartPoint[] = [];
   let previousTenths = Infinity;
   for (const sample of samples) {
@@ -23,7 +32,11 @@ function selectPoints(samples: readonly Sample[], maxGapTenths: number, getPoint
 }
 
 /** Returns a metric over seconds. Only heart rate continues through a rest. */
-export function selectMetricPoints(samples: readonly Sample[], metric: ChartMetric, maxGapTenths: number): ChartPoint[] {
+export function selectMetricPoints(
+  samples: readonly Sample[],
+  metric: ChartMetric,
+  maxGapTenths: number,
+): ChartPoint[] {
   const field = SAMPLE_FIELDS[metric];
   return selectPoints(samples, maxGapTenths, sample => ({
     x: sample.offsetTenths / 10,
@@ -32,7 +45,10 @@ export function selectMetricPoints(samples: readonly Sample[], metric: ChartMetr
 }
 
 /** Returns the gap to the ghost over the athlete's distance, both in metres. */
-export function selectGhostGapPoints(samples: readonly Sample[], maxGapTenths: number): ChartPoint[] {
+export function selectGhostGapPoints(
+  samples: readonly Sample[],
+  maxGapTenths: number,
+): ChartPoint[] {
   return selectPoints(samples, maxGapTenths, ({ distanceDm, ghostGapDm }) => ({
     x: distanceDm / 10,
     y: ghostGapDm === null ? null : ghostGapDm / 10,
