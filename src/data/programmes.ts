@@ -3,6 +3,7 @@ import type {
   Intensity,
   Programme,
   ProgrammeId,
+  ProgrammeSession,
   SessionPurpose,
   SessionTemplate,
 } from '../domain/programme';
@@ -172,3 +173,9 @@ export const PROGRAMMES: Record<ProgrammeId, Programme> = {
   beginner: buildProgramme('beginner', BEGINNER_WEEKS),
   faster2000: buildProgramme('faster2000', FASTER_2000_WEEKS),
 };
+
+export function findSession(sessionId: string | undefined): ProgrammeSession | undefined {
+  return Object.values(PROGRAMMES)
+    .flatMap(programme => programme.sessions)
+    .find(session => session.id === sessionId);
+}

@@ -1,5 +1,6 @@
-import type { GhostPoint } from './exercise';
-import type { GhostTarget, Sample } from './workout';
+import type { EffortResult } from './efforts';
+import type { GhostExercise, GhostPoint } from './exercise';
+import type { GhostTarget, Sample, WorkoutDetail } from './workout';
 
 const ORIGIN: GhostPoint = { elapsedTenths: 0, distanceDm: 0 };
 
@@ -48,4 +49,17 @@ export function buildGhostTrace(
 /** Equal distances are in order: the ghost stands still where the athlete did. */
 function isBefore(first: GhostPoint, second: GhostPoint): boolean {
   return first.elapsedTenths < second.elapsedTenths && first.distanceDm <= second.distanceDm;
+}
+
+/** Returns a race against `stretch` of a past workout, or against all of it. */
+export function buildWorkoutRace(
+  { workout, samples }: WorkoutDetail,
+  stretch?: EffortResult,
+): GhostExercise {
+  const target = {
+    distanceM: stretch?.distanceM ?? workout.distanceM,
+    targetTimeTenths: stretch?.timeTenths ?? workout.totalTimeTenths,
+  };
+  const trace = buildGhostTrace(samples, target, stretch?.startElapsedTenths ?? 0);
+  return { type: 'ghost', planId: null, name: '', target, trace };
 }

@@ -1,4 +1,5 @@
-import type { ExerciseStep, Goal, Interval } from './exercise';
+import type { Exercise, ExerciseStep, Goal, Interval } from './exercise';
+import { STEP_DISTANCE_RANGE_M, STEP_TIME_RANGE_SEC } from './monitorLimits';
 import type { GhostTarget } from './workout';
 
 export interface IntervalPlanContent {
@@ -102,6 +103,17 @@ export function isPyramid(intervals: Interval[]): boolean {
   );
 }
 
+/** Returns a round goal of `type` and of about the same length: 250 m for each minute. */
+export function convertGoal(goal: Goal, type: Goal['type']): Goal {
+  if (goal.type === type) {
+    return { type, value: goal.value };
+  }
+  const value =
+    type === 'time' ? Math.round(goal.value / 125) * 30 : Math.round(goal.value / 12) * 50;
+  const { min, max } = type === 'time' ? STEP_TIME_RANGE_SEC : STEP_DISTANCE_RANGE_M;
+  return { type, value: Math.min(Math.max(value, min), max) };
+}
+
 export function repeatInterval(interval: Interval, repeatCount: number): Interval[] {
   return Array.from({ length: repeatCount }, () => interval);
 }
@@ -112,4 +124,17 @@ export function buildPyramid(base: Interval, levelCount: number): Interval[] {
     ...base,
     value: base.value * (levelCount - Math.abs(levelCount - 1 - index)),
   }));
+}
+
+/** `name` becomes the workout's name. */
+export function buildPlanExercise(
+  planId: string | null,
+  plan: PlanContent,
+  name: string,
+): Exercise {
+  if (plan.type === 'intervals') {
+    return { type: 'intervals', planId, name, steps: buildSteps(plan) };
+  }
+  const target = { distanceM: plan.distanceM, targetTimeTenths: plan.targetTimeTenths };
+  return { type: 'ghost', planId, name, target, trace: null };
 }

@@ -74,6 +74,12 @@ export interface SessionLink {
   workTimeSec: number;
 }
 
+export function listWeeks({ weekCount, sessions }: Programme): ProgrammeSession[][] {
+  return Array.from({ length: weekCount }, (_, index) =>
+    sessions.filter(session => session.weekNumber === index + 1),
+  );
+}
+
 export function computeSessionPace500Tenths(
   intensity: Intensity,
   time2000Tenths: number | null,

@@ -4,6 +4,7 @@ import { findPlanViolation } from '../../domain/planLimits';
 import {
   buildSessionPlan,
   computeSessionPace500Tenths,
+  listWeeks,
   TIME_2000_RANGE_TENTHS,
   type Programme,
 } from '../../domain/programme';
@@ -24,12 +25,6 @@ const BUILT_IN_PLANS = [
     SESSIONS.map(session => buildSessionPlan(session, time2000Tenths)),
   ),
 ];
-
-function listWeeks({ weekCount, sessions }: Programme) {
-  return Array.from({ length: weekCount }, (_, index) =>
-    sessions.filter(session => session.weekNumber === index + 1),
-  );
-}
 
 function estimateWeeklySec(programme: Programme) {
   return listWeeks(programme).map(week =>

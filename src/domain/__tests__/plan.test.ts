@@ -2,6 +2,7 @@ import { buildInterval, buildIntervalPlan } from '../../../test/planBuilders';
 import {
   buildPyramid,
   buildSteps,
+  convertGoal,
   estimatePlanSec,
   hasEqualRepeats,
   isPyramid,
@@ -56,6 +57,15 @@ it('does not treat intervals with different targets as equal repeats', () => {
   expect(hasEqualRepeats([buildInterval(), buildInterval({ targetPace500Tenths: 1200 })])).toBe(
     false,
   );
+});
+
+it.each([
+  ['distance', 500, 'time', 120],
+  ['time', 300, 'distance', 1250],
+  ['time', 20, 'distance', 100],
+  ['distance', 999_999, 'time', 35_999],
+] as const)('converts a %s goal of %i to a %s goal of %i', (type, value, nextType, expected) => {
+  expect(convertGoal({ type, value }, nextType)).toEqual({ type: nextType, value: expected });
 });
 
 describe('findPlanViolation', () => {

@@ -32,7 +32,7 @@ export interface PlanText {
 }
 
 export function joinFacts(facts: (string | false)[]): string {
-  return facts.filter(fact => fact !== false).join(' · ');
+  return facts.filter(Boolean).join(' · ');
 }
 
 /** A plan fits every machine, so its paces are shown for the one last used. */

@@ -1,3 +1,125 @@
-export function PlanImportScreen(): null {
-  return null;
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { Banner, Button, ButtonRow, Card, Screen, TextField, useToast } from '../../components';
+import type { PlanContent } from '../../domain/plan';
+import {
+  MAX_PLAN_FILE_BYTES,
+  parsePlanFile,
+  parsePlanText,
+  type PlanFileProblem,
+  type PlanFileResult,
+} from '../../domain/planFile';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { usePlanActions } from '../exercises/usePlanActions';
+import { usePlanText } from '../exercises/usePlanText';
+import { PlanPreview } from './PlanPreview';
+
+export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): ReactElement {
+  const { t } = useTranslation();
+  const { fileAccess } = useStores().services;
+  const { showToast } = useToast();
+  const { storePlan } = usePlanActions();
+  const { formatViolation } = usePlanText();
+  const [planId] = useState(() => createUuid());
+  const [text, setText] = useState('');
+  const [plan, setPlan] = useState<PlanContent | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  function formatProblem(problem: PlanFileProblem): string {
+    switch (problem.cause) {
+      case 'outOfRange':
+        return formatViolation(problem.violation);
+      case 'invalidField':
+        return t('plans.import.problems.invalidField', { field: problem.field });
+      default:
+        return t(`plans.import.problems.${problem.cause}`);
+    }
+  }
+
+  function showResult(result: PlanFileResult): void {
+    setPlan('plan' in result ? result.plan : null);
+    setError('problem' in result ? formatProblem(result.problem) : null);
+  }
+
+  async function pickFile(): Promise<void> {
+    try {
+      const [file] = await fileAccess.pickFiles({ allowMultiple: false });
+      if (file !== undefined) {
+        showResult(parsePlanFile(await file.readBytes(0, MAX_PLAN_FILE_BYTES + 1)));
+      }
+    } catch {
+      setError(t('plans.import.problems.unreadable'));
+    }
+  }
+
+  async function importPlan(content: PlanContent): Promise<void> {
+    if (await storePlan({ id: planId, content })) {
+      showToast(t('plans.savedToast'));
+      navigation.goBack();
+    }
+  }
+
+  if (plan !== null) {
+    const previewFooter = (
+      <ButtonRow>
+        <Button
+          label={t('plans.import.another')}
+          variant="secondary"
+          onPress={() => setPlan(null)}
+        />
+        <Button label={t('common.actions.save')} onPress={() => importPlan(plan)} />
+      </ButtonRow>
+    );
+    return (
+      <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={previewFooter}>
+        <PlanPreview plan={plan} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        label={t('plans.import.file')}
+        icon={FolderOpen}
+        variant="secondary"
+        onPress={pickFile}
+      />
+      <Button
+        label={t('plans.import.check')}
+        isDisabled={text.trim() === ''}
+        onPress={() => showResult(parsePlanText(text))}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={footer}>
+      {error !== null && (
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          title={t('plans.import.failed')}
+          message={error}
+        />
+      )}
+      <Card>
+        <TextField
+          multiline
+          autoCapitalize="none"
+          autoCorrect={false}
+          label={t('plans.import.text')}
+          hint={t('plans.import.hint')}
+          value={text}
+          onChangeText={nextText => {
+            setText(nextText);
+            setError(null);
+          }}
+        />
+      </Card>
+    </Screen>
+  );
 }

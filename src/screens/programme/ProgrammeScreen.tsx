@@ -1,3 +1,69 @@
-export function ProgrammeScreen(): null {
-  return null;
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen, useToast } from '../../components';
+import { getBestEffort } from '../../db/efforts';
+import { restartProgramme, saveEnrolment } from '../../db/programme';
+import type { SqlDatabase } from '../../db/SqlDatabase';
+import { TIME_2000_RANGE_TENTHS, type ProgrammeId } from '../../domain/programme';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStores } from '../../stores/StoresContext';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { EnrolledProgramme } from './EnrolledProgramme';
+import { ProgrammeChooser } from './ProgrammeChooser';
+import { useProgrammeProgress } from './useProgrammeProgress';
+
+/** Returns the best 2000 m on the rower, or null if there is none from which paces can derive. */
+async function getBestTime2000Tenths(database: SqlDatabase): Promise<number | null> {
+  const best = await getBestEffort(database, 'rower', '2000m');
+  const { min, max } = TIME_2000_RANGE_TENTHS;
+  return best !== null && best.timeTenths >= min && best.timeTenths <= max ? best.timeTenths : null;
+}
+
+export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useStores();
+  const { showToast } = useToast();
+  const progressQuery = useProgrammeProgress();
+  const { data: bestTimeTenths = null } = useDatabaseQuery(['bestTime2000'], getBestTime2000Tenths);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { mutate: write } = useMutation({
+    mutationFn: (runWrite: () => Promise<void>) => runWrite(),
+    onSuccess: () => setIsChoosing(false),
+    onError: () => showToast(t('common.saveError'), 'danger'),
+  });
+  const progress = progressQuery.data;
+
+  function chooseProgramme(programmeId: ProgrammeId): void {
+    write(async () => {
+      const time2000Tenths = progress?.time2000Tenths ?? (await getBestTime2000Tenths(database));
+      await saveEnrolment(database, { programmeId, time2000Tenths });
+    });
+  }
+
+  if (progress && !isChoosing) {
+    const programmeId = progress.programme.id;
+    return (
+      <EnrolledProgramme
+        key={programmeId}
+        progress={progress}
+        bestTimeTenths={bestTimeTenths}
+        onChangeTime={time2000Tenths =>
+          write(() => saveEnrolment(database, { programmeId, time2000Tenths }))
+        }
+        onRestart={() => write(() => restartProgramme(database, programmeId))}
+        onChangeProgramme={() => setIsChoosing(true)}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t('programme.title')}
+      onBack={isChoosing ? () => setIsChoosing(false) : navigation.goBack}
+    >
+      <QueryState query={progressQuery}>
+        {() => <ProgrammeChooser onChoose={chooseProgramme} />}
+      </QueryState>
+    </Screen>
+  );
 }

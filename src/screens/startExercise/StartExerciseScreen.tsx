@@ -1,3 +1,23 @@
-export function StartExerciseScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { ExerciseStarter } from './ExerciseStarter';
+import { WorkoutRaceStarter } from './WorkoutRaceStarter';
+
+export function StartExerciseScreen({
+  navigation,
+  route,
+}: ScreenProps<'StartExercise'>): ReactElement {
+  const { t } = useTranslation();
+  const { params } = route;
+  return (
+    <Screen title={t('plans.start.title')} onBack={navigation.goBack}>
+      {'exercise' in params ? (
+        <ExerciseStarter exercise={params.exercise} />
+      ) : (
+        <WorkoutRaceStarter workoutId={params.ghostWorkoutId} stretch={params.stretch} />
+      )}
+    </Screen>
+  );
 }

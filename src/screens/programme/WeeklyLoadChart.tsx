@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components';
+import { estimatePlanSec } from '../../domain/plan';
+import {
+  buildSessionPlan,
+  INTENSITY_PACE_PCT,
+  listWeeks,
+  type Programme,
+} from '../../domain/programme';
+import { createThemedStyles, spacing, tintColor } from '../../theme';
+
+interface WeeklyLoadChartProps {
+  programme: Programme;
+}
+
+const DP_PER_MINUTE = 0.42;
+
+/** A column for each week and a block for each session: its height is time, a hard one is solid. */
+export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.chart}>
+      {listWeeks(programme).map((sessions, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          <AppText variant="small" color="textSecondary" align="center">
+            {weekIndex + 1}
+          </AppText>
+          {sessions.map(session => {
+            const durationMin = estimatePlanSec(buildSessionPlan(session, null)) / 60;
+            const isHard = INTENSITY_PACE_PCT[session.intensity] <= INTENSITY_PACE_PCT.threshold;
+            return (
+              <View
+                key={session.id}
+                style={[
+                  styles.block,
+                  isHard && styles.hardBlock,
+                  { height: durationMin * DP_PER_MINUTE },
+                ]}
+              />
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chart: { flexDirection: 'row', gap: 6, paddingTop: spacing.xs },
+  week: { flex: 1, flexDirection: 'column-reverse', gap: 2 },
+  block: { borderRadius: 3, backgroundColor: tintColor(colors.accent, 0.35) },
+  hardBlock: { backgroundColor: colors.accent },
+}));

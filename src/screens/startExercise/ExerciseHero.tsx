@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, HeroCard, Label } from '../../components';
+import type { Exercise } from '../../domain/exercise';
+import { useFormat } from '../../i18n/format';
+import { GhostTrack } from '../exercises/GhostTrack';
+import { PlanProfile } from '../exercises/PlanProfile';
+import { usePlanText } from '../exercises/usePlanText';
+
+interface ExerciseHeroProps {
+  exercise: Exercise;
+}
+
+export function ExerciseHero({ exercise }: ExerciseHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatGoal } = useFormat();
+  const { formatTitle } = usePlanText();
+
+  function getTitle(): string {
+    switch (exercise.type) {
+      case 'intervals':
+        return exercise.name;
+      case 'piece':
+        return formatGoal(exercise.goal);
+      case 'ghost':
+        return formatTitle({ type: 'ghost', name: exercise.name, ...exercise.target });
+    }
+  }
+
+  return (
+    <HeroCard>
+      <Label color="textPrimary">
+        {t(exercise.type === 'piece' ? 'plans.piece.title' : `common.titles.${exercise.type}`)}
+      </Label>
+      <AppText variant="display">{getTitle()}</AppText>
+      {exercise.type === 'intervals' && <PlanProfile steps={exercise.steps} />}
+      {exercise.type === 'ghost' && <GhostTrack target={exercise.target} trace={exercise.trace} />}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, ErrorState, ProgressBar } from '../../components';
+import type { Exercise } from '../../domain/exercise';
+import { ExerciseHero } from './ExerciseHero';
+import { useExerciseStart } from './useExerciseStart';
+
+interface ExerciseStarterProps {
+  exercise: Exercise;
+}
+
+export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stage, progress, openConnect, confirmStart, retry } = useExerciseStart(exercise);
+
+  function renderStage(): ReactElement {
+    switch (stage) {
+      case 'notConnected':
+        return (
+          <EmptyState
+            icon={BluetoothOff}
+            tone="warning"
+            title={t('plans.start.notConnected')}
+            message={t('plans.start.notConnectedMessage')}
+          >
+            <Button label={t('plans.start.connect')} onPress={openConnect} />
+          </EmptyState>
+        );
+      case 'workoutRunning':
+        return (
+          <EmptyState
+            icon={CircleStop}
+            tone="warning"
+            title={t('plans.start.running')}
+            message={t('plans.start.runningMessage')}
+          >
+            <Button label={t('plans.start.endAndStart')} variant="danger" onPress={confirmStart} />
+            <Button
+              label={t('common.actions.cancel')}
+              variant="secondary"
+              onPress={navigation.goBack}
+            />
+          </EmptyState>
+        );
+      case 'sending':
+        return (
+          <EmptyState
+            icon={Bluetooth}
+            title={t('plans.start.sending')}
+            message={t('plans.start.sendingHint')}
+          >
+            <ProgressBar progress={progress} label={t('plans.start.sending')} />
+          </EmptyState>
+        );
+      default:
+        return (
+          <ErrorState
+            title={t(`plans.start.failures.${stage}.title`)}
+            message={t(`plans.start.failures.${stage}.message`)}
+            onRetry={retry}
+          />
+        );
+    }
+  }
+
+  return (
+    <>
+      <ExerciseHero exercise={exercise} />
+      {renderStage()}
+    </>
+  );
+}

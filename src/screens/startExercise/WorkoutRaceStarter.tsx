@@ -1,0 +1,47 @@
+import Ghost from 'lucide-react-native/icons/ghost';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryState } from '../../components';
+import { getWorkoutDetail } from '../../db/workoutDetails';
+import type { EffortResult } from '../../domain/efforts';
+import { buildWorkoutRace } from '../../domain/ghostTrace';
+import { findExerciseViolation } from '../../domain/monitorLimits';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { usePlanText } from '../exercises/usePlanText';
+import { ExerciseStarter } from './ExerciseStarter';
+
+interface WorkoutRaceStarterProps {
+  workoutId: string;
+  stretch?: EffortResult;
+}
+
+/** Starts a race against a past workout, or against a stretch of it. */
+export function WorkoutRaceStarter({ workoutId, stretch }: WorkoutRaceStarterProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLimit } = usePlanText();
+  const raceQuery = useDatabaseQuery(
+    ['workoutRace', workoutId, stretch],
+    async database => {
+      const detail = await getWorkoutDetail(database, workoutId);
+      return detail && buildWorkoutRace(detail, stretch);
+    },
+    // A running workout writes every second, and must not make the trace load again each time.
+    { staleTime: 'static', gcTime: 0 },
+  );
+  return (
+    <QueryState query={raceQuery}>
+      {race =>
+        race !== null && findExerciseViolation(race) === null ? (
+          <ExerciseStarter exercise={race} />
+        ) : (
+          <EmptyState
+            icon={Ghost}
+            tone="warning"
+            title={t('plans.start.cannotRace')}
+            message={race === null ? t('plans.start.workoutMissing') : formatLimit('distance')}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
