@@ -1,5 +1,5 @@
-import { buildSample } from '../../../test/builders';
-import { buildGhostTrace } from '../ghostTrace';
+import { buildDetail, buildSample } from '../../../test/builders';
+import { buildGhostTrace, buildWorkoutRace } from '../ghostTrace';
 
 const TARGET = { distanceM: 100, targetTimeTenths: 300 };
 
@@ -72,4 +72,13 @@ it('drops a sample that steps back', () => {
 
 it('races a workout without samples at even pace', () => {
   expect(buildGhostTrace([], TARGET, 0)).toBeNull();
+});
+
+it('races a stretch of a workout to the distance and time of that stretch', () => {
+  const race = buildWorkoutRace(buildDetail(), {
+    startElapsedTenths: 600,
+    timeTenths: 1200,
+    distanceM: 500,
+  });
+  expect(race.trace?.at(-1)).toEqual({ elapsedTenths: 1200, distanceDm: 5000 });
 });

@@ -47,11 +47,7 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
   );
   const actions = (
     <>
-      <IconButton
-        icon={Download}
-        label={t('plans.import.title')}
-        onPress={openImport}
-      />
+      <IconButton icon={Download} label={t('plans.import.title')} onPress={openImport} />
       <IconButton
         icon={Plus}
         label={t('plans.new')}

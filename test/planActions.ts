@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Types `digits` on the open keypad and confirms them. */
+export async function enterDigits(digits: string): Promise<void> {
+  for (const digit of digits) {
+    await pressButton(digit);
+  }
+  await pressButton('Done');
+}
