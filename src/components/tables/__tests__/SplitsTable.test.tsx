@@ -1,0 +1,50 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildSplit } from '../../../../test/builders';
+import { renderComponent } from '../../../../test/renderComponent';
+import type { Split } from '../../../domain/workout';
+import { SplitsTable } from '../SplitsTable';
+
+function renderTable(splits: Partial<Split>[]) {
+  return renderComponent(<SplitsTable splits={splits.map((split, index) => buildSplit({ index, ...split }))} machineType="rower" />);
+}
+
+function listRowNumbers() {
+  return screen.getAllByRole('row').map(row => /^Number (\S+),/.exec(row.props['aria-label'])?.[1]);
+}
+
+function pressColumn(name: RegExp) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+it('sorts by a column when its title is pressed', async () => {
+  await renderTable([{ timeTenths: 1210 }, { timeTenths: 1190 }, { timeTenths: 1200 }]);
+  await pressColumn(/Pace/);
+  expect(listRowNumbers()).toEqual(['2', '3', '1']);
+});
+
+it('reverses the order on a second press, and keeps missing values last', async () => {
+  await renderTable([{ hr: null }, { hr: 150 }, { hr: 170 }]);
+  await pressColumn(/Heart rate/);
+  await pressColumn(/Heart rate/);
+  expect(listRowNumbers()).toEqual(['3', '2', '1']);
+});
+
+it('numbers only the work intervals', async () => {
+  await renderTable([{ role: 'warmup' }, {}, { isRest: true }, {}, { role: 'cooldown' }]);
+  expect(listRowNumbers()).toEqual(['–', '1', '2', '–']);
+});
+
+it.each([['warmup', /Warm-up/], ['cooldown', /Cool-down/]] as const)('labels a %s', async (role, name) => {
+  await renderTable([{ role }]);
+  expect(screen.getByRole('row', { name })).toBeOnTheScreen();
+});
+
+it('shows a rest with the interval before it', async () => {
+  await renderTable([{}, { isRest: true, timeTenths: 600, distanceM: 12 }, {}]);
+  expect(screen.getByRole('row', { name: /^Number 1,.*Rest 1:00, 12 m$/ })).toBeOnTheScreen();
+});
+
+it.each([[true, /Target met, Target 2:00.0/], [false, /Target missed, Target 2:00.0/]])('gives the verdict when isTargetMet is %s', async (isTargetMet, name) => {
+  await renderTable([{ targetType: 'time', targetValue: 1200, isTargetMet }]);
+  expect(screen.getByRole('row', { name })).toBeOnTheScreen();
+});
