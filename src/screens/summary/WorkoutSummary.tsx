@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, ButtonRow, Card, IconButton, Label, Screen } from '../../components';
 import type { WorkoutWithSplits } from '../../db/history';
 import { useFormat } from '../../i18n/format';
+import { NewBestsCard } from '../progress/NewBestsCard';
 import { ComparisonCard } from './ComparisonCard';
 import { DetailsCard } from './DetailsCard';
 import { GhostOutcomeCard } from './GhostOutcomeCard';
@@ -67,7 +68,8 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
         <SummaryHero workout={workout} />
         <WorkoutNotices workout={workout} />
         {workout.ghost && <GhostOutcomeCard workout={workout} ghost={workout.ghost} />}
-        {hasNote && (
+        <NewBestsCard workout={workout} />
+{hasNote && (
           <Card>
             <Label>{t('summary.note.label')}</Label>
             <AppText selectable>{workout.note}</AppText>
