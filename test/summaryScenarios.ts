@@ -1,4 +1,4 @@
-import { createRandom } from '../dev/sampleData/random';
+import { createRandom } from '../dev/simulator/random';
 import { generateWorkout, type WorkoutTemplate } from '../dev/sampleData/sampleWorkout';
 import { computeGhostRace } from '../src/domain/ghost';
 import type { Split, WorkoutData, WorkoutDetail } from '../src/domain/workout';
