@@ -1,3 +1,112 @@
-export function DataScreen(): null {
-  return null;
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Button,
+  HeroCard,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionLabel,
+  Sheet,
+} from '../../components';
+import { countFinishedWorkouts } from '../../db/knownWorkouts';
+import { useFormat } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { createBackupFile } from '../../services/files/backup/writeBackup';
+import { createHistoryFile } from '../../services/files/export/outgoingFiles';
+import { useStores } from '../../stores/StoresContext';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { spacing } from '../../theme';
+import { ExportFailureBanner } from '../export/ExportFailureBanner';
+import { useFileExport } from '../export/useFileExport';
+import { RestoreSheet } from './RestoreSheet';
+import { TaskProgress } from './TaskProgress';
+import { useRestore } from './useRestore';
+
+export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { database, services, settings, layouts } = useStores();
+  const { clock } = services;
+  const { data: workoutCount } = useDatabaseQuery(['finishedWorkoutCount'], countFinishedWorkouts);
+  const fileExport = useFileExport();
+  const restore = useRestore();
+
+  function exportHistory(): Promise<boolean> {
+    return fileExport.shareFile(async checkpoint => createHistoryFile(database, clock, checkpoint));
+  }
+
+  function saveBackup(): Promise<boolean> {
+    const preferences = { settings: settings.getState(), layouts: layouts.getState().layouts };
+    return fileExport.shareFile(async checkpoint =>
+      createBackupFile({ ...preferences, database, clock, checkpoint }),
+    );
+  }
+
+  return (
+    <Screen title={t('files.data.title')} onBack={navigation.goBack}>
+      {fileExport.hasFailed && <ExportFailureBanner />}
+      <HeroCard>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {t('files.data.importTitle')}
+        </AppText>
+        <AppText>{t('files.data.importMessage')}</AppText>
+        <Button
+          icon={Download}
+          label={t('files.import.title')}
+          onPress={() => navigation.navigate('Import')}
+          style={styles.importButton}
+        />
+      </HeroCard>
+      <SectionLabel
+        title={t('files.data.onThisPhone', { total: formatNumber(workoutCount ?? null) })}
+      />
+      <ListCard>
+        <ListRow
+          icon={FileSpreadsheet}
+          title={t('files.data.history')}
+          subtitle={t('files.data.historyHint')}
+          isDisabled={workoutCount === 0}
+          onPress={exportHistory}
+        />
+        <ListRow
+          icon={Archive}
+          title={t('files.data.backup')}
+          subtitle={t('files.data.backupHint')}
+          onPress={saveBackup}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          title={t('files.data.restore')}
+          subtitle={t('files.data.restoreHint')}
+          onPress={restore.chooseBackup}
+        />
+      </ListCard>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('files.data.privacy')}
+      </AppText>
+      <Sheet
+        isVisible={fileExport.progress !== null}
+        title={t('files.data.title')}
+        onClose={fileExport.reset}
+      >
+        <TaskProgress
+          label={t('files.export.preparing')}
+          progress={fileExport.progress ?? 0}
+          onCancel={fileExport.reset}
+        />
+      </Sheet>
+      <RestoreSheet restore={restore} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  importButton: { marginTop: spacing.sm },
+});

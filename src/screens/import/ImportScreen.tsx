@@ -1,3 +1,104 @@
-export function ImportScreen(): null {
-  return null;
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, ButtonRow, Card, Screen } from '../../components';
+import type { ScreenProps } from '../../navigation/routes';
+import { countActions } from '../../services/files/import/importPlan';
+import { describeFileError } from '../data/describeFileError';
+import { TaskProgress } from '../data/TaskProgress';
+import { FileList } from './FileList';
+import { ImportGuide } from './ImportGuide';
+import { useImport } from './useImport';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation();
+  const flow = useImport();
+  const { selection, plans, activity, failure } = flow;
+  const header = { title: t('files.import.title'), onBack: navigation.goBack };
+  const failureBanner = failure !== null && (
+    <Banner
+      tone="danger"
+      icon={TriangleAlert}
+      title={t('files.import.failed')}
+      message={describeFileError(failure, t)}
+    />
+  );
+
+  if (activity !== null) {
+    return (
+      <Screen {...header}>
+        <Card>
+          <TaskProgress
+            label={t(`files.import.${activity.name}`)}
+            progress={activity.progress}
+            onCancel={flow.cancel}
+          />
+        </Card>
+      </Screen>
+    );
+  }
+
+  if (selection === null) {
+    return (
+      <Screen
+        {...header}
+        footer={
+          <Button icon={FolderOpen} label={t('files.import.choose')} onPress={flow.chooseFiles} />
+        }
+      >
+        {failureBanner}
+        <ImportGuide />
+      </Screen>
+    );
+  }
+
+  const { results } = selection;
+  // Only the files that will be stored, or were, count.
+  const counts = countActions(
+    plans.filter((plan, index) => (results ? results[index].status === 'stored' : plan.isReady)),
+  );
+  const hasChanges = counts.add + counts.enrich > 0;
+  const hasQuestions = plans.some(plan => !plan.isReady);
+
+  function getSummaryTitle(): string {
+    if (results !== null) {
+      const isStopped = results.some(({ status }) => status === 'cancelled' || status === 'failed');
+      return t(isStopped ? 'files.import.stopped' : 'files.import.finished');
+    }
+    return t(hasChanges || hasQuestions ? 'files.import.found' : 'files.import.nothingNew');
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant={results === null && !hasChanges && !hasQuestions ? 'primary' : 'secondary'}
+        label={t('files.import.chooseOther')}
+        onPress={flow.chooseFiles}
+      />
+      {results === null && (hasChanges || hasQuestions) && (
+        <Button
+          label={t('files.import.confirm')}
+          isDisabled={!hasChanges}
+          onPress={flow.confirmImport}
+        />
+      )}
+      {results !== null && (
+        <Button label={t('files.import.viewHistory')} onPress={() => navigation.popTo('History')} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <Screen {...header} isScrollable={false} footer={footer}>
+      {failureBanner}
+      <FileList
+        title={getSummaryTitle()}
+        counts={counts}
+        selection={selection}
+        plans={plans}
+        onAnswer={flow.answerQuestion}
+      />
+    </Screen>
+  );
 }

@@ -1,10 +1,9 @@
 import { readPlansBackup } from '../../../db/plansBackup';
 import type { SqlDatabase } from '../../../db/SqlDatabase';
 import { getWorkoutDetail } from '../../../db/workoutDetails';
-import { getIsoTimestamp, type Clock } from '../../platform/Clock';
+import { getIsoTimestamp, getToday, type Clock } from '../../platform/Clock';
 import type { OutgoingFile } from '../../platform/FileAccess';
 import type { Checkpoint } from '../checkpoint';
-import { getLocalToday } from '../export/outgoingFiles';
 import { forEachWorkoutPage } from '../export/workoutPages';
 import { createTextBuffer, type AppendChunk } from '../export/WorkoutWriter';
 import {
@@ -56,7 +55,7 @@ async function writeBackup(
 
 export function createBackupFile(source: BackupSource): OutgoingFile {
   return {
-    name: `${BACKUP_FORMAT}-${getLocalToday(source.clock)}.jsonl`,
+    name: `${BACKUP_FORMAT}-${getToday(source.clock)}.jsonl`,
     mimeType: 'application/octet-stream',
     write: append => writeBackup(source, append),
   };

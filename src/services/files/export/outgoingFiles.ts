@@ -1,7 +1,6 @@
 import type { SqlDatabase } from '../../../db/SqlDatabase';
-import { getLocalDate } from '../../../domain/localTime';
 import type { WorkoutDetail } from '../../../domain/workout';
-import type { Clock } from '../../platform/Clock';
+import { getToday, type Clock } from '../../platform/Clock';
 import type { OutgoingFile } from '../../platform/FileAccess';
 import type { Checkpoint } from '../checkpoint';
 import { formatLocalStart } from './csvText';
@@ -19,15 +18,6 @@ const WRITERS: Record<ExportFormat, { mimeType: string; write: WorkoutWriter }> 
   tcx: { mimeType: 'application/vnd.garmin.tcx+xml', write: writeTcx },
   csv: { mimeType: 'text/csv', write: writeStrokeCsv },
 };
-
-/** Returns today as `YYYY-MM-DD` in the phone's time zone. */
-export function getLocalToday(clock: Clock): string {
-  const epochMs = clock.getEpochMs();
-  return getLocalDate({
-    startedAt: new Date(epochMs).toISOString(),
-    utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs),
-  });
-}
 
 /** The file is named like `splitline-rower-2026-07-15-101500.fit`. */
 export function createWorkoutFile(
@@ -50,7 +40,7 @@ export function createHistoryFile(
   checkpoint: Checkpoint,
 ): OutgoingFile {
   return {
-    name: `splitline-history-${getLocalToday(clock)}.csv`,
+    name: `splitline-history-${getToday(clock)}.csv`,
     mimeType: 'text/csv',
     write: append => writeHistoryCsv(database, append, checkpoint),
   };

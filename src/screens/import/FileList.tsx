@@ -1,0 +1,75 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText, Card, HeroCard } from '../../components';
+import type { RefusedFile } from '../../services/files/import/importFiles';
+import type { ActionCounts, FileAnswers, FilePlan } from '../../services/files/import/importPlan';
+import { spacing } from '../../theme';
+import { CountFigures } from '../data/CountFigures';
+import { describeFileError } from '../data/describeFileError';
+import { FileCard } from './FileCard';
+import { FileHeading } from './FileHeading';
+import type { Selection } from './useImport';
+
+interface FileListProps {
+  title: string;
+  counts: ActionCounts;
+  selection: Selection;
+  plans: FilePlan[];
+  onAnswer(fileIndex: number, changes: FileAnswers): void;
+}
+
+/** The totals, then the refused files, then each readable file with its questions or its result. */
+export function FileList({
+  title,
+  counts,
+  selection,
+  plans,
+  onAnswer,
+}: FileListProps): ReactElement {
+  const { t } = useTranslation();
+  const { readable, refused, answers, results } = selection;
+
+  /** A number is an index into `readable`. */
+  function renderFile(item: RefusedFile | number): ReactElement {
+    if (typeof item === 'number') {
+      return (
+        <FileCard
+          file={readable[item]}
+          plan={plans[item]}
+          answers={answers[item]}
+          status={results?.[item].status}
+          onAnswer={changes => onAnswer(item, changes)}
+        />
+      );
+    }
+    return (
+      <Card aria-label={item.name}>
+        <FileHeading icon={FileX} tone="danger" name={item.name} />
+        <AppText color="danger">{describeFileError(item.error, t)}</AppText>
+      </Card>
+    );
+  }
+
+  return (
+    <FlatList
+      data={[...refused, ...readable.keys()]}
+      renderItem={({ item }) => renderFile(item)}
+      keyExtractor={(_, index) => String(index)}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <HeroCard>
+          <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
+            {title}
+          </AppText>
+          <CountFigures counts={counts} labelColor="textPrimary" />
+        </HeroCard>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gap, paddingBottom: spacing.sm },
+});
