@@ -77,7 +77,10 @@ export function WorkoutExportSheet({
               subtitle={t(`files.export.${isUnavailable ? 'csvUnavailable' : format}`)}
               trailing={
                 isBusy && format === chosenFormat ? (
-                  <ActivityIndicator aria-label={t('files.export.preparing')} color={colors.accent} />
+                  <ActivityIndicator
+                    aria-label={t('files.export.preparing')}
+                    color={colors.accent}
+                  />
                 ) : undefined
               }
               isDisabled={isBusy || isUnavailable}

@@ -93,7 +93,13 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
       </View>
       <View aria-hidden style={styles.row}>
         {weekdays.map(date => (
-          <AppText key={date} variant="small" color="textSecondary" align="center" style={styles.cell}>
+          <AppText
+            key={date}
+            variant="small"
+            color="textSecondary"
+            align="center"
+            style={styles.cell}
+          >
             {formatDate(date, 'weekdayInitial')}
           </AppText>
         ))}

@@ -78,7 +78,9 @@ export function MatchQuestions({
             label={t('files.questions.allSame')}
             // "Yes" does not say which of several candidates, so those questions stay open.
             onPress={() =>
-              answerAll(({ candidates }) => (candidates.length === 1 ? candidates[0].id : undefined))
+              answerAll(({ candidates }) =>
+                candidates.length === 1 ? candidates[0].id : undefined,
+              )
             }
           />
           <Button

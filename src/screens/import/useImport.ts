@@ -7,7 +7,11 @@ import {
   type FileResult,
   type ReadFiles,
 } from '../../services/files/import/importFiles';
-import { planImport, type FileAnswers, type FilePlan } from '../../services/files/import/importPlan';
+import {
+  planImport,
+  type FileAnswers,
+  type FilePlan,
+} from '../../services/files/import/importPlan';
 import { useStores } from '../../stores/StoresContext';
 import { useFileTask } from '../data/useFileTask';
 
