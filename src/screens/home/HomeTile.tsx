@@ -27,9 +27,8 @@ export function HomeTile({ icon, title, hint, onPress }: HomeTileProps): ReactEl
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    justifyContent: 'space-between',
     gap: spacing.gap,
-    padding: spacing.md,
-    paddingStart: 14,
+    padding: 14,
+    paddingEnd: spacing.sm,
   },
 });

@@ -67,5 +67,5 @@ export function HomeTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.gap },
+  row: { flexDirection: 'row', gap: spacing.gap },
 });

@@ -52,16 +52,6 @@ export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl
-        isRaised
-        label={t('progress.period')}
-        options={VOLUME_PERIODS.map(value => ({ value, label: t(`progress.periods.${value}`) }))}
-        value={period}
-        onChange={value => {
-          setPeriod(value);
-          setSelectedIndex(null);
-        }}
-      />
       <View style={styles.readout}>
         <View aria-live="polite" style={styles.figures}>
           <Label>
@@ -89,6 +79,16 @@ export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
           label: labelledIndexes.includes(index) ? formatPeriod(bucket) : undefined,
           description: `${formatPeriod(bucket)}: ${formatDistance(bucket.distanceM)}, ${formatLongDuration(bucket.timeTenths)}`,
         }))}
+      />
+      <SegmentedControl
+        isRaised
+        label={t('progress.period')}
+        options={VOLUME_PERIODS.map(value => ({ value, label: t(`progress.periods.${value}`) }))}
+        value={period}
+        onChange={value => {
+          setPeriod(value);
+          setSelectedIndex(null);
+        }}
       />
     </Card>
   );
