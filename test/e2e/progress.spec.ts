@@ -5,7 +5,12 @@ const startedAt = new Date().toISOString();
 const best = buildDetail({ startedAt, totalTimeTenths: 4324, name: 'Test day' });
 const older = buildDetail({ startedAt: '2020-03-01T09:00:00.000Z', totalTimeTenths: 4500 });
 const demo = buildDetail({ startedAt, kind: 'demo', distanceM: 3000, totalTimeTenths: 6000 });
-const ride = buildDetail({ startedAt: '2020-03-02T09:00:00.000Z', machineType: 'bike', distanceM: 20_000, totalTimeTenths: 24_000 });
+const ride = buildDetail({
+  startedAt: '2020-03-02T09:00:00.000Z',
+  machineType: 'bike',
+  distanceM: 20_000,
+  totalTimeTenths: 24_000,
+});
 
 test.beforeEach(({ app }) => app.launch({ workouts: [best, older, demo, ride] }));
 

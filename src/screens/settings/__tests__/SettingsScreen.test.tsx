@@ -22,7 +22,10 @@ describe('Settings', () => {
   });
 
   it('says so when a change cannot be stored', async () => {
-    const keyValueStore = { ...createMemoryStore(), setItem: () => Promise.reject(new Error('Disk full')) };
+    const keyValueStore = {
+      ...createMemoryStore(),
+      setItem: () => Promise.reject(new Error('Disk full')),
+    };
     await renderApp({ route: { name: 'Settings' }, services: { keyValueStore } });
     await userEvent.press(screen.getByRole('radio', { name: 'Slate' }));
     expect(await screen.findByText('That could not be saved. Try again.')).toBeOnTheScreen();
