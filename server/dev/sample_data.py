@@ -11,6 +11,7 @@ Json = dict[str, Any]
 
 DEFAULT_START = datetime(2026, 7, 14, 17, 15, tzinfo=UTC)
 SPLIT_COUNT = 5
+WORK_ONLY_FIELDS = ("avgPace500Tenths", "avgWatts", "spm")
 
 
 def compute_watts(pace500_tenths: int) -> int:
@@ -85,6 +86,33 @@ def build_splits(workout: Json) -> list[Json]:
 def build_upload(**overrides: Any) -> Json:
     workout = build_workout(**overrides)
     return {"workout": workout, "splits": build_splits(workout)}
+
+
+def build_interval_upload(interval_times_tenths: list[int], **overrides: Any) -> Json:
+    """Intervals of 500 m with a target of 2:00 and rests of 1:00."""
+    target_tenths, rest_tenths = 1200, 600
+    workout = build_workout(
+        distance_m=500 * len(interval_times_tenths),
+        time_tenths=sum(interval_times_tenths),
+        kind="intervals",
+        structure="intervals",
+        restTimeTenths=rest_tenths * len(interval_times_tenths),
+        **overrides,
+    )
+    template = build_splits(workout)[0]
+    splits = []
+    for time_tenths in interval_times_tenths:
+        work = {
+            "timeTenths": time_tenths,
+            "distanceM": 500,
+            "avgPace500Tenths": time_tenths,
+            "targetType": "time",
+            "targetValue": target_tenths,
+            "isTargetMet": time_tenths <= target_tenths,
+        }
+        rest = {"isRest": True, "timeTenths": rest_tenths, "distanceM": 0}
+        splits += [template | work, template | rest | dict.fromkeys(WORK_ONLY_FIELDS)]
+    return {"workout": workout, "splits": [s | {"index": i} for i, s in enumerate(splits)]}
 
 
 def build_samples(

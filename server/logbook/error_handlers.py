@@ -1,6 +1,5 @@
 import logging
 from collections.abc import Mapping, Sequence
-from http import HTTPStatus
 from typing import Any
 
 import kombu.exceptions
@@ -12,13 +11,19 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from logbook.accounts.dependencies import SignInRequiredError
-from logbook.errors import InvalidRequestError, LogbookError, UnavailableError
+from logbook.errors import InvalidRequestError, LogbookError, NotFoundError, UnavailableError
 from logbook.schemas import ErrorResponse
 from logbook.web.rendering import redirect_to, render_page
 
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
+CODES_BY_STATUS = {
+    404: NotFoundError.code,
+    405: "method_not_allowed",
+    413: "too_large",
+    422: InvalidRequestError.code,
+}
 
 
 def build_error_response(
@@ -58,9 +63,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     def handle_http_error(request: Request, error: HTTPException) -> Response:
-        # The name of status 413 differs between Python versions.
-        code = "too_large" if error.status_code == 413 else HTTPStatus(error.status_code).name
-        body = ErrorResponse(code=code.lower(), message=error.detail)
+        code = CODES_BY_STATUS.get(error.status_code, LogbookError.code)
+        body = ErrorResponse(code=code, message=error.detail)
         return build_error_response(request, error.status_code, body, error.headers or {})
 
     @app.exception_handler(kombu.exceptions.OperationalError)

@@ -1,6 +1,7 @@
 """The ASGI application: `uvicorn --factory logbook.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -61,6 +62,8 @@ def build_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def provide_state(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
+    # Thousands of samples trigger full collections, which take 100 ms if they scan every module.
+    gc.freeze()
     yield {"transaction_semaphore": asyncio.Semaphore(get_settings().database_pool_size)}
 
 

@@ -35,7 +35,7 @@ def get_redirect_parameters(response):
 
 
 def get_page_text(response):
-    return " ".join(unescape(re.sub(r"<[^>]+>", " ", response.text)).split())
+    return " ".join(unescape(re.sub(r"<[^>]+>", " ", response.text.replace("<wbr>", ""))).split())
 
 
 def exchange_code(client, code, **overrides):

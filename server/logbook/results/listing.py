@@ -6,7 +6,7 @@ from datetime import date
 from itertools import groupby
 
 from sqlalchemy import Date, DateTime, cast, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, undefer
 
 from logbook.results.models import Result
 from logbook.results.workout import MachineType
@@ -66,6 +66,7 @@ def load_logbook_page(
     page_number = min(page_number, page_count)
     results = session.scalars(
         select(Result)
+        .options(undefer(Result.splits))
         .where(*conditions)
         .order_by(Result.local_date.desc(), Result.started_at.desc(), Result.id)
         .offset((page_number - 1) * PAGE_SIZE)

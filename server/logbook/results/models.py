@@ -1,13 +1,17 @@
+from collections.abc import Callable
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import (
     BigInteger,
     Boolean,
+    Dialect,
     ForeignKey,
     Index,
     Integer,
+    TypeDecorator,
     UniqueConstraint,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -72,6 +76,25 @@ class Result(Base):
     updated_at: Mapped[datetime]
 
 
+class SampleArray(TypeDecorator[list[Any]]):
+    """An array of integers or booleans that is sent to PostgreSQL as one literal.
+
+    psycopg encodes a list element by element in Python, which would dominate an upload. For these
+    element types, an array literal differs from JSON only in its brackets.
+    """
+
+    impl = ARRAY
+    cache_ok = True
+
+    def __init__(self, item_type: type[Integer | Boolean]) -> None:
+        super().__init__(item_type)
+        # Part of SQLAlchemy's statement cache key.
+        self.item_type = item_type
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[list[Any] | None], str]:
+        return lambda values: "{" + to_json(values).decode()[1:-1] + "}"
+
+
 class SampleChunk(Base):
     """Consecutive samples of one series, as one array per field of `Sample`."""
 
@@ -85,14 +108,14 @@ class SampleChunk(Base):
     # Exclusive; a chunk starts at the previous chunk's `end_index`.
     end_index: Mapped[int] = mapped_column(primary_key=True)
 
-    offset_tenths: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    elapsed_tenths: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    distance_dm: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    interval_index: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    is_rest: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
-    is_stroke: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
-    pace500_tenths: Mapped[list[int | None]] = mapped_column(ARRAY(Integer))
-    watts: Mapped[list[int | None]] = mapped_column(ARRAY(Integer))
-    spm: Mapped[list[int | None]] = mapped_column(ARRAY(Integer))
-    hr: Mapped[list[int | None]] = mapped_column(ARRAY(Integer))
-    ghost_gap_dm: Mapped[list[int | None]] = mapped_column(ARRAY(Integer))
+    offset_tenths: Mapped[list[int]] = mapped_column(SampleArray(Integer))
+    elapsed_tenths: Mapped[list[int]] = mapped_column(SampleArray(Integer))
+    distance_dm: Mapped[list[int]] = mapped_column(SampleArray(Integer))
+    interval_index: Mapped[list[int]] = mapped_column(SampleArray(Integer))
+    is_rest: Mapped[list[bool]] = mapped_column(SampleArray(Boolean))
+    is_stroke: Mapped[list[bool]] = mapped_column(SampleArray(Boolean))
+    pace500_tenths: Mapped[list[int | None]] = mapped_column(SampleArray(Integer))
+    watts: Mapped[list[int | None]] = mapped_column(SampleArray(Integer))
+    spm: Mapped[list[int | None]] = mapped_column(SampleArray(Integer))
+    hr: Mapped[list[int | None]] = mapped_column(SampleArray(Integer))
+    ghost_gap_dm: Mapped[list[int | None]] = mapped_column(SampleArray(Integer))

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from logbook.dependencies import DatabaseSession
+from logbook.json_route import FastJsonRoute
 from logbook.oauth.dependencies import BearerAccountId
 from logbook.results import samples, service
 from logbook.results.schemas import (
@@ -22,7 +23,12 @@ from logbook.schemas import ErrorResponse
 MAX_CURSOR = 2**53 - 1
 ERROR: dict[str, Any] = {"model": ErrorResponse}
 
-router = APIRouter(prefix="/results", tags=["results"], responses={401: ERROR, 422: ERROR})
+router = APIRouter(
+    prefix="/results",
+    tags=["results"],
+    route_class=FastJsonRoute,
+    responses={401: ERROR, 422: ERROR},
+)
 
 ResultId = Annotated[UUID, Path(alias="id")]
 

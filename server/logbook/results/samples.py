@@ -1,10 +1,11 @@
 """A series arrives in parts and replaces the stored one atomically when its last part arrives."""
 
 from datetime import datetime
-from typing import Any, NamedTuple, cast
+from operator import itemgetter
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, insert, select, tuple_
+from sqlalchemy import ColumnElement, and_, delete, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from logbook.results.changes import lock_account, record_change
@@ -41,14 +42,13 @@ def build_series_filter(result: Result, version: SeriesVersion) -> ColumnElement
 def insert_chunk(
     session: Session, result: Result, version: SeriesVersion, samples: list[Sample], end_index: int
 ) -> None:
-    rows = cast(list[dict[str, Any]], samples)
-    session.execute(
-        insert(SampleChunk).values(
+    session.add(
+        SampleChunk(
             result_id=result.id,
             series_updated_at=version.updated_at,
             series_length=version.length,
             end_index=end_index,
-            **{name: [row[name] for row in rows] for name in SAMPLE_FIELD_NAMES},
+            **{name: list(map(itemgetter(name), samples)) for name in SAMPLE_FIELD_NAMES},
         )
     )
 

@@ -1,7 +1,27 @@
+"""Titles as the app's src/i18n/format/titles.ts builds them."""
+
 from logbook.results.models import Result
-from logbook.web.formatting import format_number, format_time
+from logbook.web.formatting import TENTHS_PER_MINUTE, format_number, format_time
 
 OPEN_TITLES = {"rower": "Free row", "ski": "Free ski", "bike": "Free ride"}
+
+
+def format_time_goal(tenths: int) -> str:
+    if tenths % TENTHS_PER_MINUTE == 0:
+        return f"{tenths // TENTHS_PER_MINUTE} min"
+    return format_time(tenths).partition(".")[0]
+
+
+def build_intervals_title(result: Result) -> str:
+    """A split does not record whether its goal was a distance or a time; the equal one is taken."""
+    repeats = [split for split in result.splits if split["role"] == "work" and not split["is_rest"]]
+    distances = {split["distance_m"] for split in repeats}
+    times = {split["time_tenths"] for split in repeats}
+    if len(repeats) > 1 and len(distances) == 1 and (len(times) > 1 or min(distances) % 50 == 0):
+        return f"{len(repeats)} × {format_number(min(distances))} m"
+    if len(repeats) > 1 and len(times) == 1:
+        return f"{len(repeats)} × {format_time_goal(min(times))}"
+    return "Intervals"
 
 
 def build_title(result: Result) -> str:
@@ -11,11 +31,11 @@ def build_title(result: Result) -> str:
     if result.kind == "ghost":
         return "Ghost race"
     if result.structure == "intervals":
-        return "Intervals"
+        return build_intervals_title(result)
     if result.structure == "distance":
         return f"{format_number(result.distance_m)} m"
     if result.structure == "time":
-        return format_time(result.total_time_tenths).removesuffix(".0")
+        return format_time_goal(result.total_time_tenths)
     if result.structure == "calories" and result.calories:
         return f"{format_number(result.calories)} kcal"
     return OPEN_TITLES[result.machine_type]

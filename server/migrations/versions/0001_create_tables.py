@@ -241,7 +241,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_oauth_refresh_tokens_grant_id"), "oauth_refresh_tokens", ["grant_id"], unique=False
     )
-    op.create_table(
+    sample_chunks = op.create_table(
         "sample_chunks",
         sa.Column("result_id", sa.Uuid(), nullable=False),
         sa.Column("series_updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -272,6 +272,10 @@ def upgrade() -> None:
             name=op.f("pk_sample_chunks"),
         ),
     )
+    # lz4 compresses several times faster than the default method, pglz.
+    for column in sample_chunks.columns:
+        if isinstance(column.type, postgresql.ARRAY):
+            op.execute(f"ALTER TABLE sample_chunks ALTER {column.name} SET COMPRESSION lz4")
 
 
 def downgrade() -> None:

@@ -1,8 +1,9 @@
+import re
 from datetime import UTC, datetime
 
 import pytest
 
-from dev.sample_data import build_samples, build_upload
+from dev.sample_data import build_interval_upload, build_samples, build_upload
 from logbook.results import listing
 from logbook.results.models import Result, SampleChunk
 from tests.builders import count_rows
@@ -39,9 +40,10 @@ class TestLogbook:
         ("fields", "expected_title"),
         [
             ({"structure": "open", "machineType": "bike"}, "Free ride"),
-            ({"structure": "time", "time_tenths": 18_000}, "30:00"),
+            ({"structure": "time", "time_tenths": 18_000}, "30 min"),
             ({"structure": "calories", "calories": 21}, "21 kcal"),
-            ({"structure": "intervals"}, "Intervals"),
+            ({"structure": "intervals"}, "5 × 400 m"),
+            ({"structure": "intervals", "distance_m": 4025, "time_tenths": 9000}, "5 × 3 min"),
             ({"kind": "ghost"}, "Ghost race"),
         ],
     )
@@ -54,6 +56,11 @@ class TestResult:
     def test_start_is_shown_in_local_time(self, phone, browser):
         result_id = phone.create_result(build_upload(utcOffsetMinutes=-420))
         assert "14 Jul 2026, 10:15" in get_page_text(browser.get(f"/logbook/{result_id}"))
+
+    def test_splits_show_rests_and_targets(self, phone, browser):
+        result_id = phone.create_result(build_interval_upload([1182, 1213]))
+        text = get_page_text(browser.get(f"/logbook/{result_id}"))
+        assert re.search(r"1 1:58.2 .* On target .* Rest 1:00.0 .* 2 2:01.3 .* Target missed", text)
 
     def test_bike_pace_is_per_1000_m(self, phone, browser):
         upload = build_upload(machineType="bike", distance_m=12_000, time_tenths=17_543)

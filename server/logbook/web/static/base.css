@@ -49,7 +49,7 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
-h1 { font-size: 1.625rem; line-height: 1.2; letter-spacing: -0.6px; }
+h1 { font-size: 1.625rem; line-height: 1.2; letter-spacing: -0.6px; text-wrap: balance; }
 h2 { font-size: 1.0625rem; font-weight: 600; letter-spacing: -0.2px; }
 strong { color: var(--text); font-weight: 600; }
 a { color: var(--accent); font-weight: 600; text-decoration: none; }
@@ -60,7 +60,7 @@ ul { padding: 0; list-style: none; }
 .label { font-size: 0.6875rem; font-weight: 700; letter-spacing: 1.3px; text-transform: uppercase; }
 .number { font-family: Barlow, Inter, sans-serif; font-weight: 600; font-variant-numeric: tabular-nums; line-height: 1.1; white-space: nowrap; }
 .unit { margin-inline-start: 3px; color: var(--text-secondary); font: 400 0.8125rem Inter, sans-serif; }
-.icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.icon { flex: none; vertical-align: middle; width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 .visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
 
 .page { max-width: 760px; margin-inline: auto; }

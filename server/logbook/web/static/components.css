@@ -1,4 +1,4 @@
-.card { padding: 20px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); }
+.card { padding: clamp(16px, 4.4vw, 20px); border: 1px solid var(--border); border-radius: 18px; background: var(--surface); }
 .hero {
   border-color: color-mix(in srgb, var(--accent) 40%, transparent);
   background: linear-gradient(135deg, color-mix(in srgb, var(--accent) 28%, var(--surface)), color-mix(in srgb, var(--accent) 4%, var(--surface)));
@@ -13,7 +13,7 @@
 .tone-success { --tone: var(--success); }
 
 .icon-tile { display: grid; flex: none; place-items: center; width: 44px; height: 44px; border-radius: 13px; background: color-mix(in srgb, var(--tone) 15%, transparent); color: var(--tone); }
-.icon-tile .icon { width: 24px; height: 24px; }
+.icon-tile .icon { width: 26px; height: 26px; }
 .icon-tile.large { width: 56px; height: 56px; border-radius: 17px; background: var(--tone); color: var(--on-accent); }
 .icon-tile.large .icon { width: 28px; height: 28px; }
 .hero.tone-danger, .hero.tone-warning {
@@ -25,7 +25,7 @@
 .notice .icon { color: var(--tone); }
 
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 50px; padding: 8px 24px; border: 0; border-radius: 25px; background: var(--tone); color: var(--on-accent); font: inherit; font-weight: 700; text-align: center; cursor: pointer; }
-.button.neutral { background: var(--surface-raised); color: var(--text); font-weight: 600; }
+.button.neutral { border: 1px solid var(--border); background: var(--surface-raised); color: var(--text); font-weight: 600; }
 .button.tinted { background: color-mix(in srgb, var(--tone) 13%, var(--surface)); color: var(--tone); }
 .button.plain { background: none; color: var(--tone); font-weight: 600; }
 .button.round { flex: none; width: 48px; min-height: 48px; padding: 0; }
@@ -68,19 +68,19 @@
 .section-heading { padding: 12px 4px 0; color: var(--text-secondary); }
 
 .headline { font-size: clamp(2.25rem, 11.5vw, 3.75rem); }
-.figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 12px 16px; }
+.figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 12px 8px; }
 .figures.packed { justify-content: start; column-gap: 32px; }
 .figures dt { font-size: 0.8125rem; }
-.figures dd { font-size: 1.625rem; }
+.figures dd { font-size: clamp(1.375rem, 6.6vw, 1.625rem); }
 .account-email { font-size: clamp(1.25rem, 5vw, 1.625rem); font-weight: 700; line-height: 1.2; letter-spacing: -0.5px; }
 .note { white-space: pre-wrap; }
 
 .table-scroll { overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 10px 0 10px 8px; text-align: end; }
+th, td { padding: 10px 0 10px 6px; text-align: end; }
 tr > :first-child { padding-inline-start: 0; color: var(--text-secondary); text-align: start; }
 thead th { color: var(--text-secondary); }
-tbody tr { border-top: 1px solid var(--border); font-size: 1.1875rem; }
+tbody tr { border-top: 1px solid var(--border); font-size: clamp(1rem, 4.9vw, 1.1875rem); }
 tbody th { font-weight: 600; }
 tr.rest { color: var(--text-secondary); font-size: 0.9375rem; }
 .target { color: var(--tone); }

@@ -6,6 +6,12 @@
 <input type="hidden" name="csrf_token" value="{{ get_csrf_token() }}">
 {%- endmacro %}
 
+{# A long address wraps before the at sign. #}
+{% macro address(email) -%}
+{% set local_part, domain = email.rsplit("@", 1) -%}
+<strong>{{ local_part }}<wbr>@{{ domain }}</strong>
+{%- endmacro %}
+
 {% macro hero(icon_name, heading, tone="") %}
 <header class="card hero stack {{ 'tone-' ~ tone if tone }}">
   <span class="icon-tile large">{{ icon(icon_name) }}</span>

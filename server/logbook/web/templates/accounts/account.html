@@ -4,7 +4,7 @@
 {% block content %}
 <header class="card hero stack">
   <h1 class="label">Account</h1>
-  <p class="account-email">{{ account.email }}</p>
+  <p class="account-email">{{ ui.address(account.email) }}</p>
   <p class="secondary small">Logging since {{ account.created_at.strftime("%B %Y") }}</p>
 </header>
 <div class="columns">

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% block title %}Confirm your email{% endblock %}
 {% block content %}
-{% call ui.hero("shield-check", "Confirm your email") %}Enter the password you chose for <strong>{{ email }}</strong>.{% endcall %}
+{% call ui.hero("shield-check", "Confirm your email") %}Enter the password you chose for {{ ui.address(email) }}.{% endcall %}
 <form class="card stack loose" method="post">
   {{ ui.csrf_field() }}
   {{ ui.hidden_username(email) }}

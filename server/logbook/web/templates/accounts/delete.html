@@ -2,7 +2,7 @@
 {% block title %}Delete your account{% endblock %}
 {% block content %}
 {% call ui.hero("trash-2", "Delete your account?", "danger") %}
-  This deletes <strong>{{ account.email }}</strong> and everything in its logbook, for good. Workouts on your phone stay.
+  This deletes {{ ui.address(account.email) }} and everything in its logbook, for good. Workouts on your phone stay.
 {% endcall %}
 <form class="card stack loose" method="post">
   {{ ui.csrf_field() }}

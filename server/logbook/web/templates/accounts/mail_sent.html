@@ -3,9 +3,9 @@
 {% block content %}
 {% call ui.hero("mail", "Check your email") %}
   {% if is_reset %}
-  If <strong>{{ email }}</strong> has an account, a link to choose a new password is on its way. It works for an hour.
+  If {{ ui.address(email) }} has an account, a link to choose a new password is on its way. It works for an hour.
   {% else %}
-  We've sent a link to <strong>{{ email }}</strong>. Open it within 24 hours to finish.
+  We've sent a link to {{ ui.address(email) }}. Open it within 24 hours to finish.
   {% endif %}
 {% endcall %}
 <section class="card stack">

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% block title %}Sign in{% endblock %}
 {% block content %}
-{% call ui.hero("notebook-text", "Welcome back") %}Every workout, split and stroke, on any phone you use.{% endcall %}
+{% call ui.hero("notebook-text", "Your logbook") %}Sign in to keep every workout, split and stroke, on any phone you use.{% endcall %}
 <form class="card stack loose" method="post">
   {{ ui.csrf_field() }}
   {{ ui.email_field() }}

@@ -1,7 +1,7 @@
 {% extends "base.html" %}
 {% block title %}Connect the app{% endblock %}
 {% block content %}
-{% call ui.hero("smartphone", "Connect the app") %}Splitline will use the logbook of <strong>{{ account.email }}</strong>.{% endcall %}
+{% call ui.hero("smartphone", "Connect the app") %}Splitline will use the logbook of {{ ui.address(account.email) }}.{% endcall %}
 <ul class="card list">
   {% for icon_name, heading, detail in [
     ("cloud-upload", "Save your workouts", "With their splits, strokes and heart rate"),

@@ -12,7 +12,7 @@
 {% endmacro %}
 
 <header class="card hero stack">
-  <h1 class="label">{{ machine_names[machine] if machine else "All workouts" }} · all time</h1>
+  <h1 class="label">{{ machine_names[machine] ~ " · " if machine }}All time</h1>
   <p class="number headline">{{ logbook.totals.distance_m | number }}<span class="unit">m</span></p>
   <dl class="figures packed">
     {{ ui.figure("Workouts", logbook.totals.result_count | number) }}
