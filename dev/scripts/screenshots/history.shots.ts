@@ -22,7 +22,10 @@ function scrollToText(page: Page, text: string) {
   return page
     .getByText(text, { exact: true })
     .last()
-    .evaluate(element => element.scrollIntoView({ block: 'start' }));
+    .evaluate(element => {
+      element.style.scrollMarginTop = '24px';
+      element.scrollIntoView({ block: 'start' });
+    });
 }
 
 test('History without workouts', async ({ app, page, t, captureScreen }) => {
@@ -94,7 +97,9 @@ test('Summary of an interval plan', async ({ app, page, t, captureScreen }) => {
   });
   await openWorkout(page, t, '4 × 500');
   await captureScreen('summary-intervals');
-  await scrollToText(page, t('summary.splits.mainSet'));
+  await scrollToText(page, t('common.titles.intervals'));
+  await captureScreen('summary-splits');
+  await scrollToText(page, t('summary.comparison.title'));
   await captureScreen('summary-comparison');
   await scrollToText(page, t('common.metrics.strokeRate'));
   await captureScreen('summary-charts');
@@ -107,7 +112,7 @@ test('Summary of a ghost race, and its sheets', async ({ app, page, t, captureSc
   await openWorkout(page, t, t('common.titles.ghost'));
 
   await pressButton(page, t('summary.note.add'));
-  await page.getByRole('textbox').fill('Went out too hard, then held on from 1,200 m.');
+  await page.getByRole('textbox').fill('Went out too hard and faded in the last quarter.');
   await captureScreen('summary-note');
   await pressButton(page, t('common.actions.save'));
   await captureScreen('summary-ghost');

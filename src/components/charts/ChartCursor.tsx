@@ -10,10 +10,9 @@ interface ChartCursorProps {
   x: number;
   /** Null where the series has a gap. */
   point: PlotPoint | null;
-  color: string;
 }
 
-export function ChartCursor({ geometry, x, point, color }: ChartCursorProps): ReactElement {
+export function ChartCursor({ geometry, x, point }: ChartCursorProps): ReactElement {
   const { colors } = useTheme();
   const position = geometry.xScale(point?.x ?? x);
   return (
@@ -24,7 +23,7 @@ export function ChartCursor({ geometry, x, point, color }: ChartCursorProps): Re
           cx={position}
           cy={geometry.yScale(point.y)}
           r={5}
-          fill={color}
+          fill={colors.textPrimary}
           stroke={colors.surface}
           strokeWidth={2}
         />

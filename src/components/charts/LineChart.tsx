@@ -100,12 +100,13 @@ export function LineChart(props: LineChartProps): ReactElement {
                   geometry={geometry}
                   color={color}
                   baselineY={baselineY}
+                  belowBaselineColor={props.belowBaselineColor}
                   shadedRanges={props.shadedRanges}
                   bands={props.bands}
                 />
               )}
               {geometry && cursorX !== null && (
-                <ChartCursor geometry={geometry} x={cursorX} point={cursorPoint} color={color} />
+                <ChartCursor geometry={geometry} x={cursorX} point={cursorPoint} />
               )}
               {isEmpty && (
                 <AppText variant="caption" color="textSecondary" align="center">

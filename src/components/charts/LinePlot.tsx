@@ -9,6 +9,8 @@ export interface LinePlotProps {
   geometry: LineGeometry;
   color: string;
   baselineY?: number;
+  /** Replaces `color` under `baselineY`. */
+  belowBaselineColor?: string;
   /** Ranges of x to shade, such as rests. */
   shadedRanges?: readonly ChartRange[];
   /** Coloured ranges of y, such as heart-rate zones; they replace the area fill. */
@@ -19,18 +21,37 @@ export const LinePlot = memo(function LinePlotContent({
   geometry,
   color,
   baselineY,
+  belowBaselineColor = color,
   shadedRanges = [],
   bands = [],
 }: LinePlotProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   const { width, height, xScale, yScale, yTicks, lastPoint } = geometry;
+  const gradient = `url(#${gradientId})`;
+  const [plotBottom, plotTop] = yScale.range();
+  const hasBaseline = baselineY !== undefined;
+  // With a baseline the gradient is two solid colours that meet there; otherwise it fades out.
+  const stops = hasBaseline
+    ? [color, belowBaselineColor].map(stopColor => ({
+        offset: yScale(baselineY) / height,
+        stopColor,
+      }))
+    : [1, 0].map((stopOpacity, offset) => ({ offset, stopColor: color, stopOpacity }));
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.34} />
-          <Stop offset="1" stopColor={color} stopOpacity={baselineY === undefined ? 0 : 0.2} />
+        <LinearGradient
+          id={gradientId}
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={0}
+          x2={0}
+          y2={height}
+        >
+          {stops.map((stop, index) => (
+            <Stop key={index} {...stop} />
+          ))}
         </LinearGradient>
       </Defs>
       {bands.map(band => (
@@ -48,7 +69,8 @@ export const LinePlot = memo(function LinePlotContent({
           key={range.start}
           x={xScale(range.start)}
           width={xScale(range.end) - xScale(range.start)}
-          height={height}
+          y={plotTop}
+          height={plotBottom - plotTop}
           fill={colors.textSecondary}
           fillOpacity={0.1}
         />
@@ -63,16 +85,23 @@ export const LinePlot = memo(function LinePlotContent({
           strokeOpacity={tick === baselineY ? 0.7 : 0.16}
         />
       ))}
-      {bands.length === 0 && <Path d={geometry.areaPath} fill={`url(#${gradientId})`} />}
+      {bands.length === 0 && (
+        <Path d={geometry.areaPath} fill={gradient} fillOpacity={hasBaseline ? 0.22 : 0.4} />
+      )}
       <Path
         d={geometry.linePath}
         fill="none"
-        stroke={color}
+        stroke={hasBaseline ? gradient : color}
         strokeWidth={2}
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      <Circle cx={xScale(lastPoint.x)} cy={yScale(lastPoint.y)} r={4} fill={color} />
+      <Circle
+        cx={xScale(lastPoint.x)}
+        cy={yScale(lastPoint.y)}
+        r={4}
+        fill={hasBaseline && lastPoint.y < baselineY ? belowBaselineColor : color}
+      />
     </Svg>
   );
 });

@@ -82,11 +82,7 @@ export function computeLineGeometry(
   const getX = (point: PlotPoint): number => xScale(point.x);
   const getY = (point: PlotPoint): number => yScale(point.y);
   const createLinePath = line(getX, getY).digits(1);
-  const createAreaPath = area(
-    getX,
-    baselineY === undefined ? height : yScale(baselineY),
-    getY,
-  ).digits(1);
+  const createAreaPath = area(getX, yScale(baselineY ?? yDomain[0]), getY).digits(1);
   return {
     width,
     height,

@@ -19,7 +19,7 @@ export interface AppTextProps extends TextProps {
 export const MAX_FONT_SCALE = 1.6;
 
 /** System fonts keep their own line height, and letter spacing would break joined scripts. */
-export function getFontStyle(variant: TextVariant, text: string): TextStyle {
+function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { fontWeight, ...spec }: TextVariantSpec = TEXT_VARIANTS[variant];
   return needsSystemFont(text)
     ? { fontSize: spec.fontSize, textTransform: spec.textTransform, fontWeight }

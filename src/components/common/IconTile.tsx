@@ -25,7 +25,7 @@ export function IconTile({
         { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
       ]}
     >
-      <Icon icon={icon} size={Math.round(size * 0.54)} color={isSolid ? 'onAccent' : tone} />
+      <Icon icon={icon} size={Math.round(size * 0.56)} color={isSolid ? 'onAccent' : tone} />
     </View>
   );
 }

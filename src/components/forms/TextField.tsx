@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
-import { getFontStyle, MAX_FONT_SCALE } from '../common/AppText';
+import { INTER_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../common/AppText';
 import { Label } from '../common/Label';
 import { FieldMessage } from './FieldMessage';
 
@@ -42,7 +43,8 @@ export function TextField({ label, error, hint, ...inputProps }: TextFieldProps)
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: 6 },
   input: {
-    ...getFontStyle('body', ''),
+    fontFamily: INTER_FAMILIES['400'],
+    fontSize: TEXT_VARIANTS.body.fontSize,
     minHeight: sizes.button,
     padding: spacing.md,
     borderRadius: radii.control,

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { MachineType } from '../../domain/workout';
 import type { Glyph, GlyphProps } from './Icon';
 
-/** Each machine is drawn from the side on Lucide's 24-unit grid: a flywheel and a frame. */
+/** Each machine is drawn on Lucide's 24-unit grid: a flywheel and a frame. */
 function createMachineGlyph(
   flywheel: { cx: number; cy: number; r: number },
   framePath: string,
@@ -29,12 +29,12 @@ function createMachineGlyph(
 
 export const MACHINE_ICONS: Record<MachineType, Glyph> = {
   rower: createMachineGlyph(
-    { cx: 5.5, cy: 12.5, r: 4 },
-    'M9.2 14.5l2 1H22.5M21 15.5V19M5.5 16.5V19M3 19h5M15 12.5h4M17 12.5v3M7.5 9l3-3.5M9.5 4.5h3',
+    { cx: 5, cy: 13, r: 3.5 },
+    'M8 15h14.5M21 15v4M4 16.5L3 19M14.5 12h4M7 10l2.5-4h2',
   ),
   ski: createMachineGlyph(
     { cx: 12, cy: 16, r: 3.5 },
-    'M12 12.5V5M6 2.5L12 5l6-2.5M6 2.5v6M18 2.5v6M4.5 10l3-1.5M19.5 10l-3-1.5M5 22h14M12 19.5V22',
+    'M12 12.5V3M5 12.5V10l2-7h10l2 7v2.5M6 22h12M12 19.5V22',
   ),
   bike: createMachineGlyph(
     { cx: 7, cy: 14.5, r: 4 },

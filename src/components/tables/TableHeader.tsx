@@ -40,7 +40,7 @@ export function TableHeader<Row>({
                 <Icon icon={sort.isDescending ? ArrowDown : ArrowUp} size={12} color="accent" />
               )}
               <AppText
-                variant="small"
+                variant="label"
                 color={isSorted ? 'accent' : 'textSecondary'}
                 align="end"
                 maxFontSizeMultiplier={1.2}
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   firstButton: { flexDirection: 'row-reverse' },
-  title: { flexShrink: 1 },
+  // Units keep their own case.
+  title: { flexShrink: 1, textTransform: 'none', letterSpacing: 0 },
 });

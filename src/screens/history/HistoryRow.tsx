@@ -29,10 +29,10 @@ export const HistoryRow = memo(function HistoryRowContent({
     { label: t('common.demo'), color: 'textPrimary', applies: isDemo },
     {
       label: t('summary.notices.interrupted'),
-      color: 'warning',
+      color: 'textPrimary',
       applies: workout.state === 'interrupted',
     },
-    { label: t('history.personalBest'), color: 'accent', applies: isPersonalBest },
+    { label: t('history.personalBest'), color: 'warning', applies: isPersonalBest },
   ] as const;
 
   return (

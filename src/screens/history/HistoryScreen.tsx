@@ -1,4 +1,4 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import Download from 'lucide-react-native/icons/download';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +25,13 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const query = useHistoryQuery(machineType);
   const isEmpty = query.data?.length === 0;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    // Paging would cancel a refresh in progress and leave the loaded pages stale.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    if (query.hasNextPage) {
+      await query.fetchNextPage({ cancelRefetch: false });
     }
   }
 
@@ -56,7 +60,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       onBack={navigation.goBack}
       actions={
         <IconButton
-          icon={ArrowDownUp}
+          icon={Download}
           label={t('history.importAndExport')}
           onPress={() => navigation.navigate('Data')}
         />

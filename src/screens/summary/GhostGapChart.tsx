@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../components';
 import { getMaxSampleGapTenths } from '../../domain/samples';
-import type { Sample, WorkoutSource } from '../../domain/workout';
+import type { Sample, Workout } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { useTheme } from '../../theme';
 import { selectGhostGapPoints } from './sampleSeries';
@@ -10,10 +10,11 @@ import { PLOT_HEIGHT } from './WorkoutCharts';
 
 interface GhostGapChartProps {
   samples: readonly Sample[];
-  source: WorkoutSource;
+  workout: Workout;
 }
 
-export function GhostGapChart({ samples, source }: GhostGapChartProps): ReactElement | null {
+export function GhostGapChart({ samples, workout }: GhostGapChartProps): ReactElement | null {
+  const { source, distanceM } = workout;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance, formatSignedNumber } = useFormat();
@@ -21,7 +22,7 @@ export function GhostGapChart({ samples, source }: GhostGapChartProps): ReactEle
     () => selectGhostGapPoints(samples, getMaxSampleGapTenths(source)),
     [samples, source],
   );
-  const xRange = useMemo(() => ({ start: 0, end: points[points.length - 1]?.x ?? 0 }), [points]);
+  const xRange = useMemo(() => ({ start: 0, end: distanceM }), [distanceM]);
   if (points.length < 2) {
     return null;
   }
@@ -35,7 +36,8 @@ export function GhostGapChart({ samples, source }: GhostGapChartProps): ReactEle
       unit={t('common.units.m')}
       points={points}
       xRange={xRange}
-      color={lastGapM >= 0 ? colors.success : colors.danger}
+      color={colors.success}
+      belowBaselineColor={colors.danger}
       baselineY={0}
       minSpanY={10}
       formatX={formatDistance}

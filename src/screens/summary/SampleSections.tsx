@@ -24,7 +24,7 @@ export function SampleSections({ workout }: SampleSectionsProps): ReactElement {
     const hasStrokes = samples.some(sample => sample.isStroke);
     return (
       <>
-        {workout.ghost && <GhostGapChart samples={samples} source={workout.source} />}
+        {workout.ghost && <GhostGapChart samples={samples} workout={workout} />}
         <WorkoutCharts workout={workout} samples={samples} />
         {(hasStrokes || canRace) && (
           <ListCard>
