@@ -15,7 +15,7 @@
 {# A page that sets `section` is wide and has the navigation. #}
 <div class="page {{ 'narrow' if section is undefined }}">
   <header class="site-header">
-    <a class="brand" href="/logbook">Splitline <span class="label">Logbook</span></a>
+    <p class="brand">Splitline <span class="label">Logbook</span></p>
     {% if section is defined %}
     <nav class="segments" aria-label="Main">
       {% for path, label in [("/logbook", "Workouts"), ("/archives", "Archive"), ("/account", "Account")] %}
