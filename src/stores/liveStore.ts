@@ -10,6 +10,7 @@ import {
   type RecorderNotice,
   type RecorderSnapshot,
 } from '../services/recording/recorder';
+import type { Services } from '../services/Services';
 import type { ConnectionStore } from './connectionStore';
 import type { StoreDependencies } from './StoreDependencies';
 
@@ -27,9 +28,13 @@ export interface LiveStore extends StoreApi<LiveState> {
   dispose(): void;
 }
 
+interface LiveDependencies extends Omit<StoreDependencies, 'services'> {
+  services: Pick<Services, 'clock' | 'audioPlayer' | 'haptics' | 'backgroundService'>;
+}
+
 /** Records what `connection` delivers, plays its cues and publishes it for display. */
 export async function createLiveStore(
-  { services, database, settings, i18n }: StoreDependencies,
+  { services, database, settings, i18n }: LiveDependencies,
   connection: ConnectionStore,
 ): Promise<LiveStore> {
   const { clock, audioPlayer, haptics } = services;

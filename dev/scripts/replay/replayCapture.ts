@@ -9,9 +9,16 @@ import { createConnectionStore } from '../../../src/stores/connectionStore';
 import { createLiveStore } from '../../../src/stores/liveStore';
 import { createSettingsStore } from '../../../src/stores/settingsStore';
 import { createManualClock } from '../../node/manualClock';
+import { createMemoryStore } from '../../node/memoryStore';
 import { createMigratedDatabase } from '../../node/nodeDatabase';
+import { createDemoMonitor } from '../../simulator/createDemoMonitor';
 import { createCaptureLink } from './captureLink';
-import { createReplayServices } from './replayServices';
+
+const SILENT_OUTPUTS = {
+  audioPlayer: { play: () => undefined },
+  haptics: { trigger: () => undefined },
+  backgroundService: { start: async () => undefined, stop: async () => undefined },
+};
 
 export interface ReplayedWorkout extends Workout {
   splits: Split[];
@@ -29,11 +36,10 @@ export async function replayCapture(text: string): Promise<ReplayedWorkout[]> {
   const clock = createManualClock();
   const nodeDatabase = await createMigratedDatabase();
   const captureLink = createCaptureLink(packets);
-  const services = createReplayServices(clock, nodeDatabase, captureLink.link);
   const dependencies = {
-    services,
+    services: { ...SILENT_OUTPUTS, clock, monitorLink: captureLink.link, createDemoMonitor },
     database: observeWrites(nodeDatabase),
-    settings: await createSettingsStore(services.keyValueStore),
+    settings: await createSettingsStore(createMemoryStore()),
     i18n: await createI18n('en'),
   };
   const connection = await createConnectionStore(dependencies);
