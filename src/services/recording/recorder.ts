@@ -16,14 +16,14 @@ import {
   type RecordingSource,
 } from './Recording';
 import { buildRecordingTransaction } from './recordingTransactions';
-import { loadContinuableRecording, recoverOpenWorkouts } from './recovery';
+import { recoverLastLaunch } from './recovery';
 import { isResultFinal, RESULT_TIMEOUT_MS, type WorkoutEvent } from './reducer/workoutReducer';
 import { tryReopenRecording } from './reopening';
 import { isWorkoutStarting, type TimedStatus } from './startDetection';
 import { createWriteQueue } from './writeQueue';
 
-/** With a status at least every second, no two writes are more than a second apart. */
-const MIN_WRITE_INTERVAL_MS = 500;
+/** A new sample is written at once, and any other change after this time. */
+const WRITE_INTERVAL_MS = 500;
 
 export type RecorderNotice = Partial<
   Pick<
@@ -141,7 +141,7 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
     }
   }
 
-  function closeOrWrite(recording: Recording): void {
+  function closeOrWrite(recording: Recording, isWriteUrgent: boolean): void {
     const { state } = recording;
     if (state.isReplaced || isResultFinal(state, getOffsetMs(recording, clock))) {
       close(recording, 'interrupted');
@@ -153,7 +153,7 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
     } else {
       cancelEndTimer ??= clock.startTimer(() => closeIfOpen(recording), RESULT_TIMEOUT_MS);
     }
-    if (clock.getMonotonicMs() - lastWriteMs >= MIN_WRITE_INTERVAL_MS) {
+    if (isWriteUrgent || clock.getMonotonicMs() - lastWriteMs >= WRITE_INTERVAL_MS) {
       write(recording, 'recording');
     }
   }
@@ -177,8 +177,7 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
       open = recording;
       continuable = null;
       unstored = null;
-      write(recording, 'recording');
-      closeOrWrite(recording);
+      closeOrWrite(recording, true);
       publish({ reopenedWorkoutId: recording.header.id });
     }
     return outcome !== 'otherPiece';
@@ -207,11 +206,11 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
       latest = { status: event.status, receivedAtMs: clock.getMonotonicMs() };
     } else if (event.type === 'linkLost') {
       latest = null;
-      lastWriteMs = -Infinity;
     }
     if (open !== null) {
+      const { lastSample } = open.state;
       applyEvent(open, event, clock);
-      closeOrWrite(open);
+      closeOrWrite(open, open.state.lastSample !== lastSample || event.type === 'linkLost');
     } else if (event.type === 'status' && latest !== null) {
       handleStatusWithoutRecording(previous, latest);
     } else if (event.type === 'stroke') {
@@ -227,8 +226,7 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
     }
   }
 
-  continuable = await loadContinuableRecording(database, clock);
-  await recoverOpenWorkouts(database, queue, clock, recoveredWorkoutId =>
+  continuable = await recoverLastLaunch(database, queue, clock, recoveredWorkoutId =>
     publish({ recoveredWorkoutId }),
   );
 

@@ -91,6 +91,19 @@ describe('after a force quit', () => {
   });
 });
 
+test('a force quit between the finish and the summary leaves a complete workout', async () => {
+  const harness = await rowFor(20, buildPiece('distance', 100));
+  harness.link.dropCharacteristics(['0039', '003a']);
+  await harness.advanceSeconds(7);
+  harness.forceQuit();
+  await harness.launch();
+
+  expect((await harness.getOnlyWorkout()).workout).toMatchObject({
+    state: 'complete',
+    distanceM: 100,
+  });
+});
+
 describe('after the inactivity timeout', () => {
   async function stopUntilTimeout() {
     const harness = await rowFor(20);

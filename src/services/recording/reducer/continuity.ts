@@ -29,7 +29,9 @@ export function getPosition(
   status: MonitorStatus,
   offsetMs: number,
 ): Position {
-  const { elapsedTenths, distanceDm, goal } = status;
+  const { elapsedTenths, distanceDm } = status;
+  // The monitor can keep the goal of the previous workout after it has changed to Just Row.
+  const goal = structure === 'open' ? null : status.goal;
   const intervalCount = status.progress?.intervalCount ?? position.intervalCount;
   const next = { elapsedTenths, distanceDm, goal, intervalCount, offsetMs };
   if (status.phase === 'work' || status.phase === 'rest') {
@@ -53,14 +55,16 @@ function getPhaseOrdinal({ intervalCount, phase }: Position): number {
 
 function compareCounters(state: WorkoutState, next: Position): Continuity {
   const { position, machine } = state;
-  if (
+  const gapTenths = getGapTenths(state, next.offsetMs);
+  const isRestarted =
     !isSameGoal(position.goal, next.goal) ||
     next.distanceDm < position.distanceDm - MAX_DISTANCE_STEP_BACK_DM ||
-    next.elapsedTenths < position.elapsedTenths - MAX_CLOCK_STEP_BACK_TENTHS
-  ) {
+    next.elapsedTenths < position.elapsedTenths - MAX_CLOCK_STEP_BACK_TENTHS;
+  // The counters of a rest are unverified for fixed intervals, and no work total depends on them.
+  const isObservedRest = next.phase === 'rest' && gapTenths <= MAX_CONTINUOUS_GAP_TENTHS;
+  if (isRestarted && !isObservedRest) {
     return 'differs';
   }
-  const gapTenths = getGapTenths(state, next.offsetMs);
   return isReachable(position, next, gapTenths, machine.type) ? 'continues' : 'jumps';
 }
 

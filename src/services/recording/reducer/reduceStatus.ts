@@ -3,11 +3,13 @@ import { applyStatus } from './applyStatus';
 import { classifyStatus, getPosition } from './continuity';
 import { getGapTenths } from './plausibility';
 import { addSample } from './sampling';
-import { getWorkTotals } from './totals';
+import { getWorkTotals, ZERO_COUNTERS } from './totals';
 import type { WorkoutState } from './WorkoutState';
 
 /** A status that contradicts the workout is believed only if none continues it for this long. */
 const MISMATCH_TIMEOUT_MS = 2500;
+/** After a longer time without a status, the end of the workout counts as missed. */
+const MAX_SILENCE_MS = 20_000;
 /** The summary can precede the final state, but not by more than this. */
 const MAX_SUMMARY_LEAD_MS = 3000;
 /** An active status this long after a final one cannot be a late packet. */
@@ -48,14 +50,20 @@ export function acceptStatus(
   const cause = status.phase === 'finished' ? 'finished' : 'terminated';
   const ended: WorkoutState = { ...state, end: state.end ?? { cause, offsetMs } };
   const totals = getWorkTotals(ended);
-  const hasAdvanced = totals.distanceDm > (ended.lastSample?.distanceDm ?? 0);
+  const sampled = ended.lastSample ?? ZERO_COUNTERS;
+  const hasAdvanced =
+    totals.distanceDm > sampled.distanceDm || totals.elapsedTenths > sampled.elapsedTenths;
   return hasAdvanced ? addSample(ended, totals, offsetMs, false) : ended;
 }
 
 function rejectStatus(state: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
   const hasLeftWorkout = ['idle', 'terminated', 'resetting'].includes(status.phase);
-  if (hasLeftWorkout && !state.isAfterOutage) {
+  const isObserved = !state.isAfterOutage && offsetMs - state.position.offsetMs <= MAX_SILENCE_MS;
+  if (hasLeftWorkout && isObserved) {
     return { ...state, end: { cause: 'terminated', offsetMs } };
+  }
+  if (status.progress === null) {
+    return state;
   }
   return { ...state, mismatchOffsetMs: state.mismatchOffsetMs ?? offsetMs };
 }
