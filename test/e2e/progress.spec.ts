@@ -28,7 +28,7 @@ test('Progress totals each machine apart', async ({ page }) => {
 test('Summary celebrates a best with the previous one', async ({ page }) => {
   await page.getByRole('button', { name: 'History.' }).click();
   await page.getByRole('button', { name: 'Test day' }).click();
-  await expect(page.getByRole('button', { name: /2,000\sm Was 7:30.0 7:12.4/ })).toBeVisible();
+  await expect(page.getByRole('group', { name: /^2,000\sm 7:12.4.*Was 7:30.0/ })).toBeVisible();
 });
 
 test('the second best takes over when the best is deleted', async ({ page, t }) => {

@@ -9,7 +9,7 @@ import { useEffortFormat } from './useEffortFormat';
 interface EffortRowProps {
   effort: Effort;
   title: string;
-  detail?: string;
+  detail: string;
   resultTone?: Tone;
   /** A control beside the row. */
   action?: ReactNode;
@@ -31,11 +31,11 @@ export function EffortRow({
       <Touchable onPress={onPress} style={[styles.row, styles.main]}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
-          {detail !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {detail}
-            </AppText>
-          )}
+
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+
           {effort.isStretch && (
             <AppText variant="small" color="textSecondary">
               {t('progress.stretch')}

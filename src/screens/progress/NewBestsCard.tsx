@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Icon } from '../../components';
+import { AppText, Card, FigureStrip, Icon } from '../../components';
 import { listWorkoutBests } from '../../db/efforts';
 import type { WorkoutData } from '../../domain/workout';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
-import { EffortRow } from './EffortRow';
 import { useEffortFormat } from './useEffortFormat';
+
+const STRETCH_MARK = '*';
 
 interface NewBestsCardProps {
   workout: WorkoutData;
@@ -18,7 +18,6 @@ interface NewBestsCardProps {
 /** Celebrates the personal bests that `workout` holds; renders nothing if it has none. */
 export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const { formatLength, formatResult } = useEffortFormat();
   const { data = [] } = useDatabaseQuery(['workoutBests', workout.id], database =>
     listWorkoutBests(database, workout),
@@ -29,32 +28,38 @@ export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | nul
     return null;
   }
 
-  const scope = { machineType: workout.machineType, isDemo: workout.kind === 'demo' };
   return (
-    <Card tone="warning" style={styles.card}>
+    <Card tone="warning">
       <View style={styles.header}>
         <Icon icon={Trophy} size={20} color="warning" />
         <AppText role="heading" variant="bodyStrong" color="warning" style={styles.title}>
-          {scope.isDemo ? `${t('progress.best')} · ${t('common.demo')}` : t('progress.best')}
+          {workout.kind === 'demo'
+            ? `${t('progress.best')} · ${t('common.demo')}`
+            : t('progress.best')}
         </AppText>
       </View>
-      {bests.map(({ effort, runnerUp }) => (
-        <EffortRow
-          key={effort.lengthId}
-          effort={effort}
-          title={formatLength(effort.lengthId)}
-          detail={
-            runnerUp ? t('progress.improvement', { result: formatResult(runnerUp) }) : undefined
-          }
-          onPress={() => navigate('Efforts', { ...scope, lengthId: effort.lengthId })}
-        />
-      ))}
+      <FigureStrip
+        columnCount={3}
+        size={22}
+        figures={bests.map(({ effort, runnerUp }) => ({
+          label: formatLength(effort.lengthId) + (effort.isStretch ? STRETCH_MARK : ''),
+          value: formatResult(effort),
+          caption: runnerUp
+            ? t('summary.comparison.previous', { value: formatResult(runnerUp) })
+            : undefined,
+        }))}
+      />
+      {bests.some(best => best.effort.isStretch) && (
+        <AppText
+          variant="small"
+          color="textSecondary"
+        >{`${STRETCH_MARK} ${t('progress.stretch')}`}</AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
 });
