@@ -1,3 +1,39 @@
-export function LogbookScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen } from '../../components';
+import { getLogbookAccount } from '../../db/logbookAccount';
+import { countSyncStates } from '../../db/syncQueue';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { ServerUrlSheet } from './ServerUrlSheet';
+import { SignedInContent } from './SignedInContent';
+import { SignedOutContent } from './SignedOutContent';
+
+export function LogbookScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isEditingServer, setIsEditingServer] = useState(false);
+  const query = useDatabaseQuery(['logbook'], async database => {
+    const [account, counts] = await Promise.all([
+      getLogbookAccount(database),
+      countSyncStates(database),
+    ]);
+    return { account, counts };
+  });
+  const editServer = (): void => setIsEditingServer(true);
+
+  return (
+    <Screen title={t('logbook.title')} onBack={navigation.goBack}>
+      <QueryState query={query}>
+        {({ account, counts }) =>
+          account ? (
+            <SignedInContent account={account} counts={counts} onEditServer={editServer} />
+          ) : (
+            <SignedOutContent onEditServer={editServer} />
+          )
+        }
+      </QueryState>
+      <ServerUrlSheet isVisible={isEditingServer} onClose={() => setIsEditingServer(false)} />
+    </Screen>
+  );
 }

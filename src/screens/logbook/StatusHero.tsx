@@ -1,0 +1,99 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Pause from 'lucide-react-native/icons/pause';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, FigureStrip, HeroCard, IconTile } from '../../components';
+import type { LogbookAccount } from '../../db/logbookAccount';
+import type { SyncCounts } from '../../db/syncQueue';
+import { useFormat } from '../../i18n/format';
+import { spacing } from '../../theme';
+import { SignInButton } from './SignInButton';
+import { useLogbookAction, useLogbookState } from './useLogbook';
+import { useSyncObstacle, type StatusDisplay } from './useSyncObstacle';
+
+interface StatusHeroProps {
+  account: LogbookAccount;
+  counts: SyncCounts;
+}
+
+const STATUS_STYLES = {
+  syncing: { icon: RefreshCw, tone: 'accent' },
+  rejected: { icon: CloudAlert, tone: 'danger' },
+  manual: { icon: Pause, tone: 'accent' },
+  upToDate: { icon: CloudCheck, tone: 'accent' },
+} as const;
+
+function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATUS_STYLES {
+  if (counts.pending > 0 || account.restoreStatus === 'running') {
+    return 'syncing';
+  }
+  if (counts.failed > 0) {
+    return 'rejected';
+  }
+  return account.isAutoSync ? 'upToDate' : 'manual';
+}
+
+export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { isSignInExpired, upload } = useLogbookState();
+  const runAction = useLogbookAction();
+  const statusName = getStatusName({ account, counts });
+  const { icon, tone, title, message }: StatusDisplay = useSyncObstacle() ?? {
+    ...STATUS_STYLES[statusName],
+    title: t(`logbook.status.${statusName}`),
+    message: t(`logbook.status.${statusName}Hint`),
+  };
+
+  const content = (
+    <>
+      <View style={styles.header}>
+        <IconTile icon={icon} tone={tone} size={48} isSolid={tone === 'accent'} />
+        <View accessible role="status" aria-live="polite" style={styles.text}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="caption">{message}</AppText>
+        </View>
+      </View>
+      <FigureStrip
+        size={32}
+        columnCount={3}
+        labelColor="textPrimary"
+        figures={[
+          {
+            label: t('logbook.states.synced'),
+            value: formatNumber(counts.synced + counts.duplicate),
+          },
+          { label: t('logbook.states.pending'), value: formatNumber(counts.pending) },
+          { label: t('logbook.states.failed'), value: formatNumber(counts.failed) },
+        ]}
+      />
+      {isSignInExpired ? (
+        <SignInButton label={t('logbook.signInAgain')} />
+      ) : (
+        <Button
+          label={t('logbook.syncNow')}
+          icon={RefreshCw}
+          variant={account.hasUploadQuestion && counts.local > 0 ? 'surface' : 'primary'}
+          isBusy={counts.pending > 0 && upload.type === 'running'}
+          onPress={() => runAction(logbook => logbook.syncQueue())}
+        />
+      )}
+    </>
+  );
+  return tone === 'accent' ? (
+    <HeroCard style={styles.card}>{content}</HeroCard>
+  ) : (
+    <Card tone={tone} style={styles.card}>
+      {content}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
