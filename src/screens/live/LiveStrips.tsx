@@ -23,9 +23,10 @@ export function LiveStrips({ page }: LiveStripsProps): ReactElement | null {
   if (!hasBanner && !hasGuidance) {
     return null;
   }
-  const hasLargePaceTile =
-    (page === 'essentials' || page === 'custom') &&
-    tiles[page].some(tile => tile.metric === 'pace' && tile.size === 'large');
+  const largeTiles =
+    page === 'essentials' || page === 'custom'
+      ? tiles[page].filter(tile => tile.size === 'large')
+      : [];
   const cellStyle = isLandscape && styles.column;
   return (
     <View style={[styles.strips, isLandscape && styles.row]}>
@@ -36,7 +37,11 @@ export function LiveStrips({ page }: LiveStripsProps): ReactElement | null {
       )}
       {hasGuidance && (
         <View style={cellStyle}>
-          <GuidanceStrip isWide={isLandscape && !hasBanner} hasTarget={!hasLargePaceTile} />
+          <GuidanceStrip
+            isWide={isLandscape && !hasBanner}
+            isTargetInTile={largeTiles.some(tile => tile.metric === 'pace')}
+            isRestInTile={largeTiles.length > 0}
+          />
         </View>
       )}
     </View>
@@ -46,5 +51,5 @@ export function LiveStrips({ page }: LiveStripsProps): ReactElement | null {
 const styles = StyleSheet.create({
   strips: { gap: spacing.gap },
   row: { flexDirection: 'row' },
-  column: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { useFormat } from '../../../i18n/format';
 import { useReading } from '../tiles/useReading';
 import { useLiveSelector } from '../useLiveSelector';
 import { ProgressStrip } from './ProgressStrip';
+import { RemainderValue } from './RemainderValue';
 import { roundProgress } from './roundProgress';
 
 interface PieceStripProps {
@@ -31,6 +32,7 @@ export function PieceStrip({ goal, isWide }: PieceStripProps): ReactElement {
     <ProgressStrip
       title={t('live.guidance.progress')}
       subtitle={hasProjection ? subtitle : formatGoal(goal)}
+      figure={<RemainderValue />}
       isWide={isWide}
     >
       <ProgressBar progress={progress} label={formatGoal(goal)} height={8} />

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Label } from '../../../components';
 import { spacing, type Tone } from '../../../theme';
-import { RemainderValue } from './RemainderValue';
 
 interface ProgressStripProps {
   title: string;
@@ -10,6 +9,8 @@ interface ProgressStripProps {
   tone?: Tone;
   /** Lays the strip out in one line. */
   isWide: boolean;
+  /** Stands at the end of the title's line. */
+  figure: ReactNode;
   /** The picture of the progress. */
   children: ReactNode;
 }
@@ -19,6 +20,7 @@ export function ProgressStrip({
   subtitle,
   tone = 'accent',
   isWide,
+  figure,
   children,
 }: ProgressStripProps): ReactElement {
   return (
@@ -35,9 +37,7 @@ export function ProgressStrip({
           )}
         </View>
         {isWide && <View style={styles.text}>{children}</View>}
-        <View style={[styles.remainder, isWide && styles.fixedText]}>
-          <RemainderValue />
-        </View>
+        <View style={[styles.figure, isWide && styles.fixedText]}>{figure}</View>
       </View>
       {!isWide && children}
     </Card>
@@ -47,8 +47,8 @@ export function ProgressStrip({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.gap },
   wideCard: { paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  fixedText: { width: 168 },
-  remainder: { alignItems: 'flex-end' },
+  fixedText: { width: '27%' },
+  figure: { alignItems: 'flex-end' },
 });

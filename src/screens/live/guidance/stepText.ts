@@ -9,7 +9,14 @@ export interface TextContext {
   machineType: MachineType;
 }
 
-export function getStepTitle(step: LiveStep, workStepCount: number | null, t: TFunction): string {
+export interface StepText {
+  title: string;
+  subtitle?: string;
+  /** The length of the next step, shown instead of the remainder; empty if it is unknown. */
+  nextGoal?: string;
+}
+
+function getStepTitle(step: LiveStep, workStepCount: number | null, t: TFunction): string {
   if (step.workNumber === null) {
     return t(`common.roles.${step.role}`);
   }
@@ -19,7 +26,7 @@ export function getStepTitle(step: LiveStep, workStepCount: number | null, t: TF
 }
 
 /** Returns `500 m at 2:00.0`, the goal alone without a target, or the name of a cool-down. */
-export function describeStep(step: LiveStep, { t, format, machineType }: TextContext): string {
+function describeStep(step: LiveStep, { t, format, machineType }: TextContext): string {
   if (step.goal === null || step.role !== 'work') {
     return t(`common.roles.${step.role}`);
   }
@@ -31,21 +38,47 @@ export function describeStep(step: LiveStep, { t, format, machineType }: TextCon
   return t('live.guidance.stepAtPace', { goal, pace });
 }
 
-/** Returns what follows the current step or rest; undefined if the monitor does not tell. */
-export function describeUpcoming(
-  { step, nextStep, workStepCount }: Pick<Guidance, 'step' | 'nextStep' | 'workStepCount'>,
-  isResting: boolean,
-  context: TextContext,
-): string | undefined {
-  const { t, format } = context;
-  const isLastStep = nextStep === null && workStepCount !== null;
-  if (isLastStep) {
-    return t('live.guidance.lastStep');
-  }
-  if (!isResting && step.restSec > 0) {
-    return t('live.guidance.thenRest', { time: format.formatClock(step.restSec * 10) });
-  }
+function describeNextStep({ nextStep }: Guidance, context: TextContext): string | undefined {
   return nextStep === null
     ? undefined
-    : t('live.guidance.next', { step: describeStep(nextStep, context) });
+    : context.t('live.guidance.next', { step: describeStep(nextStep, context) });
+}
+
+function isLastStep({ nextStep, workStepCount }: Guidance): boolean {
+  return nextStep === null && workStepCount !== null;
+}
+
+export function getWorkText(guidance: Guidance, context: TextContext): StepText {
+  const { t, format } = context;
+  const { step, workStepCount } = guidance;
+  const title = getStepTitle(step, workStepCount, t);
+  if (isLastStep(guidance)) {
+    return { title, subtitle: t('live.guidance.lastStep') };
+  }
+  if (step.restSec > 0) {
+    const time = format.formatClock(step.restSec * 10);
+    return { title, subtitle: t('live.guidance.thenRest', { time }) };
+  }
+  return { title, subtitle: describeNextStep(guidance, context) };
+}
+
+/** Looks ahead to the next step when a tile shows the countdown, which it would only repeat. */
+export function getRestText(
+  guidance: Guidance,
+  isRestInTile: boolean,
+  context: TextContext,
+): StepText {
+  const { t, format } = context;
+  const { stepIndex, nextStep, workStepCount } = guidance;
+  if (!isRestInTile || isLastStep(guidance)) {
+    return { title: t('common.roles.rest'), subtitle: describeNextStep(guidance, context) };
+  }
+  return {
+    title: t('live.guidance.upNext'),
+    subtitle:
+      nextStep === null
+        ? t('live.guidance.interval', { number: stepIndex + 2 })
+        : getStepTitle(nextStep, workStepCount, t),
+    nextGoal: nextStep?.goal ? format.formatGoal(nextStep.goal) : '',
+  };
 }

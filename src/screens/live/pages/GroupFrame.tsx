@@ -20,7 +20,12 @@ interface GroupFrameProps {
 
 const HEADER_HEIGHT = 30;
 const NAME_HIT_SLOP = 9;
-const GRID_OPTIONS = { axis: 'vertical', gap: spacing.xs, largeWeight: 1.2 } as const;
+const GRID_OPTIONS = {
+  axis: 'vertical',
+  gap: spacing.xs,
+  largeWeight: 1.2,
+  minTileSize: { width: 60, height: 44 },
+} as const;
 
 export function GroupFrame({
   name,
@@ -36,7 +41,7 @@ export function GroupFrame({
     {
       start: spacing.lg,
       top: headerHeight,
-      width: frame.width - spacing.lg - spacing.gap,
+      width: frame.width - spacing.lg - spacing.xs,
       height: frame.height - headerHeight - spacing.gap,
     },
     GRID_OPTIONS,

@@ -22,6 +22,7 @@ export function LiveChart({ metric }: LiveChartProps): ReactElement {
   const maxHr = useSettings(settings => settings.maxHr);
   const zoneThresholdsPct = useSettings(settings => settings.zoneThresholdsPct);
   const field = CHART_FIELDS[metric];
+  const rests = useLiveSelector(state => state.charts.rests);
   const { series, machineType, value, zoneIndex, zoneTime } = useLiveSelector(state => {
     const current = state.metrics[field];
     const currentZoneIndex = metric === 'heartRate' ? state.metrics.zoneIndex : null;
@@ -43,6 +44,7 @@ export function LiveChart({ metric }: LiveChartProps): ReactElement {
     <MetricChart
       metric={metric}
       points={series}
+      shadedRanges={rests}
       machineType={machineType}
       zoneSettings={{ maxHr, zoneThresholdsPct }}
       value={value}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tile } from '../../../domain/layouts';
-import { useTheme } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { useDisplay } from '../useDisplay';
 import { ForceCurve } from './ForceCurve';
+import { fitLabel } from './labelFit';
 import { TileSurface, type TileProps } from './TileSurface';
 import { TileText } from './TileText';
 import { TileValue } from './TileValue';
@@ -14,9 +15,8 @@ interface GroupCellProps extends TileProps {
   tile: Tile;
 }
 
-const LABEL_HEIGHT = 20;
 /** In dp; they keep the values of a row at one size and small cells below large ones. */
-const MAX_VALUE_HEIGHTS = { small: 32, large: 56 };
+const MAX_VALUE_HEIGHTS = { small: 32, large: 48 };
 const MIN_WIDTH_FOR_LABEL_UNIT = 125;
 
 /** A tile inside a frame of All data: a label over a value, without a card of its own. */
@@ -27,31 +27,42 @@ export function GroupCell({ tile, ...tileProps }: GroupCellProps): ReactElement 
   const { shortLabel, labelUnit, description, value, widestValue, zoneIndex } = useReading(
     tile.metric,
   );
-  const { width, height } = tileProps.frame;
-  const box = { width, height: height - LABEL_HEIGHT * textScale };
+  const width = tileProps.frame.width - spacing.sm;
+  const zoneLabel = zoneIndex === null ? null : t('live.zoneShort', { number: zoneIndex + 1 });
+  const labelSuffix = zoneLabel ?? (width >= MIN_WIDTH_FOR_LABEL_UNIT ? labelUnit : undefined);
+  const label = labelSuffix ? `${shortLabel} ${labelSuffix}` : shortLabel;
+  const fit = fitLabel(label, tileProps.frame.width, 'caption', textScale);
+  const box = { width, height: tileProps.frame.height - fit.height };
   const valueBox = {
     width,
     height: Math.min(box.height, MAX_VALUE_HEIGHTS[tile.size] * textScale ** 2),
   };
-  const zoneLabel = zoneIndex === null ? null : t('live.zoneShort', { number: zoneIndex + 1 });
-  const labelSuffix = zoneLabel ?? (width >= MIN_WIDTH_FOR_LABEL_UNIT ? labelUnit : undefined);
   return (
     <TileSurface {...tileProps} description={description} style={styles.cell}>
-      <TileText>{labelSuffix ? `${shortLabel} ${labelSuffix}` : shortLabel}</TileText>
+      <TileText
+        variant={fit.variant}
+        numberOfLines={fit.lineCount}
+        style={{ minHeight: fit.height }}
+      >
+        {label}
+      </TileText>
       {tile.metric === 'forceCurve' ? (
         <ForceCurve box={box} />
       ) : (
-        <TileValue
-          box={valueBox}
-          value={value}
-          widestValue={widestValue}
-          zoneColor={zoneIndex === null ? undefined : colors.zones[zoneIndex]}
-        />
+        <View style={[styles.value, valueBox]}>
+          <TileValue
+            box={valueBox}
+            value={value}
+            widestValue={widestValue}
+            zoneColor={zoneIndex === null ? undefined : colors.zones[zoneIndex]}
+          />
+        </View>
       )}
     </TileSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { justifyContent: 'center', gap: 2 },
+  cell: { justifyContent: 'center' },
+  value: { justifyContent: 'flex-end' },
 });

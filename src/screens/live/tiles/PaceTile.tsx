@@ -28,9 +28,11 @@ export function PaceTile({ size, ...tileProps }: PaceTileProps): ReactElement {
   const isLarge = size === 'large';
   const averagePace = useLiveSelector(({ guidance, metrics }) => {
     const tenths = guidance === null ? metrics.avgPace500Tenths : guidance.stepAvgPace500Tenths;
-    return isLarge ? pace.formatValue(tenths).text : null;
+    return isLarge && tenths !== null ? pace.formatValue(tenths).text : null;
   });
-  const average = <TileText align="center">{t('live.average', { pace: averagePace })}</TileText>;
+  const average = averagePace !== null && (
+    <TileText align="center">{t('live.average', { pace: averagePace })}</TileText>
+  );
   return (
     <TileCard
       {...tileProps}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MeasuredView } from '../MeasuredView';
-import { useIsDataStale } from '../status/useLiveStatus';
+
 import type { Size } from './tileGrid';
 
 interface TileAreaProps {
@@ -10,11 +10,10 @@ interface TileAreaProps {
   children(size: Size): ReactNode;
 }
 
-/** The space that tiles fill. It is dimmed while its values are not current. */
+/** The space that tiles fill. */
 export function TileArea({ minHeight = 0, children }: TileAreaProps): ReactElement {
-  const isStale = useIsDataStale();
   return (
-    <MeasuredView style={[styles.area, isStale && styles.stale]}>
+    <MeasuredView style={styles.area}>
       {({ width, height }) =>
         height >= minHeight ? (
           children({ width, height })
@@ -30,5 +29,4 @@ export function TileArea({ minHeight = 0, children }: TileAreaProps): ReactEleme
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  stale: { opacity: 0.55 },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { createThemedStyles, radii, spacing, type ForegroundColorName } from '../../../theme';
+import { useIsDataStale } from '../status/useLiveStatus';
 import { useDisplay } from '../useDisplay';
+import { fitLabel } from './labelFit';
 import type { Size } from './tileGrid';
 import { TileSurface, type TileProps } from './TileSurface';
 import { TileText } from './TileText';
@@ -21,14 +23,17 @@ interface TileCardProps extends TileProps {
   children(box: Size): ReactNode;
 }
 
-const HEADER_HEIGHT = 18;
+/** Reserved beside the label for a badge; a badge with more text needs a wide tile. */
+const BADGE_WIDTH = 22;
+const UNIT_CHARACTER_WIDTH = 6.5;
 const BORDER_WIDTH = 1;
 const MIN_ROOMY_SIZE: Size = { width: 150, height: 110 };
+const MIN_WIDTH_FOR_LABEL_UNIT = 130;
 const MIN_BOX_HEIGHT_WITH_FOOTER = 64;
 
 export function TileCard({
   label,
-  labelUnit,
+  labelUnit = '',
   labelColor,
   badge,
   footer,
@@ -39,28 +44,42 @@ export function TileCard({
 }: TileCardProps): ReactElement {
   const styles = useStyles();
   const { textScale } = useDisplay();
+  const isStale = useIsDataStale();
   const { width, height } = surfaceProps.frame;
   const paddingHorizontal = width < MIN_ROOMY_SIZE.width ? spacing.gap : spacing.lg;
   const paddingVertical = height < MIN_ROOMY_SIZE.height ? spacing.sm : spacing.md;
-  const headerHeight = HEADER_HEIGHT * textScale;
-  const bodyHeight = height - 2 * (paddingVertical + BORDER_WIDTH) - headerHeight;
+  const boxWidth = width - 2 * (paddingHorizontal + BORDER_WIDTH);
+  const unit = width < MIN_WIDTH_FOR_LABEL_UNIT ? '' : labelUnit;
+  const reservedWidth = (badge ? BADGE_WIDTH : 0) + unit.length * UNIT_CHARACTER_WIDTH;
+  const fit = fitLabel(label, boxWidth - reservedWidth * textScale, 'label', textScale);
+  const bodyHeight = height - 2 * (paddingVertical + BORDER_WIDTH) - fit.height;
   const footerHeight = (footer?.height ?? 0) * textScale;
   const hasFooter = bodyHeight - footerHeight >= MIN_BOX_HEIGHT_WITH_FOOTER;
   const box = {
-    width: width - 2 * (paddingHorizontal + BORDER_WIDTH),
+    width: boxWidth,
     height: hasFooter ? bodyHeight - footerHeight : bodyHeight,
   };
   return (
     <TileSurface
       {...surfaceProps}
-      style={[styles.card, { paddingHorizontal, paddingVertical }, surface]}
+      style={[
+        styles.card,
+        { paddingHorizontal, paddingVertical },
+        isStale && styles.stale,
+        surface,
+      ]}
     >
-      <View style={[styles.header, { height: headerHeight }]}>
-        <TileText variant="label" color={labelColor} style={styles.label}>
+      <View style={[styles.header, { height: fit.height }]}>
+        <TileText
+          variant={fit.variant}
+          numberOfLines={fit.lineCount}
+          color={labelColor}
+          style={styles.label}
+        >
           {label}
         </TileText>
         <TileText variant="small" color={labelColor} style={styles.labelUnit}>
-          {labelUnit}
+          {unit}
         </TileText>
         {badge}
       </View>
@@ -79,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stale: { backgroundColor: colors.background },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
   labelUnit: { flex: 1 },

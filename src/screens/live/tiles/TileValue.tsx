@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NumberText } from '../../../components';
+import { MISSING_VALUE } from '../../../i18n/format';
 import { spacing, type ForegroundColorName } from '../../../theme';
 import { TEXT_VARIANTS } from '../../../theme/typography';
+import { useIsDataStale } from '../status/useLiveStatus';
 import { useDisplay } from '../useDisplay';
 import type { ValueText } from './quantities';
 import type { Size } from './tileGrid';
@@ -24,7 +26,7 @@ const TRIM_EM = { top: 0.2, bottom: 0.12 };
 /** Below this box width, in dp, the unit takes the smallest text size. */
 const MIN_WIDTH_FOR_REGULAR_UNIT = 110;
 
-/** A value at the largest size at which its widest text fits `box`. */
+/** A value at the largest size at which its widest text fits `box`; dimmed unless current. */
 export function TileValue({
   box,
   value,
@@ -34,6 +36,7 @@ export function TileValue({
   zoneColor,
 }: TileValueProps): ReactElement {
   const { textScale } = useDisplay();
+  const isDimmed = useIsDataStale() || value.text.startsWith(MISSING_VALUE);
   const unitVariant = box.width < MIN_WIDTH_FOR_REGULAR_UNIT ? 'small' : 'unit';
   const unitWidth = measureUnitEm(widestValue.unit) * TEXT_VARIANTS[unitVariant].fontSize;
   const fontSize = computeValueFontSize(box, {
@@ -48,7 +51,7 @@ export function TileValue({
         value={value.text}
         size={fontSize}
         isScalable={false}
-        color={color}
+        color={color ?? (isDimmed ? 'textSecondary' : 'textPrimary')}
         style={zoneColor !== undefined && { color: zoneColor }}
       />
       {value.unit !== '' && (

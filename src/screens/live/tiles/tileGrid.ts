@@ -20,6 +20,8 @@ export interface GridOptions {
   gap: number;
   /** Extent of a large tile along `axis`, relative to a small one. */
   largeWeight: number;
+  /** The smallest tile that reads well. Its aspect ratio is the ideal one at any size. */
+  minTileSize: Size;
 }
 
 /** A block of the grid, filled row by row. `weight` is its share of the grid along the axis. */
@@ -30,9 +32,11 @@ interface Section {
 
 const MAX_TILES_PER_LINE = { large: 3, small: 4 };
 const WIDTH_WEIGHTS = { large: 2, small: 1 };
-const IDEAL_ASPECT_RATIO = 1.6;
+
 /** Rows of mixed sizes blur large and small, so they must be better shaped by this factor. */
 const MIXED_ROWS_PENALTY = 1.5;
+/** A tile below the minimum size is much worse than a misshapen one. */
+const SHORTFALL_EXPONENT = 3;
 
 /** Divides `frame` along `axis` in proportion to `weights`. */
 export function splitFrame(
@@ -88,11 +92,13 @@ function layOutSections(sections: Section[], area: Frame, { axis, gap }: GridOpt
   });
 }
 
-/** Returns the factor, at least 1, by which the worst of `frames` misses the ideal aspect ratio. */
-function measureDistortion(frames: Frame[]): number {
+/** Returns the factor, at least 1, by which the worst of `frames` is misshapen or too small. */
+function measureDistortion(frames: Frame[], minSize: Size): number {
   const factors = frames.map(({ width, height }) => {
-    const ratio = width / height / IDEAL_ASPECT_RATIO;
-    return width > 0 && height > 0 ? Math.max(ratio, 1 / ratio) : Infinity;
+    const scales = [width / minSize.width, height / minSize.height];
+    const minScale = Math.min(...scales);
+    const shortfall = Math.max(1, 1 / minScale) ** SHORTFALL_EXPONENT;
+    return minScale > 0 ? (Math.max(...scales) / minScale) * shortfall : Infinity;
   });
   return max(factors) ?? 1;
 }
@@ -119,7 +125,7 @@ export function computeTileFrames(
   }));
   const candidates = [...runArrangements, ...mixedArrangements].map(({ sections, penalty }) => {
     const frames = layOutSections(sections, area, options);
-    return { frames, cost: measureDistortion(frames) * penalty };
+    return { frames, cost: measureDistortion(frames, options.minTileSize) * penalty };
   });
   return least(candidates, candidate => candidate.cost)?.frames ?? [];
 }

@@ -5,7 +5,12 @@ import { computeTileFrames, type Frame, type GridOptions } from '../tileGrid';
 
 const PORTRAIT: Frame = { start: 0, top: 0, width: 360, height: 600 };
 const LANDSCAPE: Frame = { start: 0, top: 0, width: 720, height: 300 };
-const VERTICAL: GridOptions = { axis: 'vertical', gap: 0, largeWeight: 2 };
+const VERTICAL: GridOptions = {
+  axis: 'vertical',
+  gap: 0,
+  largeWeight: 2,
+  minTileSize: { width: 100, height: 64 },
+};
 const HORIZONTAL: GridOptions = { ...VERTICAL, axis: 'horizontal' };
 const ESSENTIALS: TileSize[] = ['large', 'small', 'small', 'small', 'small'];
 

@@ -1,0 +1,13 @@
+import { fitLabel } from '../labelFit';
+
+test.each([
+  [140, 'label', 1],
+  [80, 'small', 1],
+  [60, 'small', 2],
+])('in %d dp "Drive length" takes the variant %s on %d lines', (width, variant, lineCount) => {
+  expect(fitLabel('Drive length', width, 'label', 1)).toMatchObject({ variant, lineCount });
+});
+
+test('a larger text scale needs more width', () => {
+  expect(fitLabel('Drive length', 110, 'label', 1.3).variant).toBe('small');
+});
