@@ -30,7 +30,7 @@ async function storeFile(
     return [];
   }
   const parsed = await parseFile(file, { clock, zones: DEFAULT_SETTINGS, checkpoint });
-  const answers = parsed.missing === 'machineAndDate' ? { startEpochMs: clock.getEpochMs() } : {};
+  const answers = { startEpochMs: clock.getEpochMs() };
   const [{ status }] = await importFiles([{ parsed, answers }], { database, clock, checkpoint });
   if (status !== 'stored') {
     throw new Error(`The import ended with status "${status}"`);

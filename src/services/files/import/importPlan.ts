@@ -126,7 +126,7 @@ function matchWorkouts(
 
 function planFile(file: AnsweredFile, index: WorkoutIndex, clock: Clock): FilePlan {
   const { parsed, answers } = file;
-  const details = parsed.details.map(detail => applyOrigin(detail, answers, clock));
+  const details = parsed.details.map(detail => applyOrigin(detail, parsed.missing, answers, clock));
   const incomings = details.map(convertToKnown);
   const matches = matchWorkouts(incomings, file, index);
   const changes = new Map<string, KnownWorkout>();

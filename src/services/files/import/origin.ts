@@ -3,7 +3,7 @@ import { computeWatts, getPaceDistanceM } from '../../../domain/pace';
 import type { MachineType, WorkoutDetail } from '../../../domain/workout';
 import type { Clock } from '../../platform/Clock';
 import { resolveInstant, resolveWallClock } from './importedWorkout';
-import type { FileOrigin } from './ParsedFile';
+import type { FileOrigin, ParsedFile } from './ParsedFile';
 
 /** Converts a workout that was read as a rower's. A bike's file states pace per 1000 m. */
 export function applyMachineType(detail: WorkoutDetail, machineType: MachineType): WorkoutDetail {
@@ -30,10 +30,15 @@ export function applyMachineType(detail: WorkoutDetail, machineType: MachineType
 /** Replaces what the reader assumed with what the user answered. */
 export function applyOrigin(
   assumed: WorkoutDetail,
+  missing: ParsedFile['missing'],
   { machineType, localDate, startEpochMs }: FileOrigin,
   clock: Clock,
 ): WorkoutDetail {
-  const detail = machineType === undefined ? assumed : applyMachineType(assumed, machineType);
+  const detail =
+    machineType && missing !== 'nothing' ? applyMachineType(assumed, machineType) : assumed;
+  if (missing !== 'machineAndDate') {
+    return detail;
+  }
   if (startEpochMs !== undefined) {
     return { ...detail, workout: { ...detail.workout, ...resolveInstant(clock, startEpochMs) } };
   }
