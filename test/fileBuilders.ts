@@ -55,14 +55,21 @@ function listStrokes(lap: FileLap): { seconds: number; metres: number }[] {
 export function buildStrokeCsv(blocks: FileLap[]): string {
   const rows = blocks
     .flatMap(block => listStrokes(block).map(stroke => ({ ...stroke, hr: block.hr ?? '' })))
-    .map(({ seconds, metres, hr }, index) => `${index + 1},${seconds},${metres},124.8,180,919,20,${hr}`);
+    .map(
+      ({ seconds, metres, hr }, index) =>
+        `${index + 1},${seconds},${metres},124.8,180,919,20,${hr}`,
+    );
   const header =
     'Number,"Time (seconds)","Distance (meters)","Pace (seconds)",Watts,Cal/Hr,"Stroke Rate","Heart Rate"';
   return [header, ...rows].join('\n');
 }
 
 /** The namespace starts with https, distance restarts in each lap, and elements are out of order. */
-export function buildLogbookTcx(startedAt: string, laps: FileLap[], sport: string = 'Other'): string {
+export function buildLogbookTcx(
+  startedAt: string,
+  laps: FileLap[],
+  sport: string = 'Other',
+): string {
   const formatTime = (seconds: number): string =>
     new Date(Date.parse(startedAt) + Math.floor(seconds) * 1000).toISOString();
   let nextStartSeconds = 0;

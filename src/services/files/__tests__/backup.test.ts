@@ -71,7 +71,11 @@ describe('a backup', () => {
 
   it('is written in chunks whose size does not grow with the history', async () => {
     const phone = await FileTestPhone.create(Array.from({ length: 30 }, () => buildDetail()));
-    const file = createBackupFile({ ...phone, settings: DEFAULT_SETTINGS, layouts: DEFAULT_LAYOUTS });
+    const file = createBackupFile({
+      ...phone,
+      settings: DEFAULT_SETTINGS,
+      layouts: DEFAULT_LAYOUTS,
+    });
     const lengths: number[] = [];
 
     await file.write(async chunk => {

@@ -159,7 +159,9 @@ describe('a stroke-level file for a workout from a season file', () => {
     await phone.importFile(TCX);
 
     const [after] = await phone.listDetails();
-    expect(Date.parse(after.workout.updatedAt)).toBeGreaterThan(Date.parse(before.workout.updatedAt));
+    expect(Date.parse(after.workout.updatedAt)).toBeGreaterThan(
+      Date.parse(before.workout.updatedAt),
+    );
   });
 
   it('is offered the workouts of its date if it was renamed', async () => {
@@ -203,14 +205,21 @@ describe('a stroke-level file for a workout from a season file', () => {
     await phone.importFile(buildStrokeCsv(blocks), { name: STROKES_NAME });
 
     const [{ splits, samples }] = await phone.listDetails();
-    expect(splits.filter(split => !split.isRest).map(split => split.distanceM)).toEqual([1000, 960]);
+    expect(splits.filter(split => !split.isRest).map(split => split.distanceM)).toEqual([
+      1000, 960,
+    ]);
     expect(samples.filter(sample => sample.isRest)).toHaveLength(38);
   });
 });
 
 describe('several files at once', () => {
-  async function importContents(phone: FileTestPhone, contents: Record<string, string | Uint8Array>) {
-    const files = Object.entries(contents).map(([name, content]) => createPickedFile(name, content));
+  async function importContents(
+    phone: FileTestPhone,
+    contents: Record<string, string | Uint8Array>,
+  ) {
+    const files = Object.entries(contents).map(([name, content]) =>
+      createPickedFile(name, content),
+    );
     const { readable, refused } = await readFiles(files, { ...phone, zones: DEFAULT_SETTINGS });
     const answered = readable.map(({ parsed }) => ({ parsed, answers: {} }));
     return { refused, results: await importFiles(answered, phone) };

@@ -27,7 +27,22 @@ const LAPS = [
 ];
 const SHORT_WORKOUT = { distanceM: 20, totalTimeTenths: 50, avgHr: 140 };
 
-const TOKENS = ['', '0', '-1', '9', '99999999999', '1e308', 'NaN', '.', ',', ';', '"', '\n', '<', '\0'];
+const TOKENS = [
+  '',
+  '0',
+  '-1',
+  '9',
+  '99999999999',
+  '1e308',
+  'NaN',
+  '.',
+  ',',
+  ';',
+  '"',
+  '\n',
+  '<',
+  '\0',
+];
 const mutationsArbitrary = fc.array(
   fc.record({
     position: fc.nat(),
@@ -84,7 +99,10 @@ function expectPossibleWorkout(detail: WorkoutDetail) {
 
 async function createClearablePhone() {
   const phone = await FileTestPhone.create();
-  return { phone, clearPhone: () => phone.database.executeBatch([{ sql: 'DELETE FROM workouts' }]) };
+  return {
+    phone,
+    clearPhone: () => phone.database.executeBatch([{ sql: 'DELETE FROM workouts' }]),
+  };
 }
 
 describe('a mutated file is refused with a cause, or stored with possible values', () => {
@@ -122,11 +140,16 @@ describe('a mutated file is refused with a cause, or stored with possible values
   it(
     'backup',
     async () => {
-      const source = await FileTestPhone.create([buildDetail(SHORT_WORKOUT), buildDetail(SHORT_WORKOUT)]);
+      const source = await FileTestPhone.create([
+        buildDetail(SHORT_WORKOUT),
+        buildDetail(SHORT_WORKOUT),
+      ]);
       const content = await source.saveBackup();
       const { phone, clearPhone } = await createClearablePhone();
       const property = fc.asyncProperty(mutationsArbitrary, async mutations => {
-        const counts = await runUnlessRefused(phone.restoreBackup(mutateContent(content, mutations)));
+        const counts = await runUnlessRefused(
+          phone.restoreBackup(mutateContent(content, mutations)),
+        );
 
         const details = await phone.listDetails();
         expect(details).toHaveLength(counts === null ? 0 : 2);

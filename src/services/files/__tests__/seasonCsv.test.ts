@@ -30,7 +30,10 @@ describe('a season row', () => {
     await phone.importFile(buildSeasonCsv([INTERVALS_ROW]));
 
     const [{ workout }] = await phone.listDetails();
-    expect(workout).toMatchObject({ startedAt: '2024-04-30T11:18:28.000Z', utcOffsetMinutes: -300 });
+    expect(workout).toMatchObject({
+      startedAt: '2024-04-30T11:18:28.000Z',
+      utcOffsetMinutes: -300,
+    });
   });
 
   it('dated at midnight stays on that day, without a time of day', async () => {
@@ -59,11 +62,14 @@ describe('a season row', () => {
     ['21c row', '312', '61.3', 'calories'],
     ['11:14 row', '2742', '674.9', 'open'],
     ['v500m/0:00r...5 row', '2500', '600.2', 'intervals'],
-  ])('described as %s (%s m, %s s) has the structure %s', async (text, metres, seconds, expected) => {
-    const row = { Description: text, 'Work Distance': metres, 'Work Time (Seconds)': seconds };
+  ])(
+    'described as %s (%s m, %s s) has the structure %s',
+    async (text, metres, seconds, expected) => {
+      const row = { Description: text, 'Work Distance': metres, 'Work Time (Seconds)': seconds };
 
-    expect((await parseWorkout(buildSeasonCsv([row]))).workout.structure).toBe(expected);
-  });
+      expect((await parseWorkout(buildSeasonCsv([row]))).workout.structure).toBe(expected);
+    },
+  );
 
   it.each(['', '0', '255'])('with heart rate "%s" has no reading', async text => {
     const { workout } = await parseWorkout(buildSeasonCsv([{ 'Avg Heart Rate': text }]));

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+export function pressButton(page: Page, name: string, isExact: boolean = false): Promise<void> {
+  return page.getByRole('button', { name, exact: isExact }).last().click();
+}
+
+export async function openDataScreen(page: Page, t: TFunction): Promise<void> {
+  await pressButton(page, t('home.history'));
+  await pressButton(page, t('history.importAndExport'));
+}
+
+/** Presses the button that opens the document picker, and picks `contents`, given by file name. */
+export async function pickFiles(
+  page: Page,
+  buttonName: string,
+  contents: Record<string, string | Uint8Array>,
+): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await chooser.setFiles(
+    Object.entries(contents).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Presses the button that shares a file, which the preview downloads. */
+export async function shareFile(
+  page: Page,
+  buttonName: string,
+): Promise<{ name: string; content: Buffer }> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  const chunks = await (await download.createReadStream()).toArray();
+  return { name: download.suggestedFilename(), content: Buffer.concat(chunks) };
+}
+
+/** Makes each read of a picked file wait until the returned function is called. */
+export async function suspendFileReads(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    const resumption = new Promise(resolve => addEventListener('resume-reads', resolve));
+    Blob.prototype.arrayBuffer = async function readAfterResumption() {
+      await resumption;
+      return arrayBuffer.call(this);
+    };
+  });
+  return async () => {
+    await page.evaluate(() => dispatchEvent(new Event('resume-reads')));
+  };
+}

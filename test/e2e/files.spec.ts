@@ -1,0 +1,150 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { buildDetail } from '../builders';
+import { buildLogbookTcx, buildSeasonCsv, buildStrokeCsv } from '../fileBuilders';
+import type { AppDriver } from './AppDriver';
+import { openDataScreen, pickFiles, pressButton, shareFile, suspendFileReads } from './fileActions';
+import { expect, test } from './fixtures';
+
+const SEASON = buildSeasonCsv([{}, { Date: '2024-04-28 07:00:00', Type: 'SkiErg' }]);
+
+async function chooseImportFiles(page: Page, t: TFunction, contents: Record<string, string>) {
+  await openDataScreen(page, t);
+  await pressButton(page, 'Import workouts');
+  await pickFiles(page, 'Choose files', contents);
+}
+
+async function confirmImport(page: Page) {
+  await pressButton(page, 'Import', true);
+  await expect(page.getByText('Import finished')).toBeVisible();
+}
+
+function listStoredWorkouts(app: AppDriver) {
+  return app.queryDatabase('SELECT machine_type, local_date FROM workouts ORDER BY started_at');
+}
+
+test('a season file is previewed, imported and listed in History', async ({ app, page, t }) => {
+  await app.launch();
+  await chooseImportFiles(page, t, { 'season.csv': SEASON });
+  await expect(page.getByRole('group', { name: 'New 2' })).toBeVisible();
+  expect(await listStoredWorkouts(app)).toEqual([]);
+
+  await confirmImport(page);
+  await pressButton(page, 'View history');
+
+  await expect(page.getByRole('button', { name: /20:48\.3/ })).toHaveCount(2);
+});
+
+test('the same file again offers nothing to import', async ({ app, page, t }) => {
+  await app.launch();
+  await chooseImportFiles(page, t, { 'season.csv': SEASON });
+  await confirmImport(page);
+
+  await pickFiles(page, 'Choose other files', { 'copy.csv': SEASON });
+
+  await expect(page.getByText('Nothing new to import')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Already here 2' })).toBeVisible();
+});
+
+test('a bad file names its cause, and the others are imported', async ({ app, page, t }) => {
+  await app.launch();
+  await chooseImportFiles(page, t, {
+    'edited.csv': buildSeasonCsv([{ 'Work Distance': '#REF!' }]),
+    'row.tcx': buildLogbookTcx('2024-03-01T10:00:00Z', [{ seconds: 120, metres: 500 }]),
+  });
+
+  await expect(page.getByText('Row 2 has “#REF!” under “Work Distance”')).toBeVisible();
+  await confirmImport(page);
+  expect(await listStoredWorkouts(app)).toHaveLength(1);
+});
+
+test('a stroke file is filed under the date and machine that the user gives', async ({
+  app,
+  page,
+  t,
+}) => {
+  await page.clock.setFixedTime('2026-03-20T12:00:00Z');
+  await app.launch();
+  await chooseImportFiles(page, t, { 'ride.csv': buildStrokeCsv([{ seconds: 60, metres: 480 }]) });
+  await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
+
+  await page.getByRole('radio', { name: 'Bike' }).last().click();
+  await pressButton(page, 'Choose a date');
+  await pressButton(page, 'Previous year');
+  await page.getByRole('radio', { name: /\b5 March 2025|March 5, 2025/ }).click();
+  await confirmImport(page);
+
+  expect(await listStoredWorkouts(app)).toEqual([
+    { machine_type: 'bike', local_date: '2025-03-05' },
+  ]);
+});
+
+test('a doubtful match is kept as its own workout when the user says so', async ({
+  app,
+  page,
+  t,
+}) => {
+  const totals = { distanceM: 5000, totalTimeTenths: 12_483 };
+  await app.launch({ workouts: [buildDetail({ ...totals, startedAt: '2024-04-30T09:00:00.000Z' })] });
+  await chooseImportFiles(page, t, { 'season.csv': buildSeasonCsv([{ Date: '2024-04-30' }]) });
+
+  await page.getByRole('radio', { name: 'No, keep both' }).click();
+  await confirmImport(page);
+
+  expect(await listStoredWorkouts(app)).toHaveLength(2);
+});
+
+test('cancelling while files are read returns to the start', async ({ app, page, t }) => {
+  await app.launch();
+  const resumeReads = await suspendFileReads(page);
+  await chooseImportFiles(page, t, { 'season.csv': SEASON });
+
+  await pressButton(page, 'Cancel');
+  await resumeReads();
+
+  await expect(page.getByRole('button', { name: 'Choose files' })).toBeVisible();
+});
+
+for (const [format, expectedContent] of [
+  ['FIT', '.FIT'],
+  ['TCX', '<DistanceMeters>2000</DistanceMeters>'],
+  ['CSV', '240,480,2000,120,203'],
+]) {
+  test(`Summary exports a workout as ${format}`, async ({ app, page, t }) => {
+    await app.launch({ workouts: [buildDetail({ name: 'Time trial' })] });
+    await pressButton(page, t('home.history'));
+    await pressButton(page, 'Time trial');
+    await pressButton(page, 'Export', true);
+
+    const { name, content } = await shareFile(page, `${format} `);
+
+    expect(name).toBe(`splitline-rower-2026-07-15-090000.${format.toLowerCase()}`);
+    expect(content.toString()).toContain(expectedContent);
+    await expect(page.getByText('File exported')).toBeVisible();
+  });
+}
+
+test('the history is exported with a row per workout', async ({ app, page, t }) => {
+  await app.launch({ workouts: [buildDetail(), buildDetail()] });
+  await openDataScreen(page, t);
+
+  const { content } = await shareFile(page, 'Export history');
+
+  expect(content.toString().trim().split('\n')).toHaveLength(3);
+});
+
+test('a backup restores a deleted workout and the settings', async ({ app, page, t }) => {
+  await app.launch({ settings: { maxHr: 182 }, workouts: [buildDetail()] });
+  await openDataScreen(page, t);
+  const { name, content } = await shareFile(page, 'Save a backup');
+  await app.queryDatabase('DELETE FROM workouts');
+  await app.launch({ settings: { maxHr: 200 } });
+
+  await openDataScreen(page, t);
+  await pickFiles(page, 'Restore a backup', { [name]: content });
+  await pressButton(page, 'Restore', true);
+
+  await expect(page.getByText('Backup restored')).toBeVisible();
+  expect(await listStoredWorkouts(app)).toHaveLength(1);
+  expect(await page.evaluate(() => localStorage.getItem('app.settings'))).toContain('"maxHr":182');
+});
