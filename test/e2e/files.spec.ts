@@ -40,7 +40,7 @@ test('the same file again offers nothing to import', async ({ app, page, t }) =>
   await chooseImportFiles(page, t, { 'season.csv': SEASON });
   await confirmImport(page);
 
-  await pickFiles(page, 'Choose other files', { 'copy.csv': SEASON });
+  await pickFiles(page, 'Other files', { 'copy.csv': SEASON });
 
   await expect(page.getByText('Nothing new to import')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Already here 2' })).toBeVisible();

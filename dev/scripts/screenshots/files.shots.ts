@@ -27,7 +27,7 @@ function breakSharing(page: Page) {
 }
 
 test('Import', async ({ app, page, t, captureScreen }) => {
-  const recorded = { startedAt: '2025-04-30T09:00:00.000Z', distanceM: 5000 };
+  const recorded = { startedAt: '2025-04-30T12:00:00.000Z', distanceM: 5000 };
   await app.launch({ workouts: [buildDetail({ ...recorded, totalTimeTenths: 12_483 })] });
   await openDataScreen(page, t);
   await pressButton(page, t('files.import.title'));
@@ -53,9 +53,9 @@ test('Import', async ({ app, page, t, captureScreen }) => {
     'edited.csv': buildSeasonCsv([{ Date: '01/02/2024' }]),
   });
   const sameOption = page.getByRole('radio', { name: t('files.questions.same') });
-  await sameOption.click();
+  await sameOption.waitFor();
   await captureScreen('import-match');
-  await page.getByText(t('files.import.found')).scrollIntoViewIfNeeded();
+  await sameOption.click();
   await captureScreen('import-preview');
   await pressButton(page, t('files.import.confirm'), true);
   await expect(page.getByText(t('files.import.finished'))).toBeVisible();

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -36,13 +36,16 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
   const { clock } = services;
   const { data: workoutCount } = useDatabaseQuery(['finishedWorkoutCount'], countFinishedWorkouts);
   const fileExport = useFileExport();
+  const [exportName, setExportName] = useState<'history' | 'backup'>('history');
   const restore = useRestore();
 
   function exportHistory(): Promise<boolean> {
+    setExportName('history');
     return fileExport.shareFile(async checkpoint => createHistoryFile(database, clock, checkpoint));
   }
 
   function saveBackup(): Promise<boolean> {
+    setExportName('backup');
     const preferences = { settings: settings.getState(), layouts: layouts.getState().layouts };
     return fileExport.shareFile(async checkpoint =>
       createBackupFile({ ...preferences, database, clock, checkpoint }),
@@ -93,7 +96,7 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
       </AppText>
       <Sheet
         isVisible={fileExport.progress !== null}
-        title={t('files.data.title')}
+        title={t(`files.data.${exportName}`)}
         onClose={fileExport.reset}
       >
         <TaskProgress

@@ -63,7 +63,11 @@ export function FileList({
           <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
             {title}
           </AppText>
-          <CountFigures counts={counts} labelColor="textPrimary" />
+          {counts.add + counts.enrich + counts.skip > 0 ? (
+            <CountFigures counts={counts} labelColor="textPrimary" />
+          ) : (
+            <AppText>{t('files.import.seeBelow')}</AppText>
+          )}
         </HeroCard>
       }
     />

@@ -1,10 +1,13 @@
+import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ButtonRow, Card, Screen } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Banner, Button, ButtonRow, Card, IconTile, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { countActions } from '../../services/files/import/importPlan';
+import { spacing } from '../../theme';
 import { describeFileError } from '../data/describeFileError';
 import { TaskProgress } from '../data/TaskProgress';
 import { FileList } from './FileList';
@@ -28,7 +31,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   if (activity !== null) {
     return (
       <Screen {...header}>
-        <Card>
+        <Card style={styles.progressCard}>
+          <IconTile icon={activity.name === 'reading' ? FolderOpen : Download} size={56} />
           <TaskProgress
             label={t(`files.import.${activity.name}`)}
             progress={activity.progress}
@@ -66,7 +70,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       const isStopped = results.some(({ status }) => status === 'cancelled' || status === 'failed');
       return t(isStopped ? 'files.import.stopped' : 'files.import.finished');
     }
-    return t(hasChanges || hasQuestions ? 'files.import.found' : 'files.import.nothingNew');
+    if (hasQuestions) {
+      return t('files.questions.needsAnswer');
+    }
+    return t(hasChanges ? 'files.import.found' : 'files.import.nothingNew');
   }
 
   const footer = (
@@ -102,3 +109,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progressCard: { marginVertical: 'auto', padding: spacing.xl, gap: spacing.lg },
+});
