@@ -85,7 +85,9 @@ test('a doubtful match is kept as its own workout when the user says so', async 
   t,
 }) => {
   const totals = { distanceM: 5000, totalTimeTenths: 12_483 };
-  await app.launch({ workouts: [buildDetail({ ...totals, startedAt: '2024-04-30T09:00:00.000Z' })] });
+  await app.launch({
+    workouts: [buildDetail({ ...totals, startedAt: '2024-04-30T09:00:00.000Z' })],
+  });
   await chooseImportFiles(page, t, { 'season.csv': buildSeasonCsv([{ Date: '2024-04-30' }]) });
 
   await page.getByRole('radio', { name: 'No, keep both' }).click();
