@@ -29,6 +29,7 @@ export interface SimulatorSettings {
   commandMode: CommandMode;
   /** How many monitors a scan finds; all of them lead to the same simulated machine. */
   nearbyMonitorCount: number;
+  isScanFailing: boolean;
 }
 
 export const DEFAULT_SIMULATOR_SETTINGS: SimulatorSettings = {
@@ -45,4 +46,5 @@ export const DEFAULT_SIMULATOR_SETTINGS: SimulatorSettings = {
   isOldFirmware: false,
   commandMode: 'accept',
   nearbyMonitorCount: 1,
+  isScanFailing: false,
 };

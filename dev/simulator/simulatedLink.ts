@@ -131,9 +131,13 @@ export function createSimulatedLink(options: LinkOptions): SimulatedLink {
     throw new Error(`Bluetooth is ${getSettings().bluetoothState}`);
   }
 
-  const startScan: MonitorLink['startScan'] = onAdvertisement => {
+  const startScan: MonitorLink['startScan'] = (onAdvertisement, onError) => {
     let cancelTimer = clock.startTimer(advertise, ADVERTISING_INTERVAL_MS);
     function advertise(): void {
+      if (getSettings().isScanFailing) {
+        onError(new Error('The scan could not be started'));
+        return;
+      }
       cancelTimer = clock.startTimer(advertise, ADVERTISING_INTERVAL_MS);
       [OTHER_DEVICE, ...listMonitorAdvertisements(getSettings())]
         .filter(({ id }) => id !== activity.connectedMonitorId)

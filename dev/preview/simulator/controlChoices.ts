@@ -56,6 +56,7 @@ export const LINK_CONTROLS: SettingControl[] = [
     label: 'Status every',
     choices: [...createChoices([100, 500, 1000], ' ms'), { label: 'never', value: null }],
   },
+  { key: 'isScanFailing', label: 'Scan', choices: createSwitchChoices('fails', 'works') },
   { key: 'dropRate', label: 'Dropped packets', choices: createChoices([0, 0.1, 0.33]) },
   { key: 'isOldFirmware', label: 'Firmware', choices: createSwitchChoices('2016', 'current') },
   { key: 'commandMode', label: 'Commands', choices: createChoices(COMMAND_MODES) },

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../../../test/e2e/fixtures';
-import type { SimulatorSettings } from '../../simulator/settings';
+import { updateSimulator } from '../../../test/e2e/simulator';
 
 const MONITOR_NAME = 'PM5 430000001 Row';
-
-function updateSimulator(page: Page, changes: Partial<SimulatorSettings>): Promise<void> {
-  return page.evaluate(settings => window.preview.simulator.update(settings), changes);
-}
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
@@ -26,7 +22,12 @@ test('Connect on first use', async ({ app, page, t, captureScreen }) => {
   await app.advance(31);
   await captureScreen('connect-none-found');
 
-  await updateSimulator(page, { nearbyMonitorCount: 3 });
+  await updateSimulator(page, { isScanFailing: true });
+  await pressButton(page, t('connect.searchAgain'));
+  await app.advance(1);
+  await captureScreen('connect-scan-failed');
+
+  await updateSimulator(page, { isScanFailing: false, nearbyMonitorCount: 3 });
   await pressButton(page, t('connect.searchAgain'));
   await app.advance(1);
   await captureScreen('connect-list');
@@ -78,4 +79,9 @@ test('Connect with a known monitor, and Help', async ({ app, page, t, captureScr
   await pressButton(page, t('connect.trouble'));
   await pressButton(page, t('help.showDetails'));
   await captureScreen('help-events');
+
+  await pressButton(page, t('common.actions.back'));
+  await page.evaluate(() => window.preview.simulator.startRowing());
+  await app.advance(5);
+  await captureScreen('connect-workout-running');
 });

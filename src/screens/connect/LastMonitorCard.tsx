@@ -1,4 +1,3 @@
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ListCard, ListRow, SectionLabel, useToast } from '../../components';
@@ -26,7 +25,6 @@ export function LastMonitorCard({ monitor }: LastMonitorCardProps): ReactElement
       <ListCard>
         <ListRow
           title={monitor.name}
-          icon={Bluetooth}
           trailing={
             <Button
               label={t('connect.forget')}

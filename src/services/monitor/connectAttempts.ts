@@ -35,12 +35,17 @@ export function startConnectAttempts(options: ConnectAttemptsOptions): CancelTim
   }
 
   function handleSuccess(session: MonitorSession): void {
-    if (isActive) {
-      cancel();
-      options.onSuccess(session);
-    } else {
+    if (!isActive) {
       session.close();
+      return;
     }
+    cancel();
+    // A pending attempt can wake a suspended app long after the deadline. The period is then
+    // over, and the connection counts as a new one.
+    if (clock.getMonotonicMs() >= deadlineMs) {
+      options.onExpiry();
+    }
+    options.onSuccess(session);
   }
 
   function handleFailure(error: unknown, startMs: number): void {

@@ -111,6 +111,12 @@ describe('Connect', () => {
     expect(simulator.getLinkActivity()).toMatchObject({ scanCount: 2, isScanning: true });
   });
 
+  it('says so when the scan fails', async () => {
+    await renderConnect({ isScanFailing: true });
+
+    expect(screen.getByText('The search did not work')).toBeOnTheScreen();
+  });
+
   it('says so when the monitor sends no data', async () => {
     const { advance } = await renderConnect({ statusIntervalMs: null }, SIMULATED_MONITOR);
 

@@ -1,0 +1,102 @@
+import { execFileSync } from 'node:child_process';
+import type { Page } from '@playwright/test';
+import type { AppDriver } from './AppDriver';
+import { expect, test } from './fixtures';
+import { updateSimulator } from './simulator';
+
+async function connectFromHome(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Workout/ }).click();
+  await page.getByRole('button', { name: /^PM5 430000001.*signal/ }).click();
+  await expect(page.getByRole('tab', { name: 'Essentials' })).toBeVisible();
+}
+
+async function rowFor(page: Page, app: AppDriver, seconds: number): Promise<void> {
+  await app.setTimeScale(0);
+  await updateSimulator(page, { paceSec: 125, isPaceExact: true });
+  await page.evaluate(() => window.preview.simulator.startRowing());
+  await app.advance(seconds);
+}
+
+test.beforeEach(({ app }) => app.launch());
+
+test('acceptance check 3: the app connects to the last monitor without a list', async ({
+  app,
+  page,
+}) => {
+  await connectFromHome(page);
+
+  await app.restart();
+
+  await expect(page.getByRole('button', { name: 'PM5 430000001 · Connected' })).toBeVisible();
+  const activity = await page.evaluate(() => window.preview.simulator.getLinkActivity());
+  expect(activity).toMatchObject({ scanCount: 0, promptCount: 0 });
+});
+
+test('an old monitor without a name suffix is listed, and its tiles update', async ({
+  app,
+  page,
+}) => {
+  await updateSimulator(page, { isOldFirmware: true, model: 'bike' });
+  await connectFromHome(page);
+
+  await rowFor(page, app, 20);
+
+  await expect(page.getByText('2:05.0').first()).toBeAttached();
+  await expect(page.getByText('rpm').first()).toBeAttached();
+});
+
+test('Live says that no status arrives, and shows no zeros', async ({ app, page }) => {
+  await updateSimulator(page, { statusIntervalMs: null });
+  await connectFromHome(page);
+
+  await app.advance(6);
+
+  await expect(page.getByText('No data from the monitor')).toBeVisible();
+  await expect(page.getByRole('tabpanel', { name: 'Essentials' })).not.toContainText(/(?<!\d)0/);
+  await expect(page.getByRole('group', { name: 'Distance, – m' })).toBeVisible();
+});
+
+test('demo mode opens Live and starts rowing without the permission', async ({ app, page }) => {
+  await updateSimulator(page, { bluetoothState: 'blocked', paceSec: 130, isPaceExact: true });
+  await page.getByRole('button', { name: /^Workout/ }).click();
+
+  await page.getByRole('button', { name: 'Demo mode' }).click();
+  await page.getByRole('button', { name: 'Ski' }).click();
+  await page.getByRole('button', { name: 'End', exact: true }).waitFor();
+  await app.advance(10);
+
+  await expect(page.getByText('2:10.0').first()).toBeAttached();
+});
+
+test('connection events are kept across a restart', async ({ app, page }) => {
+  await connectFromHome(page);
+  await updateSimulator(page, { isLinkUp: false });
+  await expect
+    .poll(() => app.queryDatabase("SELECT id FROM connection_log WHERE type = 'linkLost'"))
+    .toHaveLength(1);
+
+  await app.restart();
+  await page.getByRole('button', { name: /^Help/ }).click();
+
+  await expect(page.getByText('Connection lost')).toBeVisible();
+});
+
+test('the shared diagnostics replay to the same workout', async ({ app, page }) => {
+  await connectFromHome(page);
+  await page.evaluate(() =>
+    window.preview.simulator.setUpWorkout({
+      type: 'piece',
+      goal: { type: 'distance', value: 100 },
+    }),
+  );
+  await rowFor(page, app, 35);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Help/ }).click();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share diagnostics' }).click();
+  const path = await (await download).path();
+
+  const output = execFileSync('npm', ['run', '-s', 'replay', '--', path], { encoding: 'utf8' });
+  expect(JSON.parse(output)).toMatchObject([{ distanceM: 100, totalTimeTenths: 250 }]);
+});
