@@ -12,12 +12,16 @@ import { ZONE_COUNT } from '../../../domain/zones';
 import { getIsoTimestamp, type Clock } from '../../platform/Clock';
 import type { ReadContext } from './ParsedFile';
 
-/** Changing it changes the id of every imported workout, and so breaks duplicate detection. */
+// Changing either changes the ids of imported workouts, and so breaks duplicate detection.
 const ID_NAMESPACE = '6f1c0b52-7a43-4d5e-9a0c-3c1f5d8e2b74';
+const LOGBOOK_ID_PREFIX = '6f1c0b52-7a43-8000-8000-';
 const EARLIEST_START = '1980';
 const LATEST_START = '2100';
-/** The bike's record is about 20 m/s. */
-const SPEED_RANGE_MPS = { min: 0.05, max: 25 };
+/** The minimum catches a distance read 1000 times too small; the bike reaches about 20 m/s. */
+const SPEED_RANGE_MPS = { min: 0.01, max: 25 };
+const STANDARD_DISTANCES_M: number[] = Object.values(EFFORT_LENGTHS)
+  .filter(goal => goal.type === 'distance')
+  .map(goal => goal.value);
 const ROUND_DISTANCE_M = 250;
 const ROUND_TIME_TENTHS = 300;
 export const MS_PER_MINUTE = 60_000;
@@ -32,6 +36,11 @@ export type ImportedFields = Start &
 /** Returns the same UUID for the same `identity`, on every phone. */
 export function createImportId(identity: string): string {
   return createNameBasedUuid(identity, ID_NAMESPACE);
+}
+
+/** Embeds the id in a version 8 UUID; hashing it would be the largest cost of a season import. */
+function createLogbookId(externalId: string): string {
+  return LOGBOOK_ID_PREFIX + Number(externalId).toString(16).padStart(12, '0');
 }
 
 /** Places an instant in the phone's time zone, unless the file states another offset. */
@@ -55,10 +64,7 @@ export function resolveWallClock(clock: Clock, wallClockMs: number, statedOffset
 
 /** A continuous piece that ends exactly on a round distance or time was set to it. */
 export function inferStructure({ totalTimeTenths, distanceM }: Totals): WorkoutStructure {
-  const isStandardDistance = Object.values(EFFORT_LENGTHS).some(
-    goal => goal.type === 'distance' && goal.value === distanceM,
-  );
-  if (isStandardDistance || distanceM % ROUND_DISTANCE_M === 0) {
+  if (STANDARD_DISTANCES_M.includes(distanceM) || distanceM % ROUND_DISTANCE_M === 0) {
     return 'distance';
   }
   return totalTimeTenths % ROUND_TIME_TENTHS === 0 ? 'time' : 'open';
@@ -103,10 +109,13 @@ export function createImportedWorkout(
   { clock, zones }: Pick<ReadContext, 'clock' | 'zones'>,
 ): WorkoutData {
   const { startedAt, totalTimeTenths, distanceM, machineType, externalId = null } = fields;
-  const identity =
-    externalId === null ? `${startedAt}/${totalTimeTenths}/${distanceM}` : `logbook/${externalId}`;
+  const id =
+    fields.id ??
+    (externalId === null
+      ? createImportId(`${startedAt}/${totalTimeTenths}/${distanceM}`)
+      : createLogbookId(externalId));
   return {
-    id: fields.id ?? createImportId(identity),
+    id,
     startedAt,
     timeZone: cleanText(fields.timeZone, MAX_NAME_LENGTH),
     utcOffsetMinutes: fields.utcOffsetMinutes,

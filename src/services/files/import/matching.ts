@@ -29,19 +29,23 @@ function getDayNumber(workout: KnownWorkout): number {
 export function createWorkoutIndex(workouts: KnownWorkout[]): WorkoutIndex {
   const workoutsById = new Map<string, KnownWorkout>();
   const idsByExternalId = new Map<string | null, string>();
-  const idsByDay = new Map<number, Set<string>>();
+  const workoutsByDay = new Map<number, KnownWorkout[]>();
+  const listDay = (day: number): KnownWorkout[] => workoutsByDay.get(day) ?? [];
 
   function put(workout: KnownWorkout): void {
     const previous = workoutsById.get(workout.id);
     if (previous !== undefined) {
-      idsByDay.get(getDayNumber(previous))?.delete(workout.id);
+      const sameDay = listDay(getDayNumber(previous));
+      sameDay.splice(sameDay.indexOf(previous), 1);
     }
     workoutsById.set(workout.id, workout);
     if (workout.externalId !== null) {
       idsByExternalId.set(workout.externalId, workout.id);
     }
     const day = getDayNumber(workout);
-    idsByDay.set(day, (idsByDay.get(day) ?? new Set<string>()).add(workout.id));
+    const sameDay = listDay(day);
+    sameDay.push(workout);
+    workoutsByDay.set(day, sameDay);
   }
 
   workouts.forEach(put);
@@ -51,9 +55,7 @@ export function createWorkoutIndex(workouts: KnownWorkout[]): WorkoutIndex {
       workoutsById.get(id) ?? workoutsById.get(idsByExternalId.get(externalId) ?? id),
     listNearby: workout => {
       const day = getDayNumber(workout);
-      return [day - 1, day, day + 1]
-        .flatMap(nearbyDay => [...(idsByDay.get(nearbyDay) ?? [])])
-        .flatMap(id => workoutsById.get(id) ?? []);
+      return listDay(day - 1).concat(listDay(day), listDay(day + 1));
     },
     listAll: () => [...workoutsById.values()],
   };

@@ -13,7 +13,7 @@ import { readTcx } from './tcx';
 export const MAX_FILE_MEGABYTES = 50;
 const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 const FIT_SIGNATURE = { text: '.FIT', start: 8, end: 12 };
-const LOGBOOK_FILE_NAME = /^concept2-(?:result|logbook-workout)-(\d{1,15})\b/i;
+const LOGBOOK_FILE_NAME = /^concept2-(?:result|logbook-workout)-([1-9]\d{0,11})\b/i;
 
 async function readCsv(file: PickedFile, context: ReadContext): Promise<ParsedFile> {
   const seasonColumns = [SEASON_COLUMNS.workDistance, SEASON_COLUMNS.workTime];
