@@ -92,7 +92,7 @@ export function usePlanText(): PlanText {
     return joinFacts([
       structure,
       t('plans.facts.duration', { duration: format.formatLongDuration(durationMin * 600) }),
-      t('plans.facts.work', { amount }),
+      structure === false && t('plans.facts.work', { amount }),
     ]);
   }
 

@@ -53,6 +53,7 @@ export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
           {...PLAN_LIMITS.raceDistance}
           label={t('common.metrics.distance')}
           unit={t('common.units.m')}
+          hint={t('plans.editor.metres')}
           value={distanceM}
           step={getGoalStep({ type: 'distance', value: distanceM })}
           rangeError={formatLimit('raceDistance')}

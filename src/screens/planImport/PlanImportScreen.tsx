@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
@@ -98,7 +99,9 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
   );
   return (
     <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={footer}>
-      {error !== null && (
+      {error === null ? (
+<Banner tone="accent" icon={Download} title={t('plans.import.intro')} message={t('plans.import.hint')} />
+) : (
         <Banner
           tone="danger"
           icon={TriangleAlert}
@@ -112,7 +115,6 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
           autoCapitalize="none"
           autoCorrect={false}
           label={t('plans.import.text')}
-          hint={t('plans.import.hint')}
           value={text}
           onChangeText={nextText => {
             setText(nextText);

@@ -30,6 +30,7 @@ export function GoalStepper({ goal, label, onChange }: GoalStepperProps): ReactE
       label={label ?? t(`common.metrics.${type}`)}
       kind={type === 'time' ? 'seconds' : 'integer'}
       unit={type === 'time' ? undefined : t('common.units.m')}
+      hint={type === 'time' ? undefined : t('plans.editor.metres')}
       value={goal.value}
       step={getGoalStep(goal)}
       rangeError={formatLimit(type)}
