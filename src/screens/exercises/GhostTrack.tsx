@@ -14,19 +14,21 @@ interface GhostTrackProps {
   trace?: GhostPoint[] | null;
 }
 
-const CHECKPOINT_SHARES = [0.25, 0.5, 0.75, 1];
+const HOUR_TENTHS = 36_000;
 const MARKER_SIZE = 32;
 
-/** The course, with the time at which the ghost completes each quarter. */
+/** The course, with the time at which the ghost passes each checkpoint. */
 export function GhostTrack({ target, trace = null }: GhostTrackProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  // Four times with hours do not fit a small phone.
+  const shares = target.targetTimeTenths < HOUR_TENTHS ? [0.25, 0.5, 0.75, 1] : [0.5, 1];
   return (
     <View style={styles.track}>
       <View style={styles.ghost}>
         <Icon icon={Ghost} size={18} color="onAccent" />
       </View>
-      {CHECKPOINT_SHARES.map(share => {
+      {shares.map(share => {
         const distanceM = Math.round(target.distanceM * share);
         // The gap of an athlete who is there at time 0 is the ghost's time at that distance.
         const { gapSec } = computeGhostRace(
@@ -37,7 +39,7 @@ export function GhostTrack({ target, trace = null }: GhostTrackProps): ReactElem
           <View key={share} accessible style={styles.checkpoint}>
             <View style={styles.leg}>
               <View style={styles.line} />
-              {share === 1 ? <Icon icon={Flag} size={18} /> : <View style={styles.dot} />}
+              {share === 1 ? <Icon icon={Flag} size={18} isDirectional /> : <View style={styles.dot} />}
             </View>
             <NumberText value={format.formatClock(Math.round(gapSec * 10))} size={17} />
             <AppText variant="small" align="end">

@@ -39,7 +39,8 @@ export function SinglePieces(): ReactElement {
         >
           <NumberText
             value={format.formatNumber(goal.type === 'distance' ? goal.value : goal.value / 60)}
-            size={21}
+            size={20}
+ isScalable={false}
           />
           <AppText variant="small" color="textSecondary">
             {t(goal.type === 'distance' ? 'common.units.m' : 'plans.piece.minutes')}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +34,7 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
     onError: () => showToast(t('common.saveError'), 'danger'),
   });
   const progress = progressQuery.data;
+  usePreventRemove(isChoosing, () => setIsChoosing(false));
 
   function chooseProgramme(programmeId: ProgrammeId): void {
     write(async () => {
@@ -59,7 +61,7 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
   return (
     <Screen
       title={t('programme.title')}
-      onBack={isChoosing ? () => setIsChoosing(false) : navigation.goBack}
+      onBack={navigation.goBack}
     >
       <QueryState query={progressQuery}>
         {() => <ProgrammeChooser onChoose={chooseProgramme} />}

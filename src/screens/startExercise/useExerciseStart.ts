@@ -42,7 +42,7 @@ export function useExerciseStart(exercise: Exercise): ExerciseStart {
   const { mutate, reset, status, error } = useMutation({
     mutationFn: async () => {
       setProgress(0);
-      if (isRecording) {
+      if (live.getState().workoutId !== null) {
         await live.endWorkout();
       }
       await connection.programExercise(exercise, setProgress);

@@ -49,3 +49,11 @@ it('keeps one plan for a session that is saved twice', async () => {
   await screen.findByRole('button', { name: 'Open' });
   expect(await listPlans(stores.database)).toHaveLength(1);
 });
+
+it('returns from the choice of programmes to the current one with Back', async () => {
+  await enrolInFaster2000();
+  await pressButton('More actions');
+  await pressButton('Change programme');
+  await pressButton('Back');
+  expect(await screen.findByText('Week 1 of 8')).toBeOnTheScreen();
+});
