@@ -43,7 +43,10 @@ export class PlansDriver {
 
   /** Opens the keypad of the stepper named `label`, and types `digits`. */
   async enterValue(label: string, digits: string): Promise<void> {
-    await this.page.getByRole('button', { name: `${label}: ` }).last().click();
+    await this.page
+      .getByRole('button', { name: `${label}: ` })
+      .last()
+      .click();
     await this.enterDigits(digits);
   }
 

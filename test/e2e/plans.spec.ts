@@ -32,7 +32,11 @@ async function startOnMonitor(plans: PlansDriver, buttonName = 'Start') {
   await plans.waitForLive();
 }
 
-test('acceptance check 8: each 500 m is green or red against 2:00, live and in the table', async ({ app, page, plans }) => {
+test('acceptance check 8: each 500 m is green or red against 2:00, live and in the table', async ({
+  app,
+  page,
+  plans,
+}) => {
   await app.launch();
   await plans.updateSimulator({ isPaceExact: true, intervalPacesSec: [118, 122, 120, 125] });
   await plans.openNewPlan('intervals');
@@ -45,7 +49,9 @@ test('acceptance check 8: each 500 m is green or red against 2:00, live and in t
   await app.advance(60);
   await expect(page.getByRole('img', { name: 'Target 2:00.0, On target' }).first()).toBeVisible();
   await app.advance(58 + 60 + 60);
-  await expect(page.getByRole('img', { name: 'Target 2:00.0, Behind target' }).first()).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: 'Target 2:00.0, Behind target' }).first(),
+  ).toBeVisible();
   await app.advance(62 + 30);
   await page.getByRole('tab', { name: 'Intervals' }).click();
   await expect(getPaceCell(page, '1:58.0')).toHaveCSS('color', GREEN);
@@ -59,7 +65,11 @@ test('acceptance check 8: each 500 m is green or red against 2:00, live and in t
   await expect(getPaceCell(page, '2:05.0')).toHaveCSS('color', RED);
 });
 
-test('acceptance check 9: at 120 s of 1000 m in 4:00 the ghost is at 500 m, with the gap shown', async ({ app, page, plans }) => {
+test('acceptance check 9: at 120 s of 1000 m in 4:00 the ghost is at 500 m, with the gap shown', async ({
+  app,
+  page,
+  plans,
+}) => {
   await app.launch();
   await plans.updateSimulator({ isPaceExact: true, paceSec: 100, statusIntervalMs: 100 });
   await plans.openNewPlan('ghost');
@@ -72,13 +82,23 @@ test('acceptance check 9: at 120 s of 1000 m in 4:00 the ghost is at 500 m, with
 
   // At 5 m/s the athlete is at 600 m, which the ghost reaches at 144 s.
   const strip = page.getByRole('group', { name: 'Ghost race' });
-  await expect(strip.getByRole('progressbar', { name: 'Ghost' })).toHaveAttribute('aria-valuenow', '50');
-  await expect(strip.getByRole('progressbar', { name: 'You' })).toHaveAttribute('aria-valuenow', '60');
+  await expect(strip.getByRole('progressbar', { name: 'Ghost' })).toHaveAttribute(
+    'aria-valuenow',
+    '50',
+  );
+  await expect(strip.getByRole('progressbar', { name: 'You' })).toHaveAttribute(
+    'aria-valuenow',
+    '60',
+  );
   await expect(strip.getByText('+100', { exact: true })).toHaveCSS('color', GREEN);
   await expect(strip.getByText('+24.0', { exact: true })).toBeVisible();
 });
 
-test('a pyramid takes two taps and the monitor runs its seven intervals', async ({ app, page, plans }) => {
+test('a pyramid takes two taps and the monitor runs its seven intervals', async ({
+  app,
+  page,
+  plans,
+}) => {
   await app.launch();
   await plans.updateSimulator({ isPaceExact: true, paceSec: 90, statusIntervalMs: 1000 });
   await plans.openNewPlan('intervals');
@@ -100,7 +120,8 @@ test('the ghost of a past workout follows its fast start', async ({ app, page, p
   // 300 m in the first minute and 200 m in the second.
   const samples = Array.from({ length: 120 }, (_, index) => {
     const seconds = index + 1;
-    const distanceDm = seconds <= 60 ? seconds * 50 : 3000 + Math.round(((seconds - 60) * 2000) / 60);
+    const distanceDm =
+      seconds <= 60 ? seconds * 50 : 3000 + Math.round(((seconds - 60) * 2000) / 60);
     return buildSample({ elapsedTenths: seconds * 10, distanceDm });
   });
   const past = buildDetail({ name: 'Fast start', distanceM: 500, totalTimeTenths: 1200 });
@@ -143,9 +164,15 @@ test.describe('a shared plan', () => {
   });
 
   test('is imported unchanged from a file', async ({ app, page, plans }) => {
-    const [download] = await Promise.all([page.waitForEvent('download'), plans.press('Share as a file')]);
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      plans.press('Share as a file'),
+    ]);
     await plans.press('Import a plan');
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), plans.press('Choose a file')]);
+    const [chooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      plans.press('Choose a file'),
+    ]);
     await chooser.setFiles(await download.path());
     await plans.press('Save');
 
@@ -218,7 +245,11 @@ test.describe('starting a piece', () => {
     ['discard', 'The monitor refused the workout'],
     ['ignore', 'The monitor did not answer'],
   ] as const) {
-    test(`reports a monitor in ${commandMode} mode, and succeeds on a retry`, async ({ app, page, plans }) => {
+    test(`reports a monitor in ${commandMode} mode, and succeeds on a retry`, async ({
+      app,
+      page,
+      plans,
+    }) => {
       await app.setTimeScale(4);
       await plans.updateSimulator({ commandMode });
       await plans.press('Start 2,000 m');
@@ -231,7 +262,11 @@ test.describe('starting a piece', () => {
     });
   }
 
-  test('reports a lost link, and succeeds on a retry once it is back', async ({ app, page, plans }) => {
+  test('reports a lost link, and succeeds on a retry once it is back', async ({
+    app,
+    page,
+    plans,
+  }) => {
     await plans.updateSimulator({ commandMode: 'ignore' });
     await plans.press('Start 2,000 m');
     await plans.chooseMonitor();
@@ -248,7 +283,11 @@ test.describe('starting a piece', () => {
     await expect(page.getByText('Ready when you are')).toBeVisible();
   });
 
-  test('asks before ending a running workout, and saves that workout', async ({ app, page, plans }) => {
+  test('asks before ending a running workout, and saves that workout', async ({
+    app,
+    page,
+    plans,
+  }) => {
     await plans.startRowing();
     await app.advance(20);
     await plans.press('Start 2,000 m');

@@ -53,7 +53,9 @@ test('the interval editor', async ({ app, page, t, captureScreen }) => {
   await plans.press(t('plans.editor.pyramidApply'));
   await page.getByRole('button', { name: t('common.actions.rename') }).scrollIntoViewIfNeeded();
   await captureScreen('interval-editor-list');
-  const secondInterval = page.getByRole('button', { name: t('plans.editor.interval', { number: 2 }) });
+  const secondInterval = page.getByRole('button', {
+    name: t('plans.editor.interval', { number: 2 }),
+  });
   await secondInterval.click();
   await secondInterval.evaluate(row => row.scrollIntoView());
   await captureScreen('interval-editor-interval');

@@ -39,7 +39,11 @@ export function GhostTrack({ target, trace = null }: GhostTrackProps): ReactElem
           <View key={share} accessible style={styles.checkpoint}>
             <View style={styles.leg}>
               <View style={styles.line} />
-              {share === 1 ? <Icon icon={Flag} size={18} isDirectional /> : <View style={styles.dot} />}
+              {share === 1 ? (
+                <Icon icon={Flag} size={18} isDirectional />
+              ) : (
+                <View style={styles.dot} />
+              )}
             </View>
             <NumberText value={format.formatClock(Math.round(gapSec * 10))} size={17} />
             <AppText variant="small" align="end">

@@ -20,7 +20,10 @@ export function IntervalRow({ intervals, index, ...rowProps }: IntervalRowProps)
   const { formatPaceWithUnit, formatTarget } = usePlanText();
   const interval = intervals[index];
   const pace = interval.targetPace500Tenths;
-  const title = joinFacts([format.formatGoal(interval), pace !== null && t('plans.facts.target', { value: formatTarget(interval, pace) })]);
+  const title = joinFacts([
+    format.formatGoal(interval),
+    pace !== null && t('plans.facts.target', { value: formatTarget(interval, pace) }),
+  ]);
   const facts = joinFacts([
     index < intervals.length - 1 &&
       t('plans.facts.rest', { time: format.formatClock(interval.restSec * 10) }),

@@ -40,7 +40,7 @@ export function SinglePieces(): ReactElement {
           <NumberText
             value={format.formatNumber(goal.type === 'distance' ? goal.value : goal.value / 60)}
             size={20}
- isScalable={false}
+            isScalable={false}
           />
           <AppText variant="small" color="textSecondary">
             {t(goal.type === 'distance' ? 'common.units.m' : 'plans.piece.minutes')}

@@ -100,8 +100,13 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
   return (
     <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={footer}>
       {error === null ? (
-<Banner tone="accent" icon={Download} title={t('plans.import.intro')} message={t('plans.import.hint')} />
-) : (
+        <Banner
+          tone="accent"
+          icon={Download}
+          title={t('plans.import.intro')}
+          message={t('plans.import.hint')}
+        />
+      ) : (
         <Banner
           tone="danger"
           icon={TriangleAlert}

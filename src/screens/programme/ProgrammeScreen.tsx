@@ -59,10 +59,7 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
     );
   }
   return (
-    <Screen
-      title={t('programme.title')}
-      onBack={navigation.goBack}
-    >
+    <Screen title={t('programme.title')} onBack={navigation.goBack}>
       <QueryState query={progressQuery}>
         {() => <ProgrammeChooser onChoose={chooseProgramme} />}
       </QueryState>
