@@ -69,6 +69,10 @@ test('History, and the Summary of unusual workouts', async ({ app, page, t, capt
       { workout: imported, splits: [], samples: [] },
     ],
   });
+  await app.queryDatabase(
+    `UPDATE workouts SET sync_state = iif(name = 'Steady row', 'pending', 'synced') WHERE kind <> 'demo'`,
+  );
+  await app.restart();
   await pressButton(page, t('home.history'));
   await expect(page.getByText('Steady row')).toBeVisible();
   await captureScreen('history');
@@ -83,6 +87,12 @@ test('History, and the Summary of unusual workouts', async ({ app, page, t, capt
     await captureScreen(screenName);
     await pressButton(page, t('common.actions.back'));
   }
+
+  await app.queryDatabase("UPDATE workouts SET state = 'recording' WHERE name = 'Steady row'");
+  await pressButton(page, 'Steady row');
+  await expect(page.getByText(t('summary.notices.recording'))).toBeVisible();
+  await captureScreen('summary-reopened');
+  await pressButton(page, t('common.actions.back'));
 
   await page.getByRole('radio', { name: t('common.machines.ski') }).click();
   await captureScreen('history-filter-empty');

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Divider, IconTile, MACHINE_ICONS, NumberText, Touchable } from '../../components';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii, spacing } from '../../theme';
+import { SyncBadge } from '../logbook/SyncBadge';
 import type { WorkoutItem } from './historyItems';
 
 interface HistoryRowProps {
@@ -57,6 +58,7 @@ export const HistoryRow = memo(function HistoryRowContent({
             <AppText variant="caption" color="textSecondary">
               {workout.hasTimeOfDay ? `${day} · ${format.formatStart(workout, 'time')}` : day}
             </AppText>
+            <SyncBadge syncState={workout.syncState} />
             {tags
               .filter(tag => tag.applies)
               .map(({ label, color }) => (

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FigureStrip, HeroCard, Label, NumberText, type Figure } from '../../components';
+import { getWallClockStart } from '../../domain/localTime';
 import type { Workout } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
+import { useStores } from '../../stores/StoresContext';
 import { NUMBER_METRICS, spacing } from '../../theme';
+import { SyncBadge } from '../logbook/SyncBadge';
 
 interface SummaryHeroProps {
   workout: Workout;
@@ -17,6 +20,7 @@ const RESERVED_WIDTH = 90;
 export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { services } = useStores();
   const { width } = useWindowDimensions();
   const { machineType, totalTimeTenths, distanceM } = workout;
 
@@ -28,9 +32,12 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
       (width - RESERVED_WIDTH) / (distance.length + time.length) / NUMBER_METRICS.digitWidth,
     ),
   );
+  const isCurrentYear =
+    getWallClockStart(workout).getUTCFullYear() ===
+    new Date(services.clock.getEpochMs()).getFullYear();
   const facts = [
     format.getMachineName(machineType),
-    format.formatStart(workout, 'full'),
+    format.formatStart(workout, isCurrentYear ? 'weekdayDayMonth' : 'full'),
     ...(workout.hasTimeOfDay ? [format.formatStart(workout, 'time')] : []),
   ];
   const figures: Figure[] = [
@@ -49,10 +56,11 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
 
   return (
     <HeroCard style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.wrappingRow]}>
         <Label color="textPrimary" style={styles.facts}>
           {facts.join(' · ')}
         </Label>
+        <SyncBadge syncState={workout.syncState} variant="hero" />
       </View>
       <View style={styles.row}>
         <NumberText
@@ -75,7 +83,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   facts: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, ButtonRow, Card, IconButton, Label, Screen } from '../../components';
 import type { WorkoutWithSplits } from '../../db/history';
 import { useFormat } from '../../i18n/format';
+import { SyncCard } from '../logbook/SyncCard';
 import { NewBestsCard } from '../progress/NewBestsCard';
 import { ComparisonCard } from './ComparisonCard';
 import { DetailsCard } from './DetailsCard';
@@ -69,7 +70,7 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
         <WorkoutNotices workout={workout} />
         {workout.ghost && <GhostOutcomeCard workout={workout} ghost={workout.ghost} />}
         <NewBestsCard workout={workout} />
-{hasNote && (
+        {hasNote && (
           <Card>
             <Label>{t('summary.note.label')}</Label>
             <AppText selectable>{workout.note}</AppText>
@@ -82,6 +83,7 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
         <ZonesCard zoneSeconds={workout.zoneSeconds} />
         {workout.sampleCount > 0 && <SampleSections workout={workout} />}
         <DetailsCard workout={workout} />
+        <SyncCard workout={workout} />
       </Screen>
       <SummarySheets
         workout={workout}
