@@ -120,3 +120,14 @@ test('the stroke table of a marathon sorts its last stroke to the top', async ({
     page.getByRole('row', { name: `Number ${strokeCount.toLocaleString('en-GB')},` }),
   ).toBeInViewport();
 });
+
+test('pressing outside a sheet closes it', async ({ app, page }) => {
+  await app.launch({ workouts: [buildDetail({ name: 'Club trial' })] });
+  await openWorkout(page, 'Club trial');
+  await pressButton(page, 'More actions');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(195, 300);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,56 +19,73 @@ export interface SheetPanelProps {
 }
 
 const ENTRANCE_OFFSET = 80;
+/** With less height, as in landscape with the keyboard open, the header and footer scroll too. */
+const MIN_HEIGHT_FOR_FIXED_BARS = 240;
 
 export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-  const entrance = useEntrance(ENTRANCE_OFFSET);
+  const { opacity, transform } = useEntrance(ENTRANCE_OFFSET);
+  const [hasFixedBars, setHasFixedBars] = useState(true);
+
+  const headerBar = (
+    <View style={styles.header}>
+      <AppText variant="title" role="heading" numberOfLines={3} style={styles.fill}>
+        {title}
+      </AppText>
+      <IconButton
+        icon={X}
+        label={t('common.actions.close')}
+        variant="secondary"
+        onPress={onClose}
+      />
+    </View>
+  );
+  const footerBar = footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null;
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
-    >
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: entrance.opacity }]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity }]}>
         <View
           style={styles.scrim}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
       </Animated.View>
-      <Animated.View
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom, transform: entrance.transform }]}
+      <View
+        onLayout={event =>
+          setHasFixedBars(event.nativeEvent.layout.height >= MIN_HEIGHT_FOR_FIXED_BARS)
+        }
+        style={[styles.availableArea, { marginTop: insets.top + spacing.sm }]}
       >
-        <View style={styles.header}>
-          <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton
-            icon={X}
-            label={t('common.actions.close')}
-            variant="secondary"
-            onPress={onClose}
-          />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { paddingBottom, transform }]}
         >
-          {children}
-        </ScrollView>
-        {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
-      </Animated.View>
+          {hasFixedBars && headerBar}
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            {!hasFixedBars && headerBar}
+            <View style={styles.content}>{children}</View>
+            {!hasFixedBars && footerBar}
+          </ScrollView>
+          {hasFixedBars && footerBar}
+        </Animated.View>
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  fill: { flex: 1 },
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  availableArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   panel: {
     width: '100%',
     maxWidth: sizes.maxSheetWidth,
@@ -88,7 +105,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingStart: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
   content: { gap: spacing.gap, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.lg },
 }));

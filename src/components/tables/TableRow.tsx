@@ -64,7 +64,7 @@ export function TableRow<Row>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  row: { gap: 2, paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
   cells: { flexDirection: 'row', alignItems: 'center' },
   firstCell: { alignItems: 'flex-start' },
   cell: { alignItems: 'flex-end' },
