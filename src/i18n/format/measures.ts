@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { computePaceTenths, getPaceDistanceM, type PaceUnit } from '../../domain/pace';
 import type { MachineType } from '../../domain/workout';
 import type { DurationFormatter } from './durations';
-import { MISSING_VALUE, type NumberFormatter } from './numbers';
+import { joinUnit, MISSING_VALUE, type NumberFormatter } from './numbers';
 
 export interface MeasureFormatter {
   /** `2,000 m`. */
@@ -29,7 +29,9 @@ export function createMeasureFormatter(
   t: TFunction,
 ): MeasureFormatter {
   function formatDistance(distanceM: number | null): string {
-    return distanceM === null ? MISSING_VALUE : `${formatNumber(distanceM)} ${t('common.units.m')}`;
+    return distanceM === null
+      ? MISSING_VALUE
+      : joinUnit(formatNumber(distanceM), t('common.units.m'));
   }
 
   function getDisplayPaceDistanceM(machineType: MachineType): number {

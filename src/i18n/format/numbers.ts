@@ -48,3 +48,8 @@ export function createNumberFormatter(intlLocale: string): NumberFormatter {
 export function getSign(value: number): string {
   return value < 0 ? MINUS_SIGN : '+';
 }
+
+/** Joins with a no-break space, so that a line never ends between a number and its unit. */
+export function joinUnit(value: string, unit: string): string {
+  return `${value}\u00a0${unit}`;
+}

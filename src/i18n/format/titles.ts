@@ -4,6 +4,7 @@ import { getMainSet } from '../../domain/mainSet';
 import type { Split, WorkoutData } from '../../domain/workout';
 import type { DurationFormatter } from './durations';
 import type { MeasureFormatter } from './measures';
+import { joinUnit } from './numbers';
 
 export type TitledWorkout = Pick<
   WorkoutData,
@@ -76,7 +77,7 @@ export function createTitleFormatter(
       case 'calories':
         return workout.calories === null
           ? openTitle
-          : `${workout.calories} ${t('common.units.kcal')}`;
+          : joinUnit(String(workout.calories), t('common.units.kcal'));
       case 'open':
         return openTitle;
     }

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../components';
 import { getMaxSampleGapTenths } from '../../domain/samples';
-import type { Sample, Workout } from '../../domain/workout';
+import type { GhostTarget, Sample, Workout } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { useTheme } from '../../theme';
 import { selectGhostGapPoints } from './sampleSeries';
@@ -11,16 +11,21 @@ import { PLOT_HEIGHT } from './WorkoutCharts';
 interface GhostGapChartProps {
   samples: readonly Sample[];
   workout: Workout;
+  ghost: GhostTarget;
 }
 
-export function GhostGapChart({ samples, workout }: GhostGapChartProps): ReactElement | null {
+export function GhostGapChart({
+  samples,
+  workout,
+  ghost,
+}: GhostGapChartProps): ReactElement | null {
   const { source, distanceM } = workout;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance, formatSignedNumber } = useFormat();
   const points = useMemo(
-    () => selectGhostGapPoints(samples, getMaxSampleGapTenths(source)),
-    [samples, source],
+    () => selectGhostGapPoints(samples, ghost, getMaxSampleGapTenths(source)),
+    [samples, ghost, source],
   );
   const xRange = useMemo(() => ({ start: 0, end: distanceM }), [distanceM]);
   if (points.length < 2) {

@@ -24,7 +24,9 @@ export function SampleSections({ workout }: SampleSectionsProps): ReactElement {
     const hasStrokes = samples.some(sample => sample.isStroke);
     return (
       <>
-        {workout.ghost && <GhostGapChart samples={samples} workout={workout} />}
+        {workout.ghost && (
+          <GhostGapChart samples={samples} workout={workout} ghost={workout.ghost} />
+        )}
         <WorkoutCharts workout={workout} samples={samples} />
         {(hasStrokes || canRace) && (
           <ListCard>

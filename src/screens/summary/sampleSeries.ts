@@ -1,6 +1,6 @@
 import type { ChartMetric, ChartRange } from '../../components';
 import type { ChartPoint } from '../../domain/chartSeries';
-import type { Sample } from '../../domain/workout';
+import type { GhostTarget, Sample } from '../../domain/workout';
 
 const SAMPLE_FIELDS = {
   pace: 'pace500Tenths',
@@ -44,12 +44,17 @@ export function selectMetricPoints(
   }));
 }
 
-/** Returns the gap to the ghost over the athlete's distance, both in metres. */
+/**
+ * Returns the gap to the ghost over the athlete's distance, both in metres, until the first of the
+ * two finishes. After that the ghost stands still, and the gap would shrink to 0.
+ */
 export function selectGhostGapPoints(
   samples: readonly Sample[],
+  ghost: GhostTarget,
   maxGapTenths: number,
 ): ChartPoint[] {
-  return selectPoints(samples, maxGapTenths, ({ distanceDm, ghostGapDm }) => ({
+  const raceSamples = samples.filter(sample => sample.elapsedTenths <= ghost.targetTimeTenths);
+  return selectPoints(raceSamples, maxGapTenths, ({ distanceDm, ghostGapDm }) => ({
     x: distanceDm / 10,
     y: ghostGapDm === null ? null : ghostGapDm / 10,
   }));

@@ -27,13 +27,23 @@ describe('numbers', () => {
     expect(getFormatter().formatNumber(null)).toBe('–');
   });
 
-  it.each([[12.4, '+12'], [-12.6, '−13'], [-0.2, '0']])('signs %d as %s', (value, expected) => {
+  it.each([
+    [12.4, '+12'],
+    [-12.6, '−13'],
+    [-0.2, '0'],
+  ])('signs %d as %s', (value, expected) => {
     expect(getFormatter().formatSignedNumber(value)).toBe(expected);
   });
 });
 
 describe('durations', () => {
-  it.each([[0, '0:00.0'], [599, '0:59.9'], [4756, '7:55.6'], [36_000, '1:00:00.0'], [null, '–:––']])('formats %s tenths as %s', (tenths, expected) => {
+  it.each([
+    [0, '0:00.0'],
+    [599, '0:59.9'],
+    [4756, '7:55.6'],
+    [36_000, '1:00:00.0'],
+    [null, '–:––'],
+  ])('formats %s tenths as %s', (tenths, expected) => {
     expect(getFormatter().formatDuration(tenths)).toBe(expected);
   });
 
@@ -45,20 +55,28 @@ describe('durations', () => {
     expect(getFormatter('fr').formatDuration(4756)).toBe('7:55,6');
   });
 
-  it.each([[29, '+2.9'], [-625, '−1:02.5'], [0, '0.0']])('signs %d tenths as %s', (tenths, expected) => {
+  it.each([
+    [29, '+2.9'],
+    [-625, '−1:02.5'],
+    [0, '0.0'],
+  ])('signs %d tenths as %s', (tenths, expected) => {
     expect(getFormatter().formatSignedDuration(tenths)).toBe(expected);
   });
 
-  it.each([[450, '45 s'], [12_600, '21 min'], [98_400, '2 h 44 min']])('spells %d tenths as %s', (tenths, expected) => {
+  it.each([
+    [450, '45\u00a0s'],
+    [12_600, '21\u00a0min'],
+    [98_400, '2\u00a0h 44\u00a0min'],
+  ])('spells %d tenths as %s', (tenths, expected) => {
     expect(getFormatter().formatLongDuration(tenths)).toBe(expected);
   });
 });
 
 describe('pace', () => {
   it.each([
-    ['machine', 'rower', '2:00.0 /500 m'],
+    ['machine', 'rower', '2:00.0 /500\u00a0m'],
     ['machine', 'bike', '4:00.0 /km'],
-    ['per500m', 'bike', '2:00.0 /500 m'],
+    ['per500m', 'bike', '2:00.0 /500\u00a0m'],
     ['perMile', 'ski', '6:26.2 /mi'],
   ] as const)('with the unit %s on the %s is %s', (paceUnit, machineType, expected) => {
     const { formatPace, getPaceUnitLabel } = getFormatter('en-GB', paceUnit);
@@ -98,9 +116,9 @@ describe('dates', () => {
 describe('the title of a workout', () => {
   it.each([
     [{ name: 'Club trial' }, 'Club trial'],
-    [{ structure: 'distance' }, '2,000 m'],
-    [{ structure: 'time', totalTimeTenths: 18_000 }, '30 min'],
-    [{ structure: 'calories', calories: 100 }, '100 kcal'],
+    [{ structure: 'distance' }, '2,000\u00a0m'],
+    [{ structure: 'time', totalTimeTenths: 18_000 }, '30\u00a0min'],
+    [{ structure: 'calories', calories: 100 }, '100\u00a0kcal'],
     [{ structure: 'open', machineType: 'bike' }, 'Free ride'],
     [{ ghost: { distanceM: 2000, targetTimeTenths: 4800 } }, 'Ghost race'],
     [{ structure: 'intervals' }, 'Intervals'],
@@ -109,11 +127,30 @@ describe('the title of a workout', () => {
   });
 
   it.each([
-    ['2 × 500 m', [{ role: 'warmup', distanceM: 900 }, { timeTenths: 1180 }, { isRest: true }, { timeTenths: 1195 }]],
-    ['2 × 1:30', [{ timeTenths: 900, distanceM: 381 }, { timeTenths: 900, distanceM: 375 }]],
+    [
+      '2 × 500\u00a0m',
+      [
+        { role: 'warmup', distanceM: 900 },
+        { timeTenths: 1180 },
+        { isRest: true },
+        { timeTenths: 1195 },
+      ],
+    ],
+    [
+      '2 × 1:30',
+      [
+        { timeTenths: 900, distanceM: 381 },
+        { timeTenths: 900, distanceM: 375 },
+      ],
+    ],
     ['Intervals', [{ timeTenths: 580, distanceM: 250 }, { timeTenths: 1190 }]],
   ] as const)('is %s from the main set of its splits', (expected, splits) => {
     const workout = buildWorkout({ structure: 'intervals' });
-    expect(getFormatter().formatWorkoutTitle(workout, splits.map(split => buildSplit(split)))).toBe(expected);
+    expect(
+      getFormatter().formatWorkoutTitle(
+        workout,
+        splits.map(split => buildSplit(split)),
+      ),
+    ).toBe(expected);
   });
 });
