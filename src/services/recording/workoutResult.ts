@@ -6,6 +6,7 @@ import type { Progress } from '../../domain/projection';
 import { createWorkSplit } from '../../domain/stepSplits';
 import { computeTarget, isTargetMet } from '../../domain/targets';
 import type { MachineType, Split, WorkoutData } from '../../domain/workout';
+import type { MonitorSummaryDetail } from '../monitor/monitorEvents';
 import { closeInterval } from './reducer/closeIntervals';
 import { fitEstimatesToTotals } from './reducer/estimates';
 import { getExerciseStep } from './reducer/exerciseMatch';
@@ -19,6 +20,8 @@ import {
   sumProgress,
 } from './reducer/totals';
 import type { ClosedInterval, SplitValues, WorkoutState } from './reducer/WorkoutState';
+
+const MAX_POWER_ROUNDING_WATTS = 2;
 
 export type WorkoutTotals = Pick<
   WorkoutData,
@@ -111,13 +114,24 @@ interface Work {
   omitted: ClosedInterval | null;
 }
 
+/** A termination omits the partial interval from the summary, unless it is the first. */
+function isOmittedFromSummary(state: WorkoutState, partial: ClosedInterval): boolean {
+  const { intervals, end } = state;
+  const summary = getSummaryTotals(state);
+  if (end !== null || summary === null) {
+    return end?.cause !== 'finished' && intervals.length > 0;
+  }
+  // The final state was lost, so only the summary's time tells how the workout ended.
+  return summary.timeTenths < sumProgress(intervals).timeTenths + partial.timeTenths / 2;
+}
+
 function buildIntervalWork(state: WorkoutState): Work {
   const partial = getPartialInterval(state);
   const summary = getSummaryTotals(state);
-  // A termination omits the partial interval from the summary, unless it is the first.
-  const isOmitted = state.end?.cause !== 'finished' && state.intervals.length > 0;
+  const isOmitted = partial !== null && isOmittedFromSummary(state, partial);
   const omitted = isOmitted ? partial : null;
-  const summarized = partial === null || isOmitted ? state.intervals : [...state.intervals, partial];
+  const summarized =
+    partial === null || isOmitted ? state.intervals : [...state.intervals, partial];
   const fitted = addMissedRestDistance(
     summary === null ? summarized : fitEstimatesToTotals(summarized, summary),
     state.summary?.detail?.restDistanceM ?? 0,
@@ -153,6 +167,18 @@ function getAverageSpm({ end, summary, current }: WorkoutState, splits: Split[])
   );
 }
 
+/** The monitor computes power from unrounded totals, so its figure can be a watt or two away. */
+function selectAverageWatts(
+  computedWatts: number | null,
+  detail: MonitorSummaryDetail | null,
+): number | null {
+  const isConsistent =
+    computedWatts !== null &&
+    detail !== null &&
+    Math.abs(detail.avgWatts - computedWatts) <= MAX_POWER_ROUNDING_WATTS;
+  return isConsistent ? detail.avgWatts : computedWatts;
+}
+
 /** Returns the totals and splits to store for the workout as it stands. */
 export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
   const { progress, splits, omitted } =
@@ -173,7 +199,10 @@ export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
           ? sumIntervalField(state, 'calories')
           : detail.calories + (omitted?.calories ?? 0),
       avgPace500Tenths: computePaceTenths(timeTenths, distanceM),
-      avgWatts: computeWatts(timeTenths, distanceM, state.machine.type),
+      avgWatts: selectAverageWatts(
+        computeWatts(timeTenths, distanceM, state.machine.type),
+        omitted === null ? detail : null,
+      ),
       avgSpm: getAverageSpm(state, splits),
       dragFactor: state.summary?.values.dragFactor ?? state.dragFactor,
     },

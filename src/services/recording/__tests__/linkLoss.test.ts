@@ -93,6 +93,52 @@ describe('an outage across three boundaries', () => {
   });
 });
 
+describe('after connecting in the third of three unequal intervals', () => {
+  async function connectLate() {
+    const harness = await createRecordingHarness();
+    harness.connection.disconnect();
+    const intervals = [100, 120, 400].map(value => ({ type: 'distance' as const, value }));
+    await harness.startRowing({ type: 'variableIntervals', intervals });
+    await harness.advanceSeconds(60);
+    harness.connection.connect();
+    await harness.advanceSeconds(10);
+    return harness;
+  }
+
+  test('the distance is not above what was rowed', async () => {
+    const { workout } = await (await connectLate()).getOnlyWorkout();
+
+    expect(workout.distanceM).toBeLessThanOrEqual(280);
+  });
+
+  test('the summary gives the totals of the whole workout', async () => {
+    const harness = await connectLate();
+    await harness.advanceSeconds(90);
+
+    const detail = await harness.getOnlyWorkout();
+    expect(detail.workout).toMatchObject({ totalTimeTenths: 1550, distanceM: 620 });
+    expect(listWorkSplits(detail)).toEqual([
+      [275, 110],
+      [275, 110],
+      [1000, 400],
+    ]);
+  });
+});
+
+test('a summary without the final state still completes the workout', async () => {
+  const harness = await rowFor(43, buildRepeats(2, { type: 'distance', value: 100 }));
+  harness.link.dropCharacteristics(['0031', '0037']);
+  await harness.advanceSeconds(5);
+  harness.connection.disconnect();
+  await harness.advanceSeconds(1);
+
+  expect((await harness.getOnlyWorkout()).workout).toMatchObject({
+    state: 'complete',
+    totalTimeTenths: 450,
+    distanceM: 200,
+  });
+});
+
 test('a monitor that returns finished completes the workout with its final values', async () => {
   const harness = await rowFor(20, buildPiece('distance', 200));
   await harness.cutLink(60);

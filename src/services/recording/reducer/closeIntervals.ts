@@ -1,9 +1,10 @@
 import { range } from 'd3-array';
 import { EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/heartRateTotals';
+import { STEP_TIME_RANGE_SEC } from '../../../domain/monitorLimits';
 import { computePaceTenths } from '../../../domain/pace';
 import type { Progress } from '../../../domain/projection';
 import type { MonitorGoal, MonitorStatus, StatusProgress } from '../../monitor/monitorEvents';
-import { fitEstimatesToPace } from './estimates';
+import { fitEstimatesToPace, hasUnknownGoal } from './estimates';
 import { getExerciseStep } from './exerciseMatch';
 import { isReachable, isSpeedPossible, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';
 import {
@@ -17,6 +18,8 @@ import type { ClosedInterval, OpenInterval, Position, WorkoutState } from './Wor
 
 /** Used only if neither the monitor nor the workout so far gives a pace. */
 const FALLBACK_PACE_500_TENTHS = 1500;
+/** An interval whose goal is unknown counts as the shortest possible, so no metre is invented. */
+const SHORTEST_GOAL: MonitorGoal = { type: 'time', value: STEP_TIME_RANGE_SEC.min };
 /** The relative difference from the estimate beyond which an ambiguous report is rejected. */
 const MAX_AMBIGUOUS_DEVIATION = 0.2;
 
@@ -149,7 +152,8 @@ export function closeCountedIntervals(state: WorkoutState, boundary: Boundary): 
     findOpenInterval(state, index, boundary),
   );
   const closed = opens.map((open, index) => {
-    const estimate = estimateResult(open, open.goal ?? status.goal, pace500Tenths);
+    const isUnknown = open.goal === null && open.elapsedTenths === 0;
+    const estimate = estimateResult(open, isUnknown ? SHORTEST_GOAL : open.goal, pace500Tenths);
     const isLatestOfType = opens
       .slice(index + 1)
       .every(({ goal }) => goal !== null && goal.type !== open.goal?.type);
@@ -161,7 +165,8 @@ export function closeCountedIntervals(state: WorkoutState, boundary: Boundary): 
   });
 
   const intervals = [...state.intervals, ...closed];
-  if (monitorPace === null || closed.every(({ origin }) => origin !== 'estimate')) {
+  const hasEstimate = closed.some(({ origin }) => origin === 'estimate');
+  if (monitorPace === null || !hasEstimate || hasUnknownGoal(intervals)) {
     return { ...state, intervals, current: null };
   }
   const current = convertToProgress(next.phase === 'work' ? next : ZERO_COUNTERS);

@@ -18,6 +18,11 @@ export function apportionTotal(total: number, weights: readonly number[]): numbe
   });
 }
 
+/** Returns true if an interval was missed of which not even the length is known. */
+export function hasUnknownGoal(intervals: ClosedInterval[]): boolean {
+  return intervals.some(({ origin, goal }) => origin === 'estimate' && goal === null);
+}
+
 /** Returns the estimated intervals whose goal does not fix `dimension`. */
 function findAdjustable(intervals: ClosedInterval[], dimension: Dimension): ClosedInterval[] {
   const fixingGoalType = dimension === 'timeTenths' ? 'time' : 'distance';

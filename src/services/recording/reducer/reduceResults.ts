@@ -7,6 +7,7 @@ import type {
   MonitorSummaryDetail,
 } from '../../monitor/monitorEvents';
 import { closeInterval } from './closeIntervals';
+import { hasUnknownGoal } from './estimates';
 import {
   DELIVERY_JITTER_TENTHS,
   filterCalories,
@@ -26,7 +27,11 @@ import type { ClosedInterval, WorkoutState } from './WorkoutState';
 
 const MAX_PACE_DEVIATION = 0.05;
 
-function replaceInterval(state: WorkoutState, index: number, interval: ClosedInterval): WorkoutState {
+function replaceInterval(
+  state: WorkoutState,
+  index: number,
+  interval: ClosedInterval,
+): WorkoutState {
   const intervals = [...state.intervals];
   intervals[index] = interval;
   return { ...state, intervals };
@@ -80,7 +85,11 @@ function reduceSplitResult(
   return isConsistent ? updateSplitRecord(state, index, { result }) : state;
 }
 
-export function reduceSplit(state: WorkoutState, split: MonitorSplit, offsetMs: number): WorkoutState {
+export function reduceSplit(
+  state: WorkoutState,
+  split: MonitorSplit,
+  offsetMs: number,
+): WorkoutState {
   if (split.timeTenths === 0 || !isSpeedPossible(split, state.machine.type)) {
     return state;
   }
@@ -127,8 +136,8 @@ export function reduceSummary(
 ): WorkoutState {
   const totals = { timeTenths: values.totalTimeTenths, distanceM: values.distanceM };
   const estimates = state.intervals.filter(({ origin }) => origin === 'estimate');
-  const toleranceTenths =
-    getGapTenths(state, offsetMs) + sumProgress(estimates).timeTenths + state.intervals.length;
+  const estimatedTenths = hasUnknownGoal(estimates) ? Infinity : sumProgress(estimates).timeTenths;
+  const toleranceTenths = getGapTenths(state, offsetMs) + estimatedTenths + state.intervals.length;
   // After a termination the summary omits the interval in progress.
   const isConsistent = [getWorkTotals(state), addClosedWork(state.intervals, null)].some(expected =>
     isNear(expected, convertToCounters(totals), toleranceTenths, state.machine.type),
@@ -139,15 +148,18 @@ export function reduceSummary(
   return { ...state, summary: { values, detail: state.summary?.detail ?? null, offsetMs } };
 }
 
-export function reduceSummaryDetail(state: WorkoutState, detail: MonitorSummaryDetail): WorkoutState {
+export function reduceSummaryDetail(
+  state: WorkoutState,
+  detail: MonitorSummaryDetail,
+): WorkoutState {
   const { summary, position, machine } = state;
   if (summary === null) {
     return state;
   }
   const { totalTimeTenths } = summary.values;
-  const restTenths = Math.max(0, position.offsetMs / 100 - totalTimeTenths);
+  const maxRestTenths = position.offsetMs / 100;
   const isConsistent =
     filterCalories(detail.calories, totalTimeTenths) !== null &&
-    isSpeedPossible({ timeTenths: restTenths, distanceM: detail.restDistanceM }, machine.type);
+    isSpeedPossible({ timeTenths: maxRestTenths, distanceM: detail.restDistanceM }, machine.type);
   return isConsistent ? { ...state, summary: { ...summary, detail } } : state;
 }
