@@ -5,6 +5,8 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe does not need the second page that it otherwise opens.
+    .setLegacyMode()
     .withTags(WCAG_TAGS)
     // This rule concerns a browser's keyboard focus, which a phone's scroll view does not have.
     .disableRules(['scrollable-region-focusable'])
