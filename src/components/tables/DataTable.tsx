@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
 import { sortRows, type Column, type TableSort } from './columns';
 import { TableHeader } from './TableHeader';
@@ -18,7 +18,7 @@ export interface DataTableProps<Row> {
   isLarge?: boolean;
   /** Fills the parent and scrolls its rows, which are virtualised, under the header. */
   isScrollable?: boolean;
-  /** Keeps a scrollable table at its end as rows are appended. */
+  /** Keeps a scrollable table in its initial order at its end as rows are appended. */
   isFollowingEnd?: boolean;
 }
 
@@ -43,6 +43,8 @@ export function DataTable<Row>({
   const dimensions = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [sort, setSort] = useState<TableSort>({ columnId: columns[0].id, isDescending: false });
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const followsEnd = isFollowingEnd && sort.columnId === columns[0].id && !sort.isDescending;
   const sortedRows = useMemo(
     () =>
       sortRows(
@@ -62,6 +64,14 @@ export function DataTable<Row>({
     (isLarge ? FONT_SIZES.large : FONT_SIZES.regular) * Math.min(dimensions.fontScale, 1.6),
   );
 
+  function handleLayout(event: LayoutChangeEvent): void {
+    // A hidden screen or pager page measures 0, which would leave no room for the digits.
+    setMeasuredWidth(event.nativeEvent.layout.width || undefined);
+    if (followsEnd) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   function renderRow(row: Row): ReactElement {
     return (
       <TableRow
@@ -78,8 +88,7 @@ export function DataTable<Row>({
     <View
       role="table"
       aria-label={label}
-      // A hidden screen or pager page measures 0, which would leave no room for the digits.
-      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width || undefined)}
+      onLayout={handleLayout}
       style={isScrollable && styles.fill}
     >
       <TableHeader columns={columns} sort={sort} markWidth={markWidth} onSort={setSort} />
@@ -87,12 +96,13 @@ export function DataTable<Row>({
         <FlashList
           // A new sort order starts at the top.
           key={`${sort.columnId}-${sort.isDescending}`}
+          ref={listRef}
           role="rowgroup"
 
           data={sortedRows}
           keyExtractor={getKey}
           renderItem={({ item }) => renderRow(item)}
-          maintainVisibleContentPosition={isFollowingEnd ? FOLLOW_END : KEEP_OFFSET}
+          maintainVisibleContentPosition={followsEnd ? FOLLOW_END : KEEP_OFFSET}
         />
       ) : (
         sortedRows.map(row => <Fragment key={getKey(row)}>{renderRow(row)}</Fragment>)
