@@ -1,0 +1,36 @@
+import { test as appTest } from '../fixtures';
+import { LogbookDriver } from './LogbookDriver';
+import { startLogbookServer, type LogbookServer } from './LogbookServer';
+import { START_TIMEOUT_MS } from './ManagedProcess';
+
+interface PhoneFixtures {
+  /** The phone in `page`; launch it through `app`. */
+  phone: LogbookDriver;
+  /** A second, empty phone, showing Home. */
+  otherPhone: LogbookDriver;
+}
+
+export const test = appTest.extend<PhoneFixtures, { server: LogbookServer }>({
+  server: [
+    // Playwright reads a fixture's dependencies from this pattern, so it is required.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await startLogbookServer();
+      await provide(server);
+      await server.dispose();
+    },
+    { scope: 'worker', timeout: 2 * START_TIMEOUT_MS },
+  ],
+
+  phone: ({ page, t, server }, provide) => provide(new LogbookDriver(page, t, server.url)),
+
+  otherPhone: async ({ browser, t, server }, provide) => {
+    const context = await browser.newContext();
+    const phone = new LogbookDriver(await context.newPage(), t, server.url);
+    await phone.app.launch();
+    await provide(phone);
+    await context.close();
+  },
+});
+
+export { expect } from '../fixtures';
