@@ -1,18 +1,15 @@
 import { buildDetail } from '../builders';
+import type { LiveDriver } from './LiveDriver';
 import { expect, test } from './logbook/fixtures';
 import type { LogbookDriver } from './logbook/LogbookDriver';
 
 const NEW_PASSWORD = 'a long new password';
 
 /** Rows for a minute on the simulated monitor; starts on Home and ends on Summary. */
-async function rowWorkout(phone: LogbookDriver) {
-  await phone.pressButton('Workout');
-  await phone.pressButton('PM5');
-  await expect(phone.page.getByRole('button', { name: 'All data' })).toBeVisible();
-  await phone.page.evaluate(() => window.preview.simulator.startRowing());
-  await phone.app.advance(60);
-  await phone.pressButton('End');
-  await phone.pressButton('End workout');
+async function rowWorkout(live: LiveDriver) {
+  await live.connect();
+  await live.row(60);
+  await live.endWorkout();
 }
 
 function getSyncCard({ page }: LogbookDriver) {
@@ -22,6 +19,7 @@ function getSyncCard({ page }: LogbookDriver) {
 test('acceptance check 10: a workout finished offline is pending, and synced once online', async ({
   app,
   context,
+  live,
   phone,
   server,
 }) => {
@@ -29,7 +27,7 @@ test('acceptance check 10: a workout finished offline is pending, and synced onc
   await phone.signIn(server.takeEmptyAccount());
   await phone.returnToHome();
   await context.setOffline(true);
-  await rowWorkout(phone);
+  await rowWorkout(live);
   await expect(getSyncCard(phone)).toContainText('Waiting');
   expect(await phone.listSyncStates()).toEqual(['pending']);
 
@@ -62,6 +60,7 @@ test('acceptance check 11: syncing a workout again marks it duplicate and adds n
 
 test('a new account restores its workout on an empty phone', async ({
   app,
+  live,
   phone,
   otherPhone,
   server,
@@ -81,7 +80,7 @@ test('a new account restores its workout on an empty phone', async ({
   await browserPage.getByRole('button', { name: 'Confirm and sign in' }).click();
   await phone.grantConsent(browserPage, email);
   await phone.returnToHome();
-  await rowWorkout(phone);
+  await rowWorkout(live);
   await expect(getSyncCard(phone)).toContainText('Synced');
 
   await otherPhone.signIn(email, NEW_PASSWORD);

@@ -1,4 +1,4 @@
-import { test as appTest } from '../fixtures';
+import { test as liveTest } from '../liveFixtures';
 import { LogbookDriver } from './LogbookDriver';
 import { startLogbookServer, type LogbookServer } from './LogbookServer';
 import { START_TIMEOUT_MS } from './ManagedProcess';
@@ -10,7 +10,7 @@ interface PhoneFixtures {
   otherPhone: LogbookDriver;
 }
 
-export const test = appTest.extend<PhoneFixtures, { server: LogbookServer }>({
+export const test = liveTest.extend<PhoneFixtures, { server: LogbookServer }>({
   server: [
     // Playwright reads a fixture's dependencies from this pattern, so it is required.
     // eslint-disable-next-line no-empty-pattern
