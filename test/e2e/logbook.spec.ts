@@ -137,7 +137,12 @@ test('Restore brings back a workout that was deleted on the phone', async ({
   await expect.poll(() => phone.listLocalDetails()).toEqual([detail]);
 });
 
-test('an expired access token is refreshed without the user', async ({ app, page, phone, server }) => {
+test('an expired access token is refreshed without the user', async ({
+  app,
+  page,
+  phone,
+  server,
+}) => {
   await app.launch({ workouts: [buildDetail()] });
   await phone.signIn(server.takeEmptyAccount());
   const refresh = page.waitForResponse(`${server.url}/oauth/token`, { timeout: 120_000 });

@@ -17,8 +17,6 @@ const DROP_RATE = 0.25;
 const MAX_BACKOFF_SECONDS = 600;
 
 const test = appTest.extend<{ services: PrivateServices; server: LogbookServer }>({
-  // Playwright reads a fixture's dependencies from this pattern, so it is required.
-  // eslint-disable-next-line no-empty-pattern
   services: async ({}, provide) => {
     const services = await startPrivateServices();
     await provide(services);

@@ -40,6 +40,8 @@ test('restoring', async ({ app, page, phone, t, captureScreen }) => {
     downloadCount++;
     if (downloadCount === 10) {
       heldRoutes.push(route);
+    } else if (downloadCount === 12) {
+      await fulfillWithJson(route, 200, {});
     } else {
       await route.continue();
     }
@@ -50,9 +52,9 @@ test('restoring', async ({ app, page, phone, t, captureScreen }) => {
   await captureScreen('logbook-restoring');
   await phone.pressButton(t('logbook.restore.pause'));
   await captureScreen('logbook-restore-paused');
-  await fulfillWithJson(heldRoutes[0], 200, {});
+  await heldRoutes[0].continue();
   await phone.pressButton(t('logbook.restore.resume'));
-  await expect(page.getByText(t('logbook.status.upToDate'))).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(t('logbook.restore.invalidHint'))).toBeVisible({ timeout: 60_000 });
   await captureScreen('logbook-restore-incomplete');
   await phone.pressButton(t('logbook.restore.title'));
   await captureScreen('logbook-restore-question');

@@ -1,8 +1,11 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, Button, HeroCard, IconTile, ListCard } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, HeroCard, Icon, IconTile, ListCard } from '../../components';
 import { spacing } from '../../theme';
 import { ServerRow } from './ServerRow';
 import { SignInButton } from './SignInButton';
@@ -12,6 +15,12 @@ interface SignedOutContentProps {
   onEditServer(): void;
 }
 
+const BENEFITS = [
+  { name: 'backup', icon: ShieldCheck },
+  { name: 'restore', icon: Smartphone },
+  { name: 'offline', icon: WifiOff },
+] as const;
+
 export function SignedOutContent({ onEditServer }: SignedOutContentProps): ReactElement {
   const { t } = useTranslation();
   const { serverUrl } = useLogbookState();
@@ -19,10 +28,18 @@ export function SignedOutContent({ onEditServer }: SignedOutContentProps): React
     <>
       <HeroCard style={styles.hero}>
         <IconTile icon={CloudUpload} size={52} isSolid />
-        <AppText variant="title" role="heading" aria-level={2}>
-          {t('logbook.intro.title')}
-        </AppText>
-        <AppText>{t('logbook.intro.message')}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="title" role="heading" aria-level={2}>
+            {t('logbook.intro.title')}
+          </AppText>
+          <AppText variant="caption">{t('logbook.intro.message')}</AppText>
+        </View>
+        {BENEFITS.map(({ name, icon }) => (
+          <View key={name} style={styles.benefit}>
+            <Icon icon={icon} size={20} color="textPrimary" />
+            <AppText style={styles.benefitText}>{t(`logbook.intro.${name}`)}</AppText>
+          </View>
+        ))}
       </HeroCard>
       <ListCard>
         <ServerRow onPress={onEditServer} />
@@ -42,5 +59,8 @@ export function SignedOutContent({ onEditServer }: SignedOutContentProps): React
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: spacing.md },
+  hero: { gap: spacing.lg },
+  heading: { gap: spacing.xs },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  benefitText: { flex: 1 },
 });

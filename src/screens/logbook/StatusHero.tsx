@@ -23,7 +23,7 @@ const STATUS_STYLES = {
   syncing: { icon: RefreshCw, tone: 'accent' },
   rejected: { icon: CloudAlert, tone: 'danger' },
   manual: { icon: Pause, tone: 'accent' },
-  upToDate: { icon: CloudCheck, tone: 'accent' },
+  automatic: { icon: CloudCheck, tone: 'accent' },
 } as const;
 
 function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATUS_STYLES {
@@ -33,7 +33,7 @@ function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATU
   if (counts.failed > 0) {
     return 'rejected';
   }
-  return account.isAutoSync ? 'upToDate' : 'manual';
+  return account.isAutoSync ? 'automatic' : 'manual';
 }
 
 export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
@@ -42,9 +42,13 @@ export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
   const { isSignInExpired, upload } = useLogbookState();
   const runAction = useLogbookAction();
   const statusName = getStatusName({ account, counts });
+  const isUpToDate =
+    statusName === 'automatic' &&
+    account.restoreStatus === 'idle' &&
+    counts.local + account.invalidResultCount === 0;
   const { icon, tone, title, message }: StatusDisplay = useSyncObstacle() ?? {
     ...STATUS_STYLES[statusName],
-    title: t(`logbook.status.${statusName}`),
+    title: isUpToDate ? t('logbook.status.upToDate') : t(`logbook.status.${statusName}`),
     message: t(`logbook.status.${statusName}Hint`),
   };
 

@@ -52,7 +52,11 @@ export class LogbookDriver {
     return popup;
   }
 
-  async submitSignInPage(signInPage: Page, email: string, password = SEEDED_PASSWORD): Promise<void> {
+  async submitSignInPage(
+    signInPage: Page,
+    email: string,
+    password = SEEDED_PASSWORD,
+  ): Promise<void> {
     await signInPage.getByLabel('Email', { exact: true }).fill(email);
     await signInPage.getByLabel('Password', { exact: true }).fill(password);
     await signInPage.getByRole('button', { name: 'Sign in' }).click();

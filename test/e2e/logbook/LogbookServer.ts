@@ -34,7 +34,13 @@ export async function startLogbookServer(
   const processOptions = { cwd: SERVER_DIRECTORY, env: { ...process.env, ...variables } };
   const runner = new ManagedProcess(
     PYTHON_PATH,
-    ['-m', 'dev.run', `--port=${port}`, `--mailbox-port=${mailboxPort}`, `--database=${databaseName}`],
+    [
+      '-m',
+      'dev.run',
+      `--port=${port}`,
+      `--mailbox-port=${mailboxPort}`,
+      `--database=${databaseName}`,
+    ],
     {
       ...processOptions,
       isReady: () =>

@@ -12,8 +12,6 @@ interface PhoneFixtures {
 
 export const test = liveTest.extend<PhoneFixtures, { server: LogbookServer }>({
   server: [
-    // Playwright reads a fixture's dependencies from this pattern, so it is required.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startLogbookServer();
       await provide(server);

@@ -42,7 +42,14 @@ export async function startPrivateServices(): Promise<PrivateServices> {
   const processOptions = { ...user, cwd: directory };
   execFileSync(
     path.join(binaryDirectory, 'initdb'),
-    ['--pgdata=data', '--username=splitline', '--auth=trust', '--locale=C', '--no-sync'],
+    [
+      '--pgdata=data',
+      '--username=splitline',
+      '--auth=trust',
+      '--locale=C',
+      '--encoding=UTF8',
+      '--no-sync',
+    ],
     processOptions,
   );
   const postgres = new ManagedProcess(
