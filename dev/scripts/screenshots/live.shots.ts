@@ -3,10 +3,10 @@ import { test } from '../../../test/e2e/liveFixtures';
 
 test('Live pages', async ({ app, live, captureScreen }) => {
   await app.launch({ settings: { hrMode: 'both' } });
-  await live.connect();
+  await live.connect({ statusIntervalMs: 1000 });
   await captureScreen('live-waiting');
 
-  await live.row(920);
+  await live.row(540);
   for (const page of LIVE_PAGES) {
     await live.showPage(page);
     await captureScreen(`live-${page}`);
@@ -44,19 +44,34 @@ test('Live in a piece', async ({ app, live, t, captureScreen }) => {
   await captureScreen('live-end');
 });
 
-test('Live in intervals that were set up on the monitor', async ({ app, live, captureScreen }) => {
+test('Live while finishing, and while saving fails', async ({
+  app,
+  live,
+  page,
+  t,
+  captureScreen,
+}) => {
   await app.launch();
-  await live.connect();
-  await live.setUpWorkout({
-    type: 'fixedIntervals',
-    interval: { type: 'time', value: 60, restSec: 30 },
-  });
-  await live.row(160);
-  await captureScreen('live-monitor-rest');
+  await live.connect({ paceSec: 120, isPaceExact: true });
+  await live.setUpWorkout({ type: 'piece', goal: { type: 'time', value: 30 } });
+  await live.row(10);
+  await app.queryDatabase(
+    "CREATE TRIGGER fail_writes BEFORE INSERT ON samples BEGIN SELECT RAISE(FAIL, 'disk full'); END",
+  );
+  await app.advance(5);
+  await page.getByText(t('live.status.saveFailing.title')).waitFor();
+  await captureScreen('live-save-failing');
 
-  await app.advance(45);
-  await live.showPage('all');
-  await captureScreen('live-monitor-interval');
+  await app.queryDatabase('DROP TRIGGER fail_writes');
+  await app.advance(14);
+  for (let stepCount = 0; stepCount < 30; stepCount++) {
+    if (await page.getByText(t('live.status.finishing.title')).isVisible()) {
+      break;
+    }
+    await app.advance(0.1);
+  }
+  await page.getByText(t('live.status.finishing.title')).waitFor();
+  await captureScreen('live-finishing');
 });
 
 test('Live editors', async ({ app, live, page, t, captureScreen }) => {
@@ -83,4 +98,17 @@ test('Live editors', async ({ app, live, page, t, captureScreen }) => {
     await live.pressButton(t('live.editor.addTile'));
   }
   await captureScreen('live-custom-full');
+});
+
+test('Live in demo mode, with an empty page', async ({ app, live, page, t, captureScreen }) => {
+  await app.launch();
+  await page.evaluate(() => localStorage.setItem('app.layouts', '{"tiles":{"custom":[]}}'));
+  await app.restart();
+  await live.openWorkout();
+  await live.pressButton(t('connect.demo.title'));
+  await live.pressButton(t('common.machines.ski'));
+  await live.showPage('custom');
+  await app.setTimeScale(0);
+  await app.advance(10);
+  await captureScreen('live-demo-empty');
 });

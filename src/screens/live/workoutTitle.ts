@@ -13,7 +13,7 @@ export function getWorkoutTitle(
     return exercise.name;
   }
   if (exercise?.type === 'ghost') {
-    return t('live.ghostTitle', {
+    return t('plans.titles.race', {
       distance: format.formatDistance(exercise.target.distanceM),
       time: format.formatDuration(exercise.target.targetTimeTenths),
     });

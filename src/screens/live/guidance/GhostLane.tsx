@@ -40,7 +40,7 @@ export function GhostLane({ position, name, icon, tone }: GhostLaneProps): React
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: 52 },
+  name: { width: 64 },
   track: {
     flex: 1,
     height: MARKER_SIZE,

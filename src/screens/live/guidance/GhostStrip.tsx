@@ -2,18 +2,17 @@ import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Label, MACHINE_ICONS, NumberText } from '../../../components';
+import { Card, Label, MACHINE_ICONS } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import { useLiveSelector } from '../useLiveSelector';
+import { GhostGap } from './GhostGap';
 import { GhostLane } from './GhostLane';
 
 interface GhostStripProps {
   /** Lays the strip out in one line. */
   isWide: boolean;
 }
-
-const GAP_FONT_SIZE = 40;
 
 function getStanding(gapM: number): 'ahead' | 'behind' | 'level' {
   if (gapM === 0) {
@@ -39,25 +38,11 @@ export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
   return (
     <Card aria-label={t('common.titles.ghost')} style={[styles.card, isWide && styles.wideCard]}>
       <View style={[styles.gaps, isWide && styles.column]}>
-        <View style={styles.column}>
-          <NumberText
-            value={metres}
-            unit={t('common.units.m')}
-            size={GAP_FONT_SIZE}
-            color={color}
-          />
-        </View>
-        <Label color={color} numberOfLines={1} style={styles.standing}>
+        <GhostGap text={metres} unit={t('common.units.m')} color={color} align="flex-start" />
+        <Label color={color} align="center" style={styles.standing}>
           {t(`live.ghost.${standing}`)}
         </Label>
-        <View style={[styles.column, styles.seconds]}>
-          <NumberText
-            value={seconds}
-            unit={t('common.units.s')}
-            size={GAP_FONT_SIZE}
-            color={color}
-          />
-        </View>
+        <GhostGap text={seconds} unit={t('common.units.s')} color={color} align="flex-end" />
       </View>
       <View style={[styles.lanes, isWide && styles.column]}>
         <GhostLane
@@ -87,7 +72,7 @@ const styles = StyleSheet.create({
   },
   gaps: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
-  standing: { maxWidth: '28%' },
-  seconds: { alignItems: 'flex-end' },
+  standing: { maxWidth: '34%' },
+
   lanes: { gap: spacing.xs },
 });

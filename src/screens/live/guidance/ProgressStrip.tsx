@@ -27,11 +27,9 @@ export function ProgressStrip({
     <Card aria-label={title} style={[styles.card, isWide && styles.wideCard]}>
       <View style={styles.row}>
         <View style={isWide ? styles.fixedText : styles.text}>
-          <Label color={tone} numberOfLines={1}>
-            {title}
-          </Label>
+          <Label color={tone}>{title}</Label>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary">
               {subtitle}
             </AppText>
           )}

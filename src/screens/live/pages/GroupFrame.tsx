@@ -24,7 +24,7 @@ const GRID_OPTIONS = {
   axis: 'vertical',
   gap: spacing.xs,
   largeWeight: 1.2,
-  minTileSize: { width: 60, height: 44 },
+  minTileSizes: { small: { width: 60, height: 44 }, large: { width: 130, height: 56 } },
 } as const;
 
 export function GroupFrame({

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Chip, SplitsTable } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useLayouts } from '../useLayouts';
 import { useLiveSelector } from '../useLiveSelector';
 
@@ -26,18 +26,18 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
   const rows = currentSplit === null ? splits : [...splits, currentSplit];
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading">
-          {t(hasIntervals ? 'common.titles.intervals' : 'common.table.splits')}
-        </AppText>
-        {!hasIntervals && (
+      {!hasIntervals && (
+        <View style={styles.header}>
+          <AppText variant="heading" role="heading" style={styles.title}>
+            {t('common.table.splits')}
+          </AppText>
           <Chip
             label={t('live.splits.every', { step: formatGoal(intervalStep) })}
             trailingIcon={ChevronDown}
             onPress={onChangeStep}
           />
-        )}
-      </View>
+        </View>
+      )}
       {rows.length === 0 ? (
         <View style={styles.empty}>
           <AppText color="textSecondary" align="center">
@@ -60,11 +60,11 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, paddingVertical: spacing.xs },
   header: {
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  title: { flexShrink: 1 },
   empty: { flex: 1, justifyContent: 'center' },
 });

@@ -43,11 +43,11 @@ export function TileCard({
   ...surfaceProps
 }: TileCardProps): ReactElement {
   const styles = useStyles();
-  const { textScale } = useDisplay();
+  const { deviceScale, textScale } = useDisplay();
   const isStale = useIsDataStale();
   const { width, height } = surfaceProps.frame;
-  const paddingHorizontal = width < MIN_ROOMY_SIZE.width ? spacing.gap : spacing.lg;
-  const paddingVertical = height < MIN_ROOMY_SIZE.height ? spacing.sm : spacing.md;
+  const paddingHorizontal = width < MIN_ROOMY_SIZE.width ? spacing.gap : spacing.lg * deviceScale;
+  const paddingVertical = height < MIN_ROOMY_SIZE.height ? spacing.sm : spacing.md * deviceScale;
   const boxWidth = width - 2 * (paddingHorizontal + BORDER_WIDTH);
   const unit = width < MIN_WIDTH_FOR_LABEL_UNIT ? '' : labelUnit;
   const reservedWidth = (badge ? BADGE_WIDTH : 0) + unit.length * UNIT_CHARACTER_WIDTH;

@@ -14,7 +14,7 @@ interface TileGridViewProps {
   onEditTile(tileIndex: number): void;
 }
 
-const MIN_TILE_SIZE = { width: 100, height: 64 };
+const MIN_TILE_SIZES = { small: { width: 100, height: 64 }, large: { width: 140, height: 88 } };
 const LARGE_WEIGHTS = { vertical: 1.75, horizontal: 2.3 };
 /** Sections run side by side in an area that is wider than its height by this factor. */
 const MIN_HORIZONTAL_ASPECT_RATIO = 1.3;
@@ -27,7 +27,7 @@ export function TileGridView({ tiles, size, onEditTile }: TileGridViewProps): Re
   const frames = computeTileFrames(
     sizes,
     { start: 0, top: 0, ...size },
-    { axis, gap: spacing.gap, largeWeight: LARGE_WEIGHTS[axis], minTileSize: MIN_TILE_SIZE },
+    { axis, gap: spacing.gap, largeWeight: LARGE_WEIGHTS[axis], minTileSizes: MIN_TILE_SIZES },
   );
   return tiles.map((tile, index) => {
     const tileProps = { frame: frames[index], onEdit: () => onEditTile(index) };

@@ -22,7 +22,7 @@ interface TileValueProps {
 }
 
 /** Leading of the number font above and below its digits that is trimmed, in em. */
-const TRIM_EM = { top: 0.2, bottom: 0.12 };
+const TRIM_EM = { top: 0.2, bottom: 0.09 };
 /** Below this box width, in dp, the unit takes the smallest text size. */
 const MIN_WIDTH_FOR_REGULAR_UNIT = 110;
 

@@ -20,8 +20,8 @@ export interface GridOptions {
   gap: number;
   /** Extent of a large tile along `axis`, relative to a small one. */
   largeWeight: number;
-  /** The smallest tile that reads well. Its aspect ratio is the ideal one at any size. */
-  minTileSize: Size;
+  /** The smallest tiles that read well. Their aspect ratios are the ideal ones at any size. */
+  minTileSizes: Record<TileSize, Size>;
 }
 
 /** A block of the grid, filled row by row. `weight` is its share of the grid along the axis. */
@@ -93,9 +93,9 @@ function layOutSections(sections: Section[], area: Frame, { axis, gap }: GridOpt
 }
 
 /** Returns the factor, at least 1, by which the worst of `frames` is misshapen or too small. */
-function measureDistortion(frames: Frame[], minSize: Size): number {
-  const factors = frames.map(({ width, height }) => {
-    const scales = [width / minSize.width, height / minSize.height];
+function measureDistortion(frames: Frame[], minSizes: Size[]): number {
+  const factors = frames.map(({ width, height }, index) => {
+    const scales = [width / minSizes[index].width, height / minSizes[index].height];
     const minScale = Math.min(...scales);
     const shortfall = Math.max(1, 1 / minScale) ** SHORTFALL_EXPONENT;
     return minScale > 0 ? (Math.max(...scales) / minScale) * shortfall : Infinity;
@@ -123,9 +123,10 @@ export function computeTileFrames(
     sections: [{ rows: distributeRows(sizes, rowCount), weight: 1 }],
     penalty: MIXED_ROWS_PENALTY,
   }));
+  const minSizes = sizes.map(size => options.minTileSizes[size]);
   const candidates = [...runArrangements, ...mixedArrangements].map(({ sections, penalty }) => {
     const frames = layOutSections(sections, area, options);
-    return { frames, cost: measureDistortion(frames, options.minTileSize) * penalty };
+    return { frames, cost: measureDistortion(frames, minSizes) * penalty };
   });
   return least(candidates, candidate => candidate.cost)?.frames ?? [];
 }

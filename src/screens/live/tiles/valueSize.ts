@@ -9,6 +9,7 @@ const PUNCTUATION_WIDTHS_EM: Record<string, number> = {
   ',': 0.232,
   '–': 0.422,
   '+': 0.465,
+  '−': 0.465,
   '\u00a0': 0.2,
   '\u202f': 0.2,
 };

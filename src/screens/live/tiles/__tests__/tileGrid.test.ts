@@ -9,7 +9,7 @@ const VERTICAL: GridOptions = {
   axis: 'vertical',
   gap: 0,
   largeWeight: 2,
-  minTileSize: { width: 100, height: 64 },
+  minTileSizes: { small: { width: 100, height: 64 }, large: { width: 140, height: 88 } },
 };
 const HORIZONTAL: GridOptions = { ...VERTICAL, axis: 'horizontal' };
 const ESSENTIALS: TileSize[] = ['large', 'small', 'small', 'small', 'small'];
