@@ -36,6 +36,11 @@ function listSources(sourceMap: SourceMap): string[] {
   return sourceMap.sources ?? sourceMap.sections?.flatMap(({ map }) => listSources(map)) ?? [];
 }
 
+/** Writes `${sourcePath}.hbc`. */
+export function compileBytecode(sourcePath: string): void {
+  runProgram(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${sourcePath}.hbc`, sourcePath]);
+}
+
 export function checkBundle(platform: Platform): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
   runCli('bundle', {
@@ -55,7 +60,7 @@ export function checkBundle(platform: Platform): void {
   const forbiddenSources = sources.filter(path => FORBIDDEN_SOURCE.test(path));
   assert(forbiddenSources.length === 0, `The bundle contains ${forbiddenSources.join(', ')}`);
 
-  runProgram(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  compileBytecode(bundlePath);
 }
 
 export function checkAutolinking(): void {
