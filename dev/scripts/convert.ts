@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { SqlDatabase } from '../../src/db/SqlDatabase';
 import type { WorkoutDetail } from '../../src/domain/workout';
@@ -15,6 +16,11 @@ import { collectFileContent } from '../node/memoryFiles';
 import { createMigratedDatabase } from '../node/nodeDatabase';
 
 const USAGE = 'Usage: npm run -s convert -- FILE [--to json|csv|tcx|fit] [--output PATH]';
+
+/** npm runs a script in the project's root, and passes the caller's directory as INIT_CWD. */
+function resolveArgumentPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', path);
+}
 
 function formatJson(details: WorkoutDetail[]): string {
   const workouts = details.map(({ workout, splits, samples }) => ({
@@ -51,7 +57,7 @@ async function convertFile(): Promise<void> {
     throw new Error(USAGE);
   }
   const database = await createMigratedDatabase();
-  const { details, skippedRows } = await loadFile(positionals[0], database);
+  const { details, skippedRows } = await loadFile(resolveArgumentPath(positionals[0]), database);
   for (const { rowNumber, reason } of skippedRows) {
     console.error(`Row ${rowNumber} was not imported: ${reason}`);
   }
@@ -60,7 +66,7 @@ async function convertFile(): Promise<void> {
   if (values.output === undefined) {
     process.stdout.write(content);
   } else {
-    await writeFile(values.output, content);
+    await writeFile(resolveArgumentPath(values.output), content);
   }
 }
 

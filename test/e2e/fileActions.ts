@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-export function pressButton(page: Page, name: string, isExact: boolean = false): Promise<void> {
+export function pressButton(page: Page, name: string | RegExp, isExact: boolean = false): Promise<void> {
   return page.getByRole('button', { name, exact: isExact }).last().click();
 }
 
@@ -32,7 +32,7 @@ export async function pickFiles(
 /** Presses the button that shares a file, which the preview downloads. */
 export async function shareFile(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
 ): Promise<{ name: string; content: Buffer }> {
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -71,7 +71,7 @@ test('a stroke file is filed under the date and machine that the user gives', as
   await page.getByRole('radio', { name: 'Bike' }).last().click();
   await pressButton(page, 'Choose a date');
   await pressButton(page, 'Previous year');
-  await page.getByRole('radio', { name: /\b5 March 2025|March 5, 2025/ }).click();
+  await page.getByRole('radio', { name: /\b5 Mar 2025|Mar 5, 2025/ }).click();
   await confirmImport(page);
 
   expect(await listStoredWorkouts(app)).toEqual([
@@ -118,7 +118,7 @@ for (const [format, expectedContent] of [
     await pressButton(page, 'Time trial');
     await pressButton(page, 'Export', true);
 
-    const { name, content } = await shareFile(page, `${format} `);
+    const { name, content } = await shareFile(page, new RegExp(`^${format}`));
 
     expect(name).toBe(`splitline-rower-2026-07-15-090000.${format.toLowerCase()}`);
     expect(content.toString()).toContain(expectedContent);
