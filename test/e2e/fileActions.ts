@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-export function pressButton(page: Page, name: string | RegExp, isExact: boolean = false): Promise<void> {
+export function pressButton(
+  page: Page,
+  name: string | RegExp,
+  isExact: boolean = false,
+): Promise<void> {
   return page.getByRole('button', { name, exact: isExact }).last().click();
 }
 
