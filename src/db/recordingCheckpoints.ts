@@ -4,7 +4,7 @@ import { WORKOUT_ROW_ID } from './workoutRow';
 export interface StoredCheckpoint {
   workoutId: string;
   checkpointJson: string;
-  exerciseJson: string | null;
+  detailsJson: string;
 }
 
 function buildUpsertJson(table: string, workoutId: string, json: string): SqlStatement {
@@ -27,8 +27,8 @@ export function buildSaveCheckpoint(workoutId: string, json: string): SqlStateme
 }
 
 /** Must follow `buildSaveCheckpoint`. */
-export function buildSaveCheckpointExercise(workoutId: string, json: string): SqlStatement {
-  return buildUpsertJson('recording_exercises', workoutId, json);
+export function buildSaveCheckpointDetails(workoutId: string, json: string): SqlStatement {
+  return buildUpsertJson('recording_details', workoutId, json);
 }
 
 export function buildDeleteCheckpoint(workoutId: string): SqlStatement {
@@ -54,10 +54,10 @@ export function buildDiscardRecording(workoutId: string): SqlStatement {
 export async function getCheckpoint(database: SqlDatabase): Promise<StoredCheckpoint | null> {
   const [row] = await database.executeQuery<StoredCheckpoint>(
     `SELECT workouts.id AS workoutId, recording_checkpoints.json AS checkpointJson,
-      recording_exercises.json AS exerciseJson
+      recording_details.json AS detailsJson
       FROM recording_checkpoints
       JOIN workouts ON workouts.row_id = recording_checkpoints.workout_row_id
-      LEFT JOIN recording_exercises USING (workout_row_id)`,
+      JOIN recording_details USING (workout_row_id)`,
   );
   return row ?? null;
 }

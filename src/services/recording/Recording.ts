@@ -1,12 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import type { Exercise } from '../../domain/exercise';
-import type { Split, WorkoutData } from '../../domain/workout';
+import type { WorkoutData } from '../../domain/workout';
 import type { MonitorStatus, MonitorStroke } from '../monitor/monitorEvents';
 import type { Clock } from '../platform/Clock';
 import { sampleStatus } from './reducer/reduceStatus';
 import { createWorkoutState, reduceWorkout, type WorkoutEvent } from './reducer/workoutReducer';
 import type { WorkoutState } from './reducer/WorkoutState';
 import { createSampleLog, type SampleLog } from './sampleLog';
+import type { WorkoutResult } from './workoutResult';
 
 export interface RecordingSource {
   monitorId: string;
@@ -19,8 +20,8 @@ export type RecordingHeader = RecordingSource &
 /** What the database is known to hold of a recording. */
 export interface StoredProgress {
   sampleCount: number;
-  splits: Split[];
-  exercise: Exercise | null;
+  state: WorkoutState;
+  result: WorkoutResult;
 }
 
 /** One workout in memory. It holds everything, so a failed write loses nothing. */

@@ -1,5 +1,6 @@
 import type { StoredCheckpoint } from '../../db/recordingCheckpoints';
 import type { Recording } from './Recording';
+import type { WorkoutState } from './reducer/WorkoutState';
 import { createSampleLog } from './sampleLog';
 
 /** Increase it when `WorkoutState` changes. A workout with another version cannot be reopened. */
@@ -12,14 +13,25 @@ interface Checkpoint extends Pick<
   version: number;
 }
 
-/** The exercise is left out, because it is stored once and on its own. */
+/** The parts of the state that are large and change rarely. They are stored on their own. */
+type CheckpointDetails = Pick<WorkoutState, 'exercise' | 'intervals' | 'splitRecords'>;
+
+export function selectDetails({
+  exercise,
+  intervals,
+  splitRecords,
+}: WorkoutState): CheckpointDetails {
+  return { exercise, intervals, splitRecords };
+}
+
+/** Leaves out the `CheckpointDetails`. */
 export function encodeCheckpoint(recording: Recording): string {
   const { header, lastStatusEpochMs, state, continuation } = recording;
   const checkpoint: Checkpoint = {
     version: CHECKPOINT_VERSION,
     header,
     lastStatusEpochMs,
-    state: { ...state, exercise: null },
+    state: { ...state, exercise: null, intervals: [], splitRecords: [] },
     continuation,
   };
   return JSON.stringify(checkpoint);
@@ -35,7 +47,7 @@ export function decodeCheckpoint(stored: StoredCheckpoint): Recording | null {
     ...fields,
     // Reopening sets the origin, because monotonic time does not carry over from the last launch.
     originMs: 0,
-    state: { ...state, exercise: JSON.parse(stored.exerciseJson ?? 'null') },
+    state: { ...state, ...JSON.parse(stored.detailsJson) },
     log: createSampleLog([], state.machine.type),
     stored: null,
   };

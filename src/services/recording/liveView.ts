@@ -10,8 +10,8 @@ import { INITIAL_LIVE_STATE, type LiveState } from './LiveState';
 import type { RecorderNotice, RecorderSnapshot } from './recorder';
 import type { Recording } from './Recording';
 import { convertToCounters, getWorkTotals, ZERO_COUNTERS } from './reducer/totals';
-import type { Counters, WorkoutState } from './reducer/WorkoutState';
-import { buildIntervalSplits, buildWorkoutResult, getPartialInterval } from './workoutResult';
+import type { ClosedInterval, Counters, WorkoutState } from './reducer/WorkoutState';
+import { buildIntervalSplits, buildPartialSplit, buildWorkoutResult } from './workoutResult';
 
 export type LiveView = Omit<LiveState, keyof RecorderNotice | 'forceCurves'>;
 
@@ -48,15 +48,14 @@ function getIdleView(snapshot: RecorderSnapshot, context: ViewContext): LiveView
   };
 }
 
+/** The rows of the closed intervals, so that a packet during work rebuilds none of them. */
+const closedRowsCache = new WeakMap<ClosedInterval[], Split[]>();
+
 function getIntervalRows(state: WorkoutState): Pick<LiveView, 'splits' | 'currentSplit'> {
-  const partial = getPartialInterval(state);
-  const rows = buildIntervalSplits(
-    state,
-    partial ? [...state.intervals, partial] : state.intervals,
-  );
-  return partial === null
-    ? { splits: rows, currentSplit: null }
-    : { splits: rows.slice(0, -1), currentSplit: rows[rows.length - 1] };
+  const splits =
+    closedRowsCache.get(state.intervals) ?? buildIntervalSplits(state, state.intervals);
+  closedRowsCache.set(state.intervals, splits);
+  return { splits, currentSplit: buildPartialSplit(state, splits.length) };
 }
 
 function getStepRows({ log }: Recording, step: Goal): Pick<LiveView, 'splits' | 'currentSplit'> {
@@ -106,16 +105,6 @@ function keepIfEqual<Value>(previous: Value, next: Value): Value {
   return shallow(previous, next) ? previous : next;
 }
 
-function keepEqualSplits(previous: Split[], next: Split[]): Split[] {
-  if (previous === next) {
-    return previous;
-  }
-  return keepIfEqual(
-    previous,
-    next.map((split, index) => keepIfEqual(previous[index], split)),
-  );
-}
-
 /** Returns what Live displays. A part that equals that of `previous` keeps its identity. */
 export function buildLiveView(
   snapshot: RecorderSnapshot,
@@ -130,7 +119,6 @@ export function buildLiveView(
     ...view,
     goal: keepIfEqual(previous.goal, view.goal),
     zoneSeconds: keepIfEqual(previous.zoneSeconds, view.zoneSeconds),
-    splits: keepEqualSplits(previous.splits, view.splits),
     currentSplit: keepIfEqual(previous.currentSplit, view.currentSplit),
   };
 }

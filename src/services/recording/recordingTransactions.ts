@@ -4,7 +4,7 @@ import {
   buildDeleteCheckpoint,
   buildDiscardRecording,
   buildSaveCheckpoint,
-  buildSaveCheckpointExercise,
+  buildSaveCheckpointDetails,
 } from '../../db/recordingCheckpoints';
 import { buildInsertSamples } from '../../db/samples';
 import { buildDeleteSplits, buildUpsertSplits } from '../../db/splits';
@@ -14,10 +14,10 @@ import { buildUpsertRecording } from '../../db/workouts';
 import { fillSplitHeartRates } from '../../domain/heartRateTotals';
 import type { WorkoutData, WorkoutDetail, WorkoutKind } from '../../domain/workout';
 import type { ZoneSettings } from '../../domain/zones';
-import { encodeCheckpoint } from './checkpoint';
+import { encodeCheckpoint, selectDetails } from './checkpoint';
 import type { Recording } from './Recording';
 import { MAX_SAMPLE_GAP_TENTHS } from './sampleLog';
-import { buildWorkoutResult } from './workoutResult';
+import { advanceWorkoutResult, buildWorkoutResult, type WorkoutResult } from './workoutResult';
 import type { Transaction } from './writeQueue';
 
 export interface WriteContext {
@@ -36,10 +36,13 @@ function getWorkoutKind({ header, state }: Recording): WorkoutKind {
   return state.structure === 'intervals' ? 'intervals' : 'free';
 }
 
-function buildDetail(recording: Recording, context: WriteContext): WorkoutDetail {
+function buildDetail(
+  recording: Recording,
+  { totals, splits }: WorkoutResult,
+  context: WriteContext,
+): WorkoutDetail {
   const { header, state, log } = recording;
   const { exercise, machine } = state;
-  const { totals, splits } = buildWorkoutResult(state);
   const workout: WorkoutData = {
     id: header.id,
     startedAt: header.startedAt,
@@ -67,6 +70,18 @@ function buildDetail(recording: Recording, context: WriteContext): WorkoutDetail
   return { workout, splits, samples: log.samples };
 }
 
+function hasDetailsChanged({ state, stored }: Recording): boolean {
+  return stored === null || !shallow(selectDetails(state), selectDetails(stored.state));
+}
+
+/** Between two splits only the totals are updated; recovery rebuilds the rest from the checkpoint. */
+function getResultToStore(recording: Recording, context: WriteContext): WorkoutResult {
+  const { state, stored } = recording;
+  return stored === null || context.state !== 'recording' || hasDetailsChanged(recording)
+    ? buildWorkoutResult(state)
+    : advanceWorkoutResult(stored.result, state);
+}
+
 /** Closes a workout whose samples are stored, or are stored in the same transaction. */
 export function buildCloseStatements(detail: WorkoutDetail): SqlStatement[] {
   const splits = fillSplitHeartRates(detail.splits, detail.samples, MAX_SAMPLE_GAP_TENTHS);
@@ -75,7 +90,11 @@ export function buildCloseStatements(detail: WorkoutDetail): SqlStatement[] {
 
 function buildProgressStatements({ stored }: Recording, detail: WorkoutDetail): SqlStatement[] {
   const { workout, splits } = detail;
-  const changedSplits = splits.filter(split => !shallow(split, stored?.splits[split.index]));
+  const storedSplits = stored?.result.splits;
+  if (splits === storedSplits) {
+    return [buildUpsertRecording(workout)];
+  }
+  const changedSplits = splits.filter(split => !shallow(split, storedSplits?.[split.index]));
   return [
     buildUpsertRecording(workout),
     buildDeleteSplits(workout.id, splits.length),
@@ -86,15 +105,15 @@ function buildProgressStatements({ stored }: Recording, detail: WorkoutDetail): 
 function buildCheckpointStatements(recording: Recording): SqlStatement[] {
   const { header, state, stored, continuation } = recording;
   const statements: SqlStatement[] = [];
-  if (stored?.exercise && state.exercise === null) {
-    statements.push(buildClearExerciseName(header.id, stored.exercise.name));
+  if (stored?.state.exercise && state.exercise === null) {
+    statements.push(buildClearExerciseName(header.id, stored.state.exercise.name));
   }
   if (continuation === null) {
     return [...statements, buildDeleteCheckpoint(header.id)];
   }
   statements.push(...buildSaveCheckpoint(header.id, encodeCheckpoint(recording)));
-  if (state.exercise !== stored?.exercise) {
-    statements.push(buildSaveCheckpointExercise(header.id, JSON.stringify(state.exercise)));
+  if (hasDetailsChanged(recording)) {
+    statements.push(buildSaveCheckpointDetails(header.id, JSON.stringify(selectDetails(state))));
   }
   return statements;
 }
@@ -107,8 +126,9 @@ export function buildRecordingTransaction(
   recording: Recording,
   context: WriteContext,
 ): Transaction {
-  const detail = buildDetail(recording, context);
-  const { workout, splits, samples } = detail;
+  const result = getResultToStore(recording, context);
+  const detail = buildDetail(recording, result, context);
+  const { workout, samples } = detail;
   if (workout.distanceM === 0) {
     return {
       statements: [buildDiscardRecording(workout.id)],
@@ -118,7 +138,7 @@ export function buildRecordingTransaction(
     };
   }
   const firstIndex = recording.stored?.sampleCount ?? 0;
-  const stored = { sampleCount: samples.length, splits, exercise: recording.state.exercise };
+  const stored = { sampleCount: samples.length, state: recording.state, result };
   return {
     statements: [
       ...(context.state === 'recording'

@@ -9,6 +9,7 @@ import { decodeCheckpoint } from './checkpoint';
 import type { Recording } from './Recording';
 import { buildCloseStatements } from './recordingTransactions';
 import { isWithinReopenPeriod } from './reopening';
+import { buildWorkoutResult } from './workoutResult';
 import type { WriteQueue } from './writeQueue';
 
 /**
@@ -28,13 +29,16 @@ export async function recoverLastLaunch(
   for (const { id } of await queryWorkouts(database, "WHERE state = 'recording'")) {
     const detail = await getWorkoutDetail(database, id);
     if (detail !== null) {
+      const result = last?.header.id === id ? buildWorkoutResult(last.state) : null;
+      const splits = result?.splits ?? detail.splits;
       const workout: WorkoutData = {
         ...detail.workout,
+        ...result?.totals,
         state: id === endedWorkoutId ? 'complete' : 'interrupted',
         updatedAt: getIsoTimestamp(clock),
       };
       await queue.enqueue(id, () => ({
-        statements: buildCloseStatements({ ...detail, workout }),
+        statements: buildCloseStatements({ ...detail, workout, splits }),
         onCommit: () => onRecovered(id),
       }));
     }

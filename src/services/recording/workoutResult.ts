@@ -82,10 +82,19 @@ export function buildIntervalSplits(state: WorkoutState, intervals: ClosedInterv
 }
 
 /** Returns the interval in progress as a row; null if it has no distance. */
-export function getPartialInterval({ current }: WorkoutState): ClosedInterval | null {
+function getPartialInterval({ current }: WorkoutState): ClosedInterval | null {
   return current !== null && current.distanceDm >= 10
     ? closeInterval(current, convertToProgress(current), 'status')
     : null;
+}
+
+/** Returns the row of the interval in progress, which follows `closedRowCount` rows. */
+export function buildPartialSplit(state: WorkoutState, closedRowCount: number): Split | null {
+  const partial = getPartialInterval(state);
+  const step = getExerciseStep(state.exercise, state.intervals.length);
+  return (
+    partial && { ...createIntervalSplit(partial, step, state.machine.type), index: closedRowCount }
+  );
 }
 
 function getSummaryTotals({ summary }: WorkoutState): Progress | null {
@@ -179,32 +188,46 @@ function selectAverageWatts(
   return isConsistent ? detail.avgWatts : computedWatts;
 }
 
+function getRunningTotals(
+  state: WorkoutState,
+  { timeTenths, distanceM }: Progress,
+): Omit<WorkoutTotals, 'restTimeTenths' | 'restDistanceM' | 'avgSpm'> {
+  return {
+    totalTimeTenths: timeTenths,
+    distanceM,
+    strokeCount: sumIntervalField(state, 'strokeCount'),
+    calories: sumIntervalField(state, 'calories'),
+    avgPace500Tenths: computePaceTenths(timeTenths, distanceM),
+    avgWatts: computeWatts(timeTenths, distanceM, state.machine.type),
+    dragFactor: state.summary?.values.dragFactor ?? state.dragFactor,
+  };
+}
+
 /** Returns the totals and splits to store for the workout as it stands. */
 export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
   const { progress, splits, omitted } =
     state.structure === 'intervals' ? buildIntervalWork(state) : buildContinuousWork(state);
-  const { timeTenths, distanceM } = progress;
+  const running = getRunningTotals(state, progress);
   const rest = sumProgress(splits.filter(split => split.isRest));
   const detail = state.summary?.detail ?? null;
   return {
     splits,
     totals: {
-      totalTimeTenths: timeTenths,
-      distanceM,
+      ...running,
       restTimeTenths: rest.timeTenths,
       restDistanceM: rest.distanceM,
-      strokeCount: sumIntervalField(state, 'strokeCount'),
-      calories:
-        detail === null
-          ? sumIntervalField(state, 'calories')
-          : detail.calories + (omitted?.calories ?? 0),
-      avgPace500Tenths: computePaceTenths(timeTenths, distanceM),
-      avgWatts: selectAverageWatts(
-        computeWatts(timeTenths, distanceM, state.machine.type),
-        omitted === null ? detail : null,
-      ),
+      calories: detail === null ? running.calories : detail.calories + (omitted?.calories ?? 0),
+      avgWatts: selectAverageWatts(running.avgWatts, omitted === null ? detail : null),
       avgSpm: getAverageSpm(state, splits),
-      dragFactor: state.summary?.values.dragFactor ?? state.dragFactor,
     },
   };
+}
+
+/**
+ * Returns `previous` with the work totals of `state`, at a cost that does not depend on the number
+ * of splits. The row of the split in progress stays as it was.
+ */
+export function advanceWorkoutResult(previous: WorkoutResult, state: WorkoutState): WorkoutResult {
+  const progress = convertToProgress(getWorkTotals(state));
+  return { ...previous, totals: { ...previous.totals, ...getRunningTotals(state, progress) } };
 }

@@ -25,6 +25,15 @@ describe('after a force quit', () => {
     expect(harness.live.getState().recoveredWorkoutId).toBe(workout.id);
   });
 
+  test('the split in progress is recovered up to the last sample', async () => {
+    const harness = await quitAt20Seconds();
+    await harness.launch();
+
+    expect((await harness.getOnlyWorkout()).splits).toMatchObject([
+      { timeTenths: 200, distanceM: 80 },
+    ]);
+  });
+
   test('rowing on reopens the same workout, with a gap in its samples', async () => {
     const harness = await quitAt20Seconds();
     await harness.advanceSeconds(60);

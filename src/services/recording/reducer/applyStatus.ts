@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { addReading } from '../../../domain/heartRateTotals';
 import { closeCountedIntervals, createOpenInterval, type Boundary } from './closeIntervals';
 import { matchesExercise } from './exerciseMatch';
@@ -91,6 +92,9 @@ function applyIntervalStatus(previous: WorkoutState, boundary: Boundary): Workou
     return { ...state, intervals };
   }
   const resting = advanceRest(state, last, boundary);
+  if (shallow(resting, last)) {
+    return { ...state, intervals };
+  }
   return { ...state, intervals: intervals.map(other => (other === last ? resting : other)) };
 }
 
