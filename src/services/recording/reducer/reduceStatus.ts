@@ -1,7 +1,7 @@
 import { isActivePhase, type MonitorStatus } from '../../monitor/monitorEvents';
 import { applyStatus } from './applyStatus';
 import { classifyStatus, getPosition } from './continuity';
-import { getGapTenths } from './plausibility';
+import { getGapTenths, isReachable } from './plausibility';
 import { addSample } from './sampling';
 import { getWorkTotals, ZERO_COUNTERS } from './totals';
 import type { WorkoutState } from './WorkoutState';
@@ -57,7 +57,10 @@ export function acceptStatus(
 }
 
 function rejectStatus(state: WorkoutState, status: MonitorStatus, offsetMs: number): WorkoutState {
-  const hasLeftWorkout = ['idle', 'terminated', 'resetting'].includes(status.phase);
+  // A monitor that leaves a workout holds its counters or clears them; a corrupt packet does neither.
+  const hasLeftWorkout =
+    ['idle', 'terminated', 'resetting'].includes(status.phase) &&
+    isReachable(state.position, status, getGapTenths(state, offsetMs), state.machine.type);
   const isObserved = !state.isAfterOutage && offsetMs - state.position.offsetMs <= MAX_SILENCE_MS;
   if (hasLeftWorkout && isObserved) {
     return { ...state, end: { cause: 'terminated', offsetMs } };
