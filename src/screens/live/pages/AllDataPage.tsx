@@ -40,7 +40,7 @@ export function AllDataPage({ setSheet }: AllDataPageProps): ReactElement {
   const columnWeights = weights.map(weight => Math.max(weight, maxWeight * MIN_COLUMN_SHARE));
   const minHeight = (isLandscape ? maxWeight : sum(weights)) * MIN_HEIGHT_PER_WEIGHT * textScale;
   return (
-    <TileArea minHeight={minHeight}>
+    <TileArea getMinHeight={() => minHeight}>
       {size => {
         const area = { start: 0, top: 0, ...size };
         const frames = isLandscape

@@ -16,7 +16,7 @@ const MIN_ROW_HEIGHT = 106;
 export function ChartsPage(): ReactElement {
   const rows = useDisplay().isLandscape ? LANDSCAPE_ROWS : PORTRAIT_ROWS;
   return (
-    <TileArea minHeight={rows.length * MIN_ROW_HEIGHT}>
+    <TileArea getMinHeight={() => rows.length * MIN_ROW_HEIGHT}>
       {() => (
         <View style={styles.rows}>
           {rows.map(metrics => (

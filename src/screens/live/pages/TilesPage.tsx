@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TilePage } from '../../../domain/layouts';
 import type { SetSheet } from '../editor/liveSheet';
+import { findLegibleHeight } from '../tiles/pageGrid';
 import { TileArea } from '../tiles/TileArea';
 import { TileGridView } from '../tiles/TileGridView';
 import { useLayouts } from '../useLayouts';
@@ -16,8 +17,9 @@ export function TilesPage({ page, setSheet }: TilesPageProps): ReactElement {
   if (tiles.length === 0) {
     return <EmptyPage onAddTile={() => setSheet({ type: 'addTile', page })} />;
   }
+  const sizes = tiles.map(tile => tile.size);
   return (
-    <TileArea>
+    <TileArea getMinHeight={size => findLegibleHeight(sizes, size)}>
       {size => (
         <TileGridView
           tiles={tiles}

@@ -1,4 +1,3 @@
-import { max } from 'd3-array';
 import { area, curveBasis, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +12,8 @@ interface ForceCurveProps {
 }
 
 const LINE_WIDTH = 3;
-/** The scale grows in steps, so that strokes of similar force can be compared by eye. */
-const FORCE_SCALE_STEP_N = 100;
+/** Leaves space between the higher peak and the label. */
+const PEAK_HEIGHT_SHARE = 0.92;
 const EMPTY_MESSAGE_LINE_HEIGHT = 24;
 
 /** This stroke's force over time, drawn over the previous stroke's. */
@@ -33,8 +32,7 @@ export function ForceCurve({ box: { width, height } }: ForceCurveProps): ReactEl
 
   const { current } = curves;
   const previous = curves.previous ?? [];
-  const peakForceN = max([...current, ...previous]) ?? 0;
-  const maxForceN = (Math.floor(peakForceN / FORCE_SCALE_STEP_N) + 1) * FORCE_SCALE_STEP_N;
+  const maxForceN = Math.max(1, ...current, ...previous) / PEAK_HEIGHT_SHARE;
   const lastIndex = Math.max(current.length, previous.length, 2) - 1;
   const baseline = height - LINE_WIDTH;
   const getX = (_: number, index: number): number =>

@@ -1,28 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MeasuredView } from '../MeasuredView';
-
 import type { Size } from './tileGrid';
 
 interface TileAreaProps {
-  /** The area scrolls when its parent is lower than this. */
-  minHeight?: number;
+  /** Receives the available size; the area scrolls if the result exceeds its height. */
+  getMinHeight(size: Size): number;
   children(size: Size): ReactNode;
 }
 
 /** The space that tiles fill. */
-export function TileArea({ minHeight = 0, children }: TileAreaProps): ReactElement {
+export function TileArea({ getMinHeight, children }: TileAreaProps): ReactElement {
   return (
     <MeasuredView style={styles.area}>
-      {({ width, height }) =>
-        height >= minHeight ? (
-          children({ width, height })
+      {size => {
+        const height = getMinHeight(size);
+        return height <= size.height ? (
+          children(size)
         ) : (
           <ScrollView style={StyleSheet.absoluteFill}>
-            <View style={{ height: minHeight }}>{children({ width, height: minHeight })}</View>
+            <View style={{ height }}>{children({ ...size, height })}</View>
           </ScrollView>
-        )
-      }
+        );
+      }}
     </MeasuredView>
   );
 }
