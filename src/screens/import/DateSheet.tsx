@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, IconButton, NumberText, Sheet, Touchable } from '../../components';
 import { DATE_FORMAT, parseLocalDate } from '../../domain/localTime';
-import { getWeekDays, listBucketBounds, listCalendarWeeks } from '../../domain/volume';
+import { listCalendarWeeks } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { WeekdayHeader } from './WeekdayHeader';
 
 /** Every month takes this many rows, so that the buttons above them do not move. */
 const WEEK_ROW_COUNT = 6;
@@ -42,7 +43,6 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
   const range = useRecentRange('month', 1);
   const today = range.lastDate;
   const [month, setMonth] = useState(addMonths(value ?? today, 0));
-  const weekdays = listBucketBounds(getWeekDays(range)).slice(0, -1);
 
   function renderStep({ monthCount, icon, labelKey }: (typeof MONTH_STEPS)[number]): ReactElement {
     const target = addMonths(month, monthCount);
@@ -91,19 +91,7 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
         </AppText>
         {MONTH_STEPS.slice(2).map(renderStep)}
       </View>
-      <View aria-hidden style={styles.row}>
-        {weekdays.map(date => (
-          <AppText
-            key={date}
-            variant="small"
-            color="textSecondary"
-            align="center"
-            style={styles.cell}
-          >
-            {formatDate(date, 'weekdayInitial')}
-          </AppText>
-        ))}
-      </View>
+      <WeekdayHeader range={range} />
       <View role="radiogroup" aria-label={t('files.questions.date')} style={styles.weeks}>
         {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.row}>
