@@ -85,6 +85,11 @@ export class PlansDriver {
     return this.page.getByRole('button', { name: /PM5 430000001/ }).click();
   }
 
+  async chooseDemo(): Promise<void> {
+    await this.press(this.t('connect.demo.title'));
+    await this.press(this.t('common.machines.rower'));
+  }
+
   waitForLive(): Promise<void> {
     return this.page.getByText(this.t('live.status.waiting.title')).waitFor();
   }

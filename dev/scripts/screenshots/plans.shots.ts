@@ -132,3 +132,37 @@ test('the programme', async ({ app, page, t, captureScreen }) => {
   await reopenWithDoneSessions(Infinity);
   await captureScreen('programme-complete');
 });
+
+test('the programme in demo mode, and its restart', async ({ app, page, t, captureScreen }) => {
+  const plans = new PlansDriver(page, t);
+  await app.launch();
+  await plans.openTile('programme');
+  await plans.chooseProgramme('beginner');
+  await plans.press(t('common.actions.more'));
+  await plans.press(t('programme.restart'));
+  await captureScreen('programme-restart');
+  await plans.press(t('common.actions.cancel'));
+
+  await plans.press(t('programme.open'));
+  await plans.press(t('common.actions.start'));
+  await plans.chooseDemo();
+  await page.getByRole('tablist').waitFor();
+  await app.advance(20);
+  await plans.press(t('live.end'));
+  await plans.press(t('live.endDialog.confirm'));
+  await page.getByRole('tablist').waitFor({ state: 'hidden' });
+  await plans.press(t('common.actions.back'));
+  await plans.openTile('programme');
+  await page.getByText(t('programme.demo')).waitFor();
+  await captureScreen('programme-demo');
+});
+
+test('a plan of 51 steps', async ({ app, page, t, captureScreen }) => {
+  const plans = new PlansDriver(page, t);
+  await app.launch();
+  await plans.openNewPlan('intervals');
+  await plans.toggleSwitch(t('common.roles.warmup'));
+  await plans.enterValue(t('plans.editor.repeats'), '49');
+  await plans.toggleSwitch(t('common.roles.warmup'));
+  await captureScreen('interval-editor-too-long');
+});

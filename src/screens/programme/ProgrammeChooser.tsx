@@ -36,6 +36,7 @@ export function ProgrammeChooser({ onChoose }: ProgrammeChooserProps): ReactElem
           </Card>
         );
       })}
+      <AppText variant="caption" color="textSecondary" align="center">{t('programme.chartKey')}</AppText>
     </>
   );
 }

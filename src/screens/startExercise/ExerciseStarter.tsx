@@ -4,8 +4,10 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, ErrorState, ProgressBar } from '../../components';
 import type { Exercise } from '../../domain/exercise';
+import { spacing } from '../../theme';
 import { ExerciseHero } from './ExerciseHero';
 import { useExerciseStart } from './useExerciseStart';
 
@@ -16,6 +18,8 @@ interface ExerciseStarterProps {
 export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { stage, progress, openConnect, confirmStart, retry } = useExerciseStart(exercise);
 
   function renderStage(): ReactElement {
@@ -69,9 +73,17 @@ export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElemen
   }
 
   return (
-    <>
-      <ExerciseHero exercise={exercise} />
-      {renderStage()}
-    </>
+    <View style={[styles.content, isLandscape && styles.sideBySide]}>
+      <View style={isLandscape && styles.column}>
+        <ExerciseHero exercise={exercise} />
+      </View>
+      <View style={isLandscape ? styles.column : styles.content}>{renderStage()}</View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  column: { flex: 1 },
+});
