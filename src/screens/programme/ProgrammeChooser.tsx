@@ -36,7 +36,9 @@ export function ProgrammeChooser({ onChoose }: ProgrammeChooserProps): ReactElem
           </Card>
         );
       })}
-      <AppText variant="caption" color="textSecondary" align="center">{t('programme.chartKey')}</AppText>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('programme.chartKey')}
+      </AppText>
     </>
   );
 }
