@@ -39,7 +39,7 @@ test('each workout is stored once through a lossy link and crashes of every comp
   server,
 }) => {
   const getRandom = createRandom(7);
-  const phone = new LogbookDriver(page, t, server.url);
+  const phone = new LogbookDriver(page, app, t, server.url);
   const components = [
     { stop: () => server.runner.stop('SIGKILL'), start: () => server.runner.start() },
     { stop: () => postgres.stop(POSTGRES_CRASH_SIGNAL), start: () => postgres.start() },

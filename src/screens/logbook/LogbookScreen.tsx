@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '../../components';
+import { Button, QueryState, Screen } from '../../components';
 import { getLogbookAccount } from '../../db/logbookAccount';
 import { countSyncStates } from '../../db/syncQueue';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { ServerUrlSheet } from './ServerUrlSheet';
 import { SignedInContent } from './SignedInContent';
 import { SignedOutContent } from './SignedOutContent';
+import { SignInButton } from './SignInButton';
+import { useLogbookState } from './useLogbook';
 
 export function LogbookScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { serverUrl } = useLogbookState();
   const [isEditingServer, setIsEditingServer] = useState(false);
   const query = useDatabaseQuery(['logbook'], async database => {
     const [account, counts] = await Promise.all([
@@ -21,9 +24,19 @@ export function LogbookScreen(): ReactElement {
     return { account, counts };
   });
   const editServer = (): void => setIsEditingServer(true);
+  const signedOutAction =
+    serverUrl === null ? (
+      <Button label={t('logbook.server.set')} onPress={editServer} />
+    ) : (
+      <SignInButton label={t('logbook.signIn')} />
+    );
 
   return (
-    <Screen title={t('logbook.title')} onBack={navigation.goBack}>
+    <Screen
+      title={t('logbook.title')}
+      onBack={navigation.goBack}
+      footer={query.data?.account === null && signedOutAction}
+    >
       <QueryState query={query}>
         {({ account, counts }) =>
           account ? (

@@ -5,11 +5,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, HeroCard, Icon, IconTile, ListCard } from '../../components';
+import { AppText, HeroCard, Icon, IconTile, ListCard } from '../../components';
 import { spacing } from '../../theme';
 import { ServerRow } from './ServerRow';
-import { SignInButton } from './SignInButton';
-import { useLogbookState } from './useLogbook';
 
 interface SignedOutContentProps {
   onEditServer(): void;
@@ -23,7 +21,6 @@ const BENEFITS = [
 
 export function SignedOutContent({ onEditServer }: SignedOutContentProps): ReactElement {
   const { t } = useTranslation();
-  const { serverUrl } = useLogbookState();
   return (
     <>
       <HeroCard style={styles.hero}>
@@ -44,16 +41,9 @@ export function SignedOutContent({ onEditServer }: SignedOutContentProps): React
       <ListCard>
         <ServerRow onPress={onEditServer} />
       </ListCard>
-      {serverUrl === null ? (
-        <Button label={t('logbook.server.set')} onPress={onEditServer} />
-      ) : (
-        <>
-          <SignInButton label={t('logbook.signIn')} />
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('logbook.intro.browser')}
-          </AppText>
-        </>
-      )}
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('logbook.intro.browser')}
+      </AppText>
     </>
   );
 }

@@ -39,7 +39,7 @@ function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATU
 export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { isSignInExpired, upload } = useLogbookState();
+  const { isSignInExpired, isOnline, upload, download } = useLogbookState();
   const runAction = useLogbookAction();
   const statusName = getStatusName({ account, counts });
   const isUpToDate =
@@ -81,7 +81,8 @@ export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
           label={t('logbook.syncNow')}
           icon={RefreshCw}
           variant={account.hasUploadQuestion && counts.local > 0 ? 'surface' : 'primary'}
-          isBusy={counts.pending > 0 && upload.type === 'running'}
+          isDisabled={!isOnline}
+          isBusy={upload.type === 'running' || download.type === 'running'}
           onPress={() => runAction(logbook => logbook.syncQueue())}
         />
       )}

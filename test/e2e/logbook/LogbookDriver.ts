@@ -4,20 +4,17 @@ import { getWorkoutDetail } from '../../../src/db/workoutDetails';
 import type { SyncState, WorkoutDetail } from '../../../src/domain/workout';
 import { createAxiosApiClient } from '../../../src/services/logbook/axiosApiClient';
 import { CREDENTIALS_KEY, type Credentials } from '../../../src/services/logbook/credentials';
-import { AppDriver } from '../AppDriver';
+import type { AppDriver } from '../AppDriver';
 import { SEEDED_PASSWORD } from './LogbookServer';
 
 /** Operates the Logbook screen of one phone, and reads what the phone and the server store. */
 export class LogbookDriver {
-  readonly app: AppDriver;
-
   constructor(
     readonly page: Page,
+    readonly app: AppDriver,
     private readonly t: TFunction,
     private readonly serverUrl: string,
-  ) {
-    this.app = new AppDriver(page);
-  }
+  ) {}
 
   /** Presses the topmost button whose name starts with `name`. */
   pressButton(name: string): Promise<void> {

@@ -1,10 +1,11 @@
+import { AppDriver } from '../AppDriver';
 import { test as liveTest } from '../liveFixtures';
 import { LogbookDriver } from './LogbookDriver';
 import { startLogbookServer, type LogbookServer } from './LogbookServer';
 import { START_TIMEOUT_MS } from './ManagedProcess';
 
 interface PhoneFixtures {
-  /** The phone in `page`; launch it through `app`. */
+  /** The phone in `page`, not yet launched. */
   phone: LogbookDriver;
   /** A second, empty phone, showing Home. */
   otherPhone: LogbookDriver;
@@ -20,11 +21,13 @@ export const test = liveTest.extend<PhoneFixtures, { server: LogbookServer }>({
     { scope: 'worker', timeout: 2 * START_TIMEOUT_MS },
   ],
 
-  phone: ({ page, t, server }, provide) => provide(new LogbookDriver(page, t, server.url)),
+  phone: ({ page, app, t, server }, provide) =>
+    provide(new LogbookDriver(page, app, t, server.url)),
 
   otherPhone: async ({ browser, t, server }, provide) => {
     const context = await browser.newContext();
-    const phone = new LogbookDriver(await context.newPage(), t, server.url);
+    const page = await context.newPage();
+    const phone = new LogbookDriver(page, new AppDriver(page), t, server.url);
     await phone.app.launch();
     await provide(phone);
     await context.close();
