@@ -82,7 +82,10 @@ export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
           icon={RefreshCw}
           variant={account.hasUploadQuestion && counts.local > 0 ? 'surface' : 'primary'}
           isDisabled={!isOnline}
-          isBusy={upload.type === 'running' || download.type === 'running'}
+          isBusy={
+            upload.type === 'running' ||
+            (download.type === 'running' && account.restoreStatus === 'idle')
+          }
           onPress={() => runAction(logbook => logbook.syncQueue())}
         />
       )}
