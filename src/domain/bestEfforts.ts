@@ -89,9 +89,11 @@ function listMeasuredResults({ workout, splits }: WorkoutDetail): EffortResult[]
   let elapsedTenths = 0;
   return splits
     .filter(split => !split.isRest)
-    .map(({ timeTenths, distanceM }) => {
+    .flatMap(({ timeTenths, distanceM, avgPace500Tenths }) => {
+      const startElapsedTenths = elapsedTenths;
       elapsedTenths += timeTenths;
-      return { startElapsedTenths: elapsedTenths - timeTenths, timeTenths, distanceM };
+      // An interval that ended during a link outage is an estimate, and has no pace.
+      return avgPace500Tenths === null ? [] : [{ startElapsedTenths, timeTenths, distanceM }];
     });
 }
 

@@ -87,6 +87,13 @@ describe('computeEfforts', () => {
     it('has the fastest interval as a stretch', () => {
       expect(findEffort(detail, '500m')).toMatchObject({ timeTenths: 1180, isStretch: true });
     });
+
+    it('ignores an interval whose time was estimated after a link outage', () => {
+      const estimate = buildSplit({ index: 4, timeTenths: 1100, avgPace500Tenths: null });
+      const splits = [...detail.splits, estimate];
+
+      expect(findEffort({ ...detail, splits }, '500m')).toMatchObject({ timeTenths: 1180 });
+    });
   });
 
   it.each([
