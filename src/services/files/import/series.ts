@@ -1,5 +1,5 @@
-import { mean } from 'd3-array';
-import { fillSplitHeartRates } from '../../../domain/heartRateTotals';
+import { median } from 'd3-array';
+import { addReading, EMPTY_WEIGHTED_SUM, fillSplitHeartRates, getWeightedAverage } from '../../../domain/heartRateTotals';
 import { computePaceTenths, computeWatts, convertWattsToPace500Tenths } from '../../../domain/pace';
 import { getMaxSampleGapTenths } from '../../../domain/samples';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../../domain/workout';
@@ -12,6 +12,7 @@ export const MAX_IMPORT_GAP_TENTHS = getMaxSampleGapTenths('tcx');
 const MAX_OVERSHOOT_DM = 500;
 /** Timestamps are whole seconds. */
 const TIMESTAMP_TOLERANCE_TENTHS = 10;
+const TENTHS_PER_MINUTE = 600;
 
 export type Series = Pick<WorkoutDetail, 'splits' | 'samples'>;
 
@@ -32,6 +33,14 @@ function normalizeReadings(point: Readings, machineType: MachineType): Readings 
     spm: normalizeReading(point.spm, READING_LIMITS.spm[machineType]),
     hr: normalizeReading(point.hr, READING_LIMITS.hr),
   };
+}
+
+/** Some Logbook files have about 700 times the real power, of which a few values look possible. */
+function discardCorruptPower(lap: Lap): Lap {
+  const medianWatts = median(lap.points, point => point.watts) ?? 0;
+  return medianWatts > READING_LIMITS.watts
+    ? { ...lap, points: lap.points.map(point => ({ ...point, watts: null })) }
+    : lap;
 }
 
 /**
@@ -55,7 +64,29 @@ function computeLapTimes({ points, startOffsetTenths, timeTenths }: Lap): number
   });
   const scale =
     excessTenths > TIMESTAMP_TOLERANCE_TENTHS ? timeTenths / (timeTenths + excessTenths) : 1;
-  return points.map((point, index) => point.lapTimeTenths ?? Math.round(times[index] * scale));
+  return times.map(time => time * scale);
+}
+
+/**
+ * The Logbook truncates the time of a stroke to whole seconds, so the fastest 100 m would gain up
+ * to 0.9 s. Within its second, each stroke is put where its pace says that it was.
+ */
+function refineStrokeTimes(points: TrackPoint[], times: number[]): number[] {
+  let timeTenths = 0;
+  return points.map(({ distanceDm, pace500Tenths, isStroke }, index) => {
+    const stepM = (distanceDm - (points[index - 1]?.distanceDm ?? 0)) / 10;
+    const expectedTenths = timeTenths + (stepM * (pace500Tenths ?? 0)) / 500;
+    const maxFractionTenths = isStroke ? TIMESTAMP_TOLERANCE_TENTHS - 1 : 0;
+    timeTenths = clampValue(expectedTenths, times[index], times[index] + maxFractionTenths);
+    return Math.round(timeTenths);
+  });
+}
+
+/** A track starts and ends with a point without readings. The first stroke can lack them too. */
+function isBoundaryMarker(point: TrackPoint, lap: Lap): boolean {
+  const hasReadings = (point.pace500Tenths ?? point.spm ?? point.hr) !== null;
+  const isWithinLap = point.distanceDm > 0 && point.distanceDm < lap.distanceM * 10;
+  return !hasReadings && !(point.isStroke && isWithinLap);
 }
 
 function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
@@ -67,20 +98,20 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
 
   for (const lap of laps) {
     intervalIndex += lap.isRest ? 0 : 1;
-    const lapTimes = computeLapTimes(lap);
+    const points = lap.points.map(point => ({ ...point, ...normalizeReadings(point, machineType) }));
+    const lapTimes = refineStrokeTimes(points, computeLapTimes(lap));
     const lapStart = { elapsedTenths, distanceDm };
     const lapDistanceDm = lap.isRest ? 0 : Math.round(lap.distanceM * 10);
     const endTenths = lapStart.elapsedTenths + (lap.isRest ? 0 : lap.timeTenths);
     const endDm = lapStart.distanceDm + lapDistanceDm;
 
-    lap.points.forEach((point, index) => {
-      const readings = normalizeReadings(point, machineType);
-      if ((readings.pace500Tenths ?? readings.spm ?? readings.hr) === null) {
+    points.forEach((point, index) => {
+      if (isBoundaryMarker(point, lap)) {
         return;
       }
       offsetTenths = clampValue(point.offsetTenths, offsetTenths, MAX_TIME_TENTHS);
       elapsedTenths = clampValue(
-        lapStart.elapsedTenths + lapTimes[index],
+        lapStart.elapsedTenths + (point.lapTimeTenths ?? lapTimes[index]),
         elapsedTenths,
         endTenths,
       );
@@ -94,10 +125,10 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
         intervalIndex: Math.max(intervalIndex, 0),
         isRest: lap.isRest,
         isStroke: point.isStroke,
-        pace500Tenths: readings.pace500Tenths,
-        watts: readings.watts,
-        spm: readings.spm,
-        hr: readings.hr,
+        pace500Tenths: point.pace500Tenths,
+        watts: point.watts,
+        spm: point.spm,
+        hr: point.hr,
         ghostGapDm: null,
       });
     });
@@ -107,13 +138,20 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
   return samples;
 }
 
-/** Returns the mean of the stroke rates that are not spikes. */
-export function computeMeanSpm(points: Readings[], machineType: MachineType): number | null {
-  const limit = READING_LIMITS.spm[machineType];
-  return normalizeReading(
-    mean(points, point => normalizeReading(point.spm, limit)),
-    limit,
-  );
+/**
+ * Returns the time-weighted mean of the stroke rates that are not spikes. A row per stroke is
+ * weighted by that stroke's duration; other rows are evenly spaced.
+ */
+export function computeMeanSpm(
+  points: Pick<Sample, 'spm' | 'isStroke'>[],
+  machineType: MachineType,
+): number | null {
+  const spmSum = points.reduce((total, point) => {
+    const spm = normalizeReading(point.spm, READING_LIMITS.spm[machineType]);
+    const durationTenths = point.isStroke && spm !== null ? TENTHS_PER_MINUTE / spm : 1;
+    return addReading(total, spm, durationTenths);
+  }, EMPTY_WEIGHTED_SUM);
+  return getWeightedAverage(spmSum);
 }
 
 function buildSplit(lap: Lap, index: number, machineType: MachineType): Split {
@@ -140,7 +178,7 @@ function buildSplit(lap: Lap, index: number, machineType: MachineType): Split {
 
 /** Converts laps to splits and to samples whose offset, time and distance never decrease. */
 export function buildSeries(laps: Lap[], machineType: MachineType, isIntervals: boolean): Series {
-  const samples = buildSamples(laps, machineType);
+  const samples = buildSamples(laps.map(discardCorruptPower), machineType);
   const splits = laps.map((lap, index) => buildSplit(lap, index, machineType));
   if (!isIntervals) {
     samples.forEach(sample => {

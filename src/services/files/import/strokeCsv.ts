@@ -200,9 +200,10 @@ async function readExportedStrokes(
 
 /** Reads a stroke file of the Logbook, of ErgData or of the app. */
 export async function readStrokeCsv(table: CsvTable, context: ReadContext): Promise<ParsedFile> {
-  const { time, distance, pace } = STROKE_COLUMNS;
+  const { time, distance, pace, spm } = STROKE_COLUMNS;
   const cells = createCsvCells(table, [time, distance, pace]);
-  cells.requireColumns([time, distance]);
+  // Logs of other sports and devices have a time and a distance too, but no stroke rate.
+  cells.requireColumns([time, distance, spm]);
   if (table.rows.length === 0) {
     throw new FileError('emptyFile', 'The stroke file has a header but no rows');
   }
