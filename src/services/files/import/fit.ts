@@ -105,11 +105,11 @@ function readUtcOffset({ activity }: ParsedFit): number | undefined {
 
 function requireErgSession(fit: ParsedFit): FitSession {
   const sessions = fit.sessions ?? [];
-  if (sessions.length !== 1 || fit.records?.some(record => record.position_lat)) {
-    throw new FileError(
-      'notErgWorkout',
-      `Expected 1 session without GPS positions; the file has ${sessions.length} sessions`,
-    );
+  if (sessions.length !== 1) {
+    throw new FileError('notErgWorkout', `Expected 1 session; the file has ${sessions.length}`);
+  }
+  if (fit.records?.some(record => record.position_lat)) {
+    throw new FileError('notErgWorkout', 'The activity has GPS positions');
   }
   return sessions[0];
 }

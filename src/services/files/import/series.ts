@@ -1,5 +1,10 @@
 import { median } from 'd3-array';
-import { addReading, EMPTY_WEIGHTED_SUM, fillSplitHeartRates, getWeightedAverage } from '../../../domain/heartRateTotals';
+import {
+  addReading,
+  EMPTY_WEIGHTED_SUM,
+  fillSplitHeartRates,
+  getWeightedAverage,
+} from '../../../domain/heartRateTotals';
 import { computePaceTenths, computeWatts, convertWattsToPace500Tenths } from '../../../domain/pace';
 import { getMaxSampleGapTenths } from '../../../domain/samples';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../../domain/workout';
@@ -98,7 +103,10 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
 
   for (const lap of laps) {
     intervalIndex += lap.isRest ? 0 : 1;
-    const points = lap.points.map(point => ({ ...point, ...normalizeReadings(point, machineType) }));
+    const points = lap.points.map(point => ({
+      ...point,
+      ...normalizeReadings(point, machineType),
+    }));
     const lapTimes = refineStrokeTimes(points, computeLapTimes(lap));
     const lapStart = { elapsedTenths, distanceDm };
     const lapDistanceDm = lap.isRest ? 0 : Math.round(lap.distanceM * 10);
