@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getWallClockStart, parseLocalDate, type LocalStart } from '../../domain/localTime';
+import { convertToLatinDigits } from './latinDigits';
 
 const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
@@ -36,7 +37,7 @@ export function createDateFormatter(intlLocale: string, t: TFunction): DateForma
       formatsByStyle.get(style) ??
       new Intl.DateTimeFormat(intlLocale, { ...DATE_STYLES[style], timeZone: 'UTC' });
     formatsByStyle.set(style, format);
-    return format.format(date);
+    return convertToLatinDigits(format.format(date));
   }
 
   function formatDate(localDate: string, style: DateStyle = 'dayMonthYear'): string {

@@ -1,3 +1,5 @@
+import { convertToLatinDigits } from './latinDigits';
+
 export const MISSING_VALUE = '–';
 const MINUS_SIGN = '−';
 
@@ -26,7 +28,7 @@ export function createNumberFormatter(intlLocale: string): NumberFormatter {
         maximumFractionDigits: fractionDigits,
       });
     formatsByFractionDigits.set(fractionDigits, format);
-    return format.format(value);
+    return convertToLatinDigits(format.format(value));
   }
 
   function formatSignedNumber(value: number | null, fractionDigits: number = 0): string {
@@ -41,7 +43,7 @@ export function createNumberFormatter(intlLocale: string): NumberFormatter {
     decimalSeparator: formatNumber(1.5, 1).charAt(1),
     formatNumber,
     formatSignedNumber,
-    formatPercent: ratio => percentFormat.format(ratio),
+    formatPercent: ratio => convertToLatinDigits(percentFormat.format(ratio)),
   };
 }
 
