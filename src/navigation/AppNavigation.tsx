@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
 import { useDirection } from '../components';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
@@ -18,7 +17,6 @@ export function AppNavigation({ initialState }: AppNavigationProps): ReactElemen
   };
   return (
     <NavigationContainer initialState={initialState} theme={theme} direction={useDirection()}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootNavigator />
     </NavigationContainer>
   );

@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
@@ -22,6 +25,7 @@ import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { LogbookScreen } from '../screens/logbook/LogbookScreen';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { useTheme } from '../theme';
 import type { RootStackParams } from './routes';
 import { useWorkoutNavigation } from './useWorkoutNavigation';
 
@@ -29,14 +33,21 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
   useWorkoutNavigation();
+  const screenOptions: NativeStackNavigationOptions = {
+    headerShown: false,
+    // iOS asks the top screen for the status bar's appearance, and so ignores `StatusBar`.
+    statusBarStyle: useTheme().isDark ? 'light' : 'dark',
+    // From iOS 26 a swipe anywhere goes back by default, which would take a drag from a chart.
+    fullScreenGestureEnabled: false,
+  };
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Connect" component={ConnectScreen} />
       <Stack.Screen
         name="Live"
         component={LiveScreen}
-        options={{ gestureEnabled: false, autoHideHomeIndicator: true }}
+        options={{ gestureEnabled: false, autoHideHomeIndicator: true, statusBarHidden: true }}
       />
       <Stack.Screen name="Summary" component={SummaryScreen} />
       <Stack.Screen name="Strokes" component={StrokesScreen} />
