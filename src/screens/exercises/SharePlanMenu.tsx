@@ -2,7 +2,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionMenu, useToast } from '../../components';
+import { View } from 'react-native';
+import { ListRow, Sheet, useToast } from '../../components';
 import type { PlanContent } from '../../domain/plan';
 import { serializePlan } from '../../domain/planFile';
 import type { ShareResult } from '../../services/platform/FileAccess';
@@ -19,8 +20,9 @@ export function SharePlanMenu({ plan, onClose }: SharePlanMenuProps): ReactEleme
   const { showToast } = useToast();
   const json = serializePlan(plan);
 
-  function reportFailure(sharing: Promise<ShareResult>): void {
-    sharing.catch(() => showToast(t('plans.share.error'), 'danger'));
+  // The sheet stays open meanwhile: iOS presents the share sheet from it, and dismisses both at once.
+  function closeAfterSharing(sharing: Promise<ShareResult>): void {
+    sharing.catch(() => showToast(t('plans.share.error'), 'danger')).finally(onClose);
   }
 
   function shareFile(): Promise<ShareResult> {
@@ -32,18 +34,21 @@ export function SharePlanMenu({ plan, onClose }: SharePlanMenuProps): ReactEleme
   }
 
   return (
-    <ActionMenu
-      isVisible
-      title={t('common.actions.share')}
-      onClose={onClose}
-      actions={[
-        {
-          label: t('plans.share.text'),
-          icon: MessageSquareText,
-          onPress: () => reportFailure(fileAccess.shareText(json)),
-        },
-        { label: t('plans.share.file'), icon: FileText, onPress: () => reportFailure(shareFile()) },
-      ]}
-    />
+    <Sheet isVisible title={t('common.actions.share')} onClose={onClose}>
+      <View>
+        <ListRow
+          title={t('plans.share.text')}
+          icon={MessageSquareText}
+          trailing={null}
+          onPress={() => closeAfterSharing(fileAccess.shareText(json))}
+        />
+        <ListRow
+          title={t('plans.share.file')}
+          icon={FileText}
+          trailing={null}
+          onPress={() => closeAfterSharing(shareFile())}
+        />
+      </View>
+    </Sheet>
   );
 }

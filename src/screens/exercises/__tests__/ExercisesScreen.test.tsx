@@ -40,6 +40,20 @@ it('returns to the empty state once a deletion is confirmed', async () => {
   expect(await screen.findByText('No interval plans yet')).toBeOnTheScreen();
 });
 
+it('keeps its sheet open until the share sheet has closed', async () => {
+  const { services } = await openPlanMenu();
+  let closeShareSheet: () => void;
+  jest
+    .mocked(services.fileAccess.shareText)
+    .mockReturnValue(new Promise(resolve => (closeShareSheet = () => resolve('shared'))));
+  await pressButton('Share');
+  await pressButton('Share as text');
+  expect(screen.getByText('Share as text')).toBeOnTheScreen();
+
+  await act(async () => closeShareSheet());
+  expect(screen.queryByText('Share as text')).toBeNull();
+});
+
 it('says so when sharing fails', async () => {
   const { services } = await openPlanMenu();
   jest.mocked(services.fileAccess.shareText).mockRejectedValue(new Error('No activity'));
