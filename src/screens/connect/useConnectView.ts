@@ -51,13 +51,18 @@ export function useConnectView(): ConnectViewState {
   const { connection, services } = useStores();
   const isFocused = useIsFocused();
   const [isListRequested, setIsListRequested] = useState(false);
+  // Android suspends the timer that ends a scan while the app is in the background.
+  const [isInBackground, setIsInBackground] = useState(false);
   const view = useStore(connection, state => selectView(state, isListRequested));
   const canScan = useStore(connection, state => state.bluetoothState === 'ready');
 
   useEffect(() => {
     void connectWithPermission(connection);
-    // A permission that is granted in the system settings raises no event.
-    const subscription = AppState.addEventListener('change', connection.refreshBluetoothState);
+    const subscription = AppState.addEventListener('change', appState => {
+      setIsInBackground(appState === 'background');
+      // A permission that is granted in the system settings raises no event.
+      void connection.refreshBluetoothState();
+    });
     return () => subscription.remove();
   }, [connection]);
 
@@ -78,11 +83,11 @@ export function useConnectView(): ConnectViewState {
   }, [services.clock, view]);
 
   useEffect(() => {
-    if (view === 'list' && isFocused && canScan) {
+    if (view === 'list' && isFocused && !isInBackground && canScan) {
       connection.startScan();
       return connection.stopScan;
     }
-  }, [canScan, connection, isFocused, view]);
+  }, [canScan, connection, isFocused, isInBackground, view]);
 
   return {
     view,

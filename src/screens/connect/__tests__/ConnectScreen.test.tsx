@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createManualClock } from '../../../../dev/node/manualClock';
 import { createMigratedDatabase } from '../../../../dev/node/nodeDatabase';
 import { createDemoMonitor } from '../../../../dev/simulator/createDemoMonitor';
@@ -47,6 +48,16 @@ describe('Connect', () => {
     await renderConnect({ nearbyMonitorCount: 3 });
 
     expect(screen.getAllByRole('button', { name: /signal \d of 4/ })).toHaveLength(3);
+  });
+
+  it('stops scanning when the app moves to the background', async () => {
+    const { mock } = jest.mocked(AppState.addEventListener).mockClear();
+    const { connection } = await renderConnect({});
+    expect(connection.getState().scanStatus).toBe('scanning');
+
+    await act(() => mock.calls.forEach(([, listener]) => listener('background')));
+
+    expect(connection.getState().scanStatus).toBe('idle');
   });
 
   it('lists the others only after the last monitor has had 10 s', async () => {
