@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, tintColor, useTheme } from '../../theme';
 import { INTER_FAMILIES, TEXT_VARIANTS } from '../../theme/typography';
 import { MAX_FONT_SCALE } from '../common/AppText';
 import { Label } from '../common/Label';
@@ -12,17 +12,28 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   hint?: string;
 }
 
+const SELECTION_OPACITY = 0.35;
+
 export function TextField({ label, error, hint, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Android paints the selection as given, and text on the solid accent is unreadable.
+  const selectionColors = Platform.select({
+    android: {
+      selectionColor: tintColor(colors.accent, SELECTION_OPACITY),
+      selectionHandleColor: colors.accent,
+      cursorColor: colors.accent,
+    },
+    default: { selectionColor: colors.accent },
+  });
   return (
     <View style={styles.field}>
       <Label aria-hidden>{label}</Label>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...selectionColors}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
