@@ -4,6 +4,7 @@ import { spacing, type Tone } from '../../theme';
 import { Icon, type Glyph } from '../icons/Icon';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   tone: Tone;
@@ -15,6 +16,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone, title, message, icon, trailing }: BannerProps): ReactElement {
+  useAnnouncement(title);
   return (
     <Card tone={tone} style={styles.banner}>
       {icon && <Icon icon={icon} size={22} color={tone} />}

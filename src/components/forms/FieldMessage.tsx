@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText, type AppTextProps } from '../common/AppText';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 interface FieldMessageProps extends Pick<AppTextProps, 'align' | 'style'> {
   error?: string;
@@ -12,9 +13,10 @@ export function FieldMessage({
   hint,
   ...textProps
 }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   if (error !== undefined) {
     return (
-      <AppText variant="caption" color="danger" role="alert" aria-live="polite" {...textProps}>
+      <AppText variant="caption" color="danger" role="alert" {...textProps}>
         {error}
       </AppText>
     );

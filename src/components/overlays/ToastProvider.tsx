@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { Toast, type ToastProps, type ToastTone } from './Toast';
 
 const TOAST_DURATION_MS = 3500;
@@ -26,6 +26,7 @@ interface ToastProviderProps {
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [queue, setQueue] = useState<ToastProps[]>([]);
   const current: ToastProps | undefined = queue[0];
+  useAnnouncement(current?.message);
 
   const api = useMemo<ToastApi>(
     () => ({
@@ -41,7 +42,6 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
     if (current === undefined) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(current.message);
     const timer = setTimeout(() => setQueue(toasts => toasts.slice(1)), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [current]);
