@@ -108,7 +108,9 @@ export function computeEfforts(detail: WorkoutDetail): Effort[] {
     return [];
   }
   const measuredResults = listMeasuredResults(detail);
-  const runs = splitIntoRuns(detail);
+  // Without splits, the samples of an interval workout do not tell rest from work.
+  const hasUnmarkedRests = workout.structure === 'intervals' && detail.splits.length === 0;
+  const runs = hasUnmarkedRests ? [] : splitIntoRuns(detail);
   const efforts: Effort[] = [];
   for (const lengthId of EFFORT_LENGTH_IDS) {
     const goal = EFFORT_LENGTHS[lengthId];

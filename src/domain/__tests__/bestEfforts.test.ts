@@ -71,6 +71,12 @@ describe('computeEfforts', () => {
     expect(findEffort(buildPhases([part, interruption, part]), '500m')).toBeUndefined();
   });
 
+  it('has no stretch in an interval workout that has samples but no splits', () => {
+    const detail = buildPhases([{ seconds: 200, speedDm: 40 }], { structure: 'intervals' });
+
+    expect(computeEfforts(detail)).toEqual([]);
+  });
+
   describe('of 4 x 500 m', () => {
     const detail = {
       workout: buildWorkout({ structure: 'intervals' }),
