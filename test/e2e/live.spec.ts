@@ -36,6 +36,19 @@ async function killAndRelaunch(page: Page) {
   return { nextPage, nextApp };
 }
 
+test('acceptance check 1: on a fresh install Live opens on Essentials, with heart rate in bpm', async ({
+  app,
+  live,
+  page,
+}) => {
+  await app.launch();
+
+  await live.connect({ heartRate: 120 });
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Essentials');
+  await expect(live.getTile('Heart rate')).toHaveAccessibleName('Heart rate, 120 bpm, Zone 3');
+});
+
 test('acceptance check 2: a demo workout updates the tiles and is saved as never synced', async ({
   app,
   live,
