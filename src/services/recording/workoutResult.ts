@@ -203,6 +203,12 @@ function getRunningTotals(
   };
 }
 
+/** A rest that passed before the app connected has no row, but the summary counts its metres. */
+function getRestDistanceM({ intervals, summary }: WorkoutState, rowTotalM: number): number {
+  const hasMissedInterval = intervals.some(({ origin }) => origin === 'estimate');
+  return Math.max(rowTotalM, hasMissedInterval ? (summary?.detail?.restDistanceM ?? 0) : 0);
+}
+
 /** Returns the totals and splits to store for the workout as it stands. */
 export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
   const { progress, splits, omitted } =
@@ -215,7 +221,7 @@ export function buildWorkoutResult(state: WorkoutState): WorkoutResult {
     totals: {
       ...running,
       restTimeTenths: rest.timeTenths,
-      restDistanceM: rest.distanceM,
+      restDistanceM: getRestDistanceM(state, rest.distanceM),
       calories: detail === null ? running.calories : detail.calories + (omitted?.calories ?? 0),
       avgWatts: selectAverageWatts(running.avgWatts, omitted === null ? detail : null),
       avgSpm: getAverageSpm(state, splits),

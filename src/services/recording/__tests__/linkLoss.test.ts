@@ -93,6 +93,17 @@ describe('an outage across three boundaries', () => {
   });
 });
 
+test('the summary gives the distance of a rest that passed before the app connected', async () => {
+  const harness = await createRecordingHarness({ restPaceSec: 250 });
+  harness.connection.disconnect();
+  await harness.startRowing(buildRepeats(2, { type: 'distance', value: 100, restSec: 20 }));
+  await harness.advanceSeconds(50);
+  harness.connection.connect();
+  await harness.advanceSeconds(30);
+
+  expect((await harness.getOnlyWorkout()).workout.restDistanceM).toBe(40);
+});
+
 describe('after connecting in the third of three unequal intervals', () => {
   async function connectLate() {
     const harness = await createRecordingHarness();
