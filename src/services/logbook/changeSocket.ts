@@ -19,6 +19,8 @@ export function watchChangeSocket(
     function closeSocket(): void {
       clearTimeout(readyTimer);
       signal.removeEventListener('abort', endWatch);
+      // Android ignores `close` during the handshake, and the socket then opens.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();
