@@ -45,6 +45,12 @@ const ICON_BARREL = {
   message: 'Import one icon from lucide-react-native/icons/NAME; the root has 2,500 modules.',
 };
 
+const STATUS_BAR = {
+  name: 'react-native',
+  importNames: ['StatusBar'],
+  message: 'iOS ignores StatusBar in a native stack; use the screen options in RootNavigator.',
+};
+
 const METHODS_MISSING_IN_HERMES = ['toSorted', 'toReversed', 'toSpliced'];
 const GLOBALS_MISSING_IN_HERMES = ['structuredClone', 'crypto', 'Buffer', 'document', 'window'];
 const INTL_MEMBERS_MISSING_IN_HERMES = [
@@ -102,7 +108,10 @@ module.exports = [
           ],
         },
       ],
-      'no-restricted-imports': ['error', { paths: [...NATIVE_ONLY_LIBRARIES, ICON_BARREL] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...NATIVE_ONLY_LIBRARIES, ICON_BARREL, STATUS_BAR] },
+      ],
       'no-restricted-globals': ['error', ...GLOBALS_MISSING_IN_HERMES],
       'no-restricted-properties': [
         'error',

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useToast } from '../../components';
@@ -23,7 +22,6 @@ export function LiveScreen(): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { isLandscape } = useDisplay();
   const { layouts } = useStores();
   const page = useStore(layouts, state => state.lastPage);
@@ -51,7 +49,6 @@ export function LiveScreen(): ReactElement {
   const indicator = <PageIndicator selectedPage={page} onSelectPage={showPage} />;
   return (
     <View style={[styles.screen, safeArea]}>
-      {isFocused && <StatusBar hidden />}
       <View style={[styles.top, { paddingHorizontal: gutter }]}>
         <LiveHeader page={page} setSheet={setSheet}>
           {isLandscape && indicator}
