@@ -19,6 +19,8 @@ const DEFAULT_SPLIT_STEP: Goal = { type: 'distance', value: 500 };
 export interface LiveStore extends StoreApi<LiveState> {
   /** Applies `exercise` to the next workout, if the monitor's workout is that exercise. */
   armExercise(exercise: Exercise): void;
+  /** While true, a workout can start and be recorded with the phone locked. */
+  setAwaitingWorkout(isAwaiting: boolean): void;
   /** Ends the workout here and on the monitor. Resolves to its id, or null if none was saved. */
   endWorkout(): Promise<string | null>;
   /** Sets the step of `splits` in a continuous workout. */
@@ -97,6 +99,7 @@ export async function createLiveStore(
   return {
     ...store,
     armExercise: recorder.armExercise,
+    setAwaitingWorkout: backgroundActivity.setAwaitingWorkout,
     endWorkout: () => recorder.endWorkout(connection.terminateWorkout()),
     setSplitStep: step => {
       splitStep = step;

@@ -12,14 +12,18 @@ export function useLiveSession(): void {
   const { intervalStep } = useLayouts();
 
   // After the inactivity disconnect the phone may sleep as well.
-  const shouldStayAwake = isFocused && status !== 'disconnected';
+  const isSessionActive = isFocused && status !== 'disconnected';
   useEffect(() => {
-    if (!shouldStayAwake) {
+    if (!isSessionActive) {
       return undefined;
     }
     services.keepAwake.activate();
-    return () => services.keepAwake.deactivate();
-  }, [services, shouldStayAwake]);
+    live.setAwaitingWorkout(true);
+    return () => {
+      services.keepAwake.deactivate();
+      live.setAwaitingWorkout(false);
+    };
+  }, [services, live, isSessionActive]);
 
   const isConnected = status === 'connected';
   useEffect(() => {

@@ -3,11 +3,12 @@ import type { LiveState } from './LiveState';
 
 export interface BackgroundActivity {
   update(state: LiveState): void;
+  setAwaitingWorkout(isAwaiting: boolean): void;
   stop(): void;
 }
 
 /**
- * Runs the background service from the start of a workout until it is stored. A started exercise
+ * Runs the background service until a workout is stored. A started exercise or an awaited workout
  * counts from before its first stroke, because Android starts no service once the phone is locked.
  */
 export function createBackgroundActivity(
@@ -15,6 +16,8 @@ export function createBackgroundActivity(
   getNotice: () => BackgroundNotice,
 ): BackgroundActivity {
   let isRunning = false;
+  let hasWorkout = false;
+  let isAwaitingWorkout = false;
 
   function setRunning(shouldRun: boolean): void {
     if (shouldRun !== isRunning) {
@@ -26,7 +29,14 @@ export function createBackgroundActivity(
   }
 
   return {
-    update: ({ workoutId, exercise }) => setRunning(workoutId !== null || exercise !== null),
+    update: ({ workoutId, exercise }) => {
+      hasWorkout = workoutId !== null || exercise !== null;
+      setRunning(hasWorkout || isAwaitingWorkout);
+    },
+    setAwaitingWorkout: isAwaiting => {
+      isAwaitingWorkout = isAwaiting;
+      setRunning(hasWorkout || isAwaitingWorkout);
+    },
     stop: () => setRunning(false),
   };
 }

@@ -85,6 +85,28 @@ describe('status', () => {
 
     expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
   });
+
+  test('the background service runs before the first stroke', async () => {
+    const { services } = await renderLive({ phase: 'idle', workoutId: null });
+
+    expect(services.backgroundService.start).toHaveBeenCalledTimes(1);
+  });
+
+  test('the background service stops when Live is closed without a workout', async () => {
+    const { services } = await renderLive({ phase: 'idle', workoutId: null });
+
+    await pressControl('button', 'Close');
+
+    expect(services.backgroundService.stop).toHaveBeenCalledTimes(1);
+  });
+
+  test('the background service outlasts the wait for a workout that has started', async () => {
+    const { services, stores } = await renderLive();
+
+    await act(() => stores.live.setAwaitingWorkout(false));
+
+    expect(services.backgroundService.stop).not.toHaveBeenCalled();
+  });
 });
 
 describe('leaving', () => {
