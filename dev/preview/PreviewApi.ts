@@ -3,6 +3,7 @@ import type { WorkoutDetail } from '../../src/domain/workout';
 import type { SoundName } from '../../src/services/platform/feedback';
 import type { PreviewSimulator } from './simulator/createPreviewSimulator';
 import type { ScaledClock } from './standIns/scaledClock';
+import type { TouchArea } from './touchArea';
 
 /** What the app has asked of the device. */
 export interface DeviceLog {
@@ -24,6 +25,8 @@ export interface PreviewApi {
   storeWorkouts(details: WorkoutDetail[]): Promise<void>;
   loadSampleHistory(workoutCount: number, seed?: number): Promise<void>;
   clearHistory(): Promise<void>;
+  setFontScale(scale: number): void;
+  measureTouchArea(control: Element): TouchArea;
 }
 
 declare global {

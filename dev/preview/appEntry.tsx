@@ -10,9 +10,11 @@ import { createPreviewSimulator } from './simulator/createPreviewSimulator';
 import { browserAuth } from './standIns/browserAuth';
 import { createBrowserDevice, createLocalStore } from './standIns/browserDevice';
 import { createBrowserFileAccess } from './standIns/browserFileAccess';
+import { createFontScaleSetter } from './standIns/fontScale';
 import { createScaledClock } from './standIns/scaledClock';
 import { ScrollPager } from './standIns/ScrollPager';
 import { createWorkerDatabase } from './standIns/workerDatabase';
+import { measureTouchArea } from './touchArea';
 
 const clock = createScaledClock();
 const simulator = createPreviewSimulator(clock);
@@ -55,6 +57,8 @@ window.preview = {
   loadSampleHistory: (workoutCount, seed = 1) =>
     storeWorkouts(generateSampleHistory({ workoutCount, seed, clock })),
   clearHistory: () => database.executeBatch([{ sql: 'DELETE FROM workouts' }]),
+  setFontScale: createFontScaleSetter(),
+  measureTouchArea,
 };
 
 createRoot(document.getElementById('root')!).render(<App services={services} />);

@@ -3,11 +3,8 @@ import type { TFunction } from 'i18next';
 import type { ThemeName } from '../../src/domain/settings';
 import { createI18n } from '../../src/i18n/createI18n';
 import { AppDriver } from './AppDriver';
-import { findAccessibilityViolations, findClippedText } from './screenChecks';
-import { applyViewport, VIEWPORT_NAMES, type ViewportName } from './viewports';
-
-/** Layout takes several passes after a resize, and sheets and toasts animate. */
-const SETTLE_TIME_MS = 400;
+import { findAccessibilityViolations, findLayoutProblems } from './screenChecks';
+import { applyViewport, VIEWPORT_NAMES, waitForStableLayout, type ViewportName } from './viewports';
 
 export interface AppOptions {
   theme: ThemeName;
@@ -50,13 +47,14 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     provide(async name => {
       for (const viewportName of viewportNames) {
         await applyViewport(page, viewportName);
-        await page.waitForTimeout(SETTLE_TIME_MS);
+        await waitForStableLayout(page);
         if (screenshotDirectory) {
           await page.screenshot({ path: `${screenshotDirectory}/${viewportName}/${name}.png` });
         }
-        expect.soft(await findClippedText(page), `${name} on ${viewportName}`).toEqual([]);
+        expect.soft(await findLayoutProblems(page), `${name} on ${viewportName}`).toEqual([]);
       }
       await applyViewport(page, 'phone');
+      await waitForStableLayout(page);
       expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
     }),
 });

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { sizes } from '../../src/theme/tokens';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -20,7 +21,7 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
  * Returns each visible text that is cut off or runs out of an ancestor's box. The search along an
  * axis ends at the first ancestor that scrolls along it.
  */
-export function findClippedText(page: Page): Promise<string[]> {
+function findClippedText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     /** Leaves out spaces, which hang over the edge at the end of a wrapped line. */
     function measureWords(node: Node): Pick<DOMRect, 'left' | 'right' | 'top' | 'bottom'> {
@@ -75,4 +76,52 @@ export function findClippedText(page: Page): Promise<string[]> {
     }
     return problems;
   });
+}
+
+/** Returns each visible word or number that wraps in its middle. */
+function findBrokenWords(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const wordPattern = /\d[\d.,:]*\d|[\p{L}\p{M}]{2,}/gu;
+    const scriptsWithoutSpaces = /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Thai}]/u;
+    const problems: string[] = [];
+    const range = document.createRange();
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode;
+      if (!node.parentElement?.checkVisibility() || scriptsWithoutSpaces.test(node.textContent!)) {
+        continue;
+      }
+      for (const { 0: word, index } of node.textContent!.matchAll(wordPattern)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const rects = [...range.getClientRects()].filter(rect => rect.width > 0);
+        if (rects.some(rect => rect.top - rects[0].top > rect.height / 2)) {
+          problems.push(`"${word}" is broken across lines`);
+        }
+      }
+    }
+    return problems;
+  });
+}
+
+/** Returns each visible control whose touch area is narrower or lower than the minimum. */
+function findSmallControls(page: Page): Promise<string[]> {
+  return page.evaluate(minSize => {
+    const roles = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
+    const selector = ['input', 'textarea', ...roles.map(role => `[role="${role}"]`)].join();
+    return [...document.querySelectorAll(selector)]
+      .filter(control => control.checkVisibility())
+      .flatMap(control => {
+        const area = window.preview.measureTouchArea(control);
+        const [width, height] = [Math.round(area.width), Math.round(area.height)];
+        return Math.min(width, height) < minSize
+          ? [`"${control.ariaLabel ?? control.textContent}" has a touch area of ${width} x ${height}`]
+          : [];
+      });
+  }, sizes.touchTarget);
+}
+
+export async function findLayoutProblems(page: Page): Promise<string[]> {
+  const checks = [findClippedText, findBrokenWords, findSmallControls];
+  return (await Promise.all(checks.map(check => check(page)))).flat();
 }
