@@ -87,7 +87,9 @@ class MailboxHandler(BaseHTTPRequestHandler):
     def do_GET(self) -> None:
         url = urlsplit(self.path)
         recipients = parse_qs(url.query).get("to")
-        mails = [m for m in self.server.sink.mails[::-1] if not recipients or m.to in recipients]
+        mails = [
+            mail for mail in self.server.sink.mails[::-1] if not recipients or mail.to in recipients
+        ]
         if url.path == "/messages":
             self.send_body("application/json", json.dumps([asdict(mail) for mail in mails]))
         else:

@@ -27,7 +27,8 @@ def build_authorization_path(**overrides):
         "code_challenge": create_s256_code_challenge(CODE_VERIFIER),
         "code_challenge_method": "S256",
     } | overrides
-    return "/oauth/authorize?" + urlencode({k: v for k, v in parameters.items() if v is not None})
+    query = {name: value for name, value in parameters.items() if value is not None}
+    return f"/oauth/authorize?{urlencode(query)}"
 
 
 def get_redirect_parameters(response):

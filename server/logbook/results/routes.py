@@ -21,13 +21,13 @@ from logbook.results.workout import ResultUpload
 from logbook.schemas import ErrorResponse
 
 MAX_CURSOR = 2**53 - 1
-ERROR: dict[str, Any] = {"model": ErrorResponse}
+ERROR_RESPONSE: dict[str, Any] = {"model": ErrorResponse}
 
 router = APIRouter(
     prefix="/results",
     tags=["results"],
     route_class=FastJsonRoute,
-    responses={401: ERROR, 422: ERROR},
+    responses={401: ERROR_RESPONSE, 422: ERROR_RESPONSE},
 )
 
 ResultId = Annotated[UUID, Path(alias="id")]
@@ -42,7 +42,9 @@ def find_results(
     return ResultMatches(results=[service.build_summary(result) for result in matches])
 
 
-@router.post("", status_code=201, responses={409: {"model": DuplicateResultResponse}, 413: ERROR})
+@router.post(
+    "", status_code=201, responses={409: {"model": DuplicateResultResponse}, 413: ERROR_RESPONSE}
+)
 def create_result(
     upload: ResultUpload, session: DatabaseSession, account_id: BearerAccountId
 ) -> ResultSummary:
@@ -62,7 +64,7 @@ def list_changes(
     return service.list_changes(session, account_id=account_id, after=after, limit=limit)
 
 
-@router.get("/{id}", responses={404: ERROR})
+@router.get("/{id}", responses={404: ERROR_RESPONSE})
 def get_result(
     result_id: ResultId, session: DatabaseSession, account_id: BearerAccountId
 ) -> ResultDetail:
@@ -70,7 +72,7 @@ def get_result(
     return samples.load_detail(session, account_id=account_id, result_id=result_id)
 
 
-@router.put("/{id}", responses={404: ERROR, 413: ERROR})
+@router.put("/{id}", responses={404: ERROR_RESPONSE, 413: ERROR_RESPONSE})
 def update_result(
     result_id: ResultId, upload: ResultUpload, session: DatabaseSession, account_id: BearerAccountId
 ) -> ResultSummary:
@@ -84,7 +86,9 @@ def update_result(
     return service.build_summary(result)
 
 
-@router.post("/{id}/strokes", responses={404: ERROR, 409: ERROR, 413: ERROR})
+@router.post(
+    "/{id}/strokes", responses={404: ERROR_RESPONSE, 409: ERROR_RESPONSE, 413: ERROR_RESPONSE}
+)
 def upload_strokes(
     result_id: ResultId,
     upload: StrokesUpload,

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta, timezone
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -33,11 +34,15 @@ def build_summary(result: Result) -> ResultSummary:
     )
 
 
+def serialise_splits(upload: ResultUpload) -> list[dict[str, Any]]:
+    return [split.model_dump(by_alias=False) for split in upload.splits]
+
+
 def copy_upload(upload: ResultUpload, result: Result) -> None:
     for name, value in upload.workout.model_dump(by_alias=False, exclude={"id"}).items():
         setattr(result, name, value)
     result.local_date = get_local_start(upload.workout).date()
-    result.splits = [split.model_dump(by_alias=False) for split in upload.splits]
+    result.splits = serialise_splits(upload)
 
 
 def get_result(
@@ -120,16 +125,16 @@ def update_result(
     if upload.workout.id != result.workout_id:
         raise InvalidRequestError(f"workout.id must be {result.workout_id} for result {result.id}")
     if upload.workout.updated_at > result.updated_at or (
-        upload.workout.updated_at == result.updated_at and differs_from(upload, result)
+        upload.workout.updated_at == result.updated_at and has_changes(upload, result)
     ):
         copy_upload(upload, result)
         result.change_number = record_change(session, locked_account=account)
     return result
 
 
-def differs_from(upload: ResultUpload, result: Result) -> bool:
-    splits = [split.model_dump(by_alias=False) for split in upload.splits]
-    return upload.workout != build_summary(result).workout or splits != result.splits
+def has_changes(upload: ResultUpload, result: Result) -> bool:
+    stored_workout = build_summary(result).workout
+    return upload.workout != stored_workout or serialise_splits(upload) != result.splits
 
 
 def delete_result(session: Session, *, account_id: int, result_id: UUID) -> None:
