@@ -12,7 +12,7 @@ import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { SignInButton } from './SignInButton';
 import { useLogbookAction, useLogbookState } from './useLogbook';
-import { useSyncObstacle, type StatusDisplay } from './useSyncObstacle';
+import { useSyncProblem, type StatusDisplay } from './useSyncProblem';
 
 interface StatusHeroProps {
   account: LogbookAccount;
@@ -46,7 +46,7 @@ export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
     statusName === 'automatic' &&
     account.restoreStatus === 'idle' &&
     counts.local + account.invalidResultCount === 0;
-  const { icon, tone, title, message }: StatusDisplay = useSyncObstacle() ?? {
+  const { icon, tone, title, message }: StatusDisplay = useSyncProblem() ?? {
     ...STATUS_STYLES[statusName],
     title: isUpToDate ? t('logbook.status.upToDate') : t(`logbook.status.${statusName}`),
     message: t(`logbook.status.${statusName}Hint`),

@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import { SignInButton } from './SignInButton';
 import { SYNC_STATE_DISPLAYS } from './syncStateDisplay';
 import { useLogbookAction, useLogbookState } from './useLogbook';
-import { useSyncObstacle } from './useSyncObstacle';
+import { useSyncProblem } from './useSyncProblem';
 
 interface SyncCardProps {
   workout: Workout;
@@ -22,7 +22,7 @@ export function SyncCard({ workout: { id, syncState } }: SyncCardProps): ReactEl
   const navigation = useNavigation();
   const { identity, isSignInExpired, upload } = useLogbookState();
   const runAction = useLogbookAction();
-  const obstacle = useSyncObstacle();
+  const problem = useSyncProblem();
   const { data: failure } = useDatabaseQuery(['syncFailure', id], database =>
     getSyncFailure(database, id),
   );
@@ -46,8 +46,8 @@ export function SyncCard({ workout: { id, syncState } }: SyncCardProps): ReactEl
     );
   }
 
-  const obstacleTitle = needsAttention || isSignInExpired ? obstacle?.title : undefined;
-  const reason = failure?.reason === 'rejected' ? t('logbook.rejected') : obstacleTitle;
+  const problemTitle = needsAttention || isSignInExpired ? problem?.title : undefined;
+  const reason = failure?.reason === 'rejected' ? t('logbook.rejected') : problemTitle;
   return (
     <Card aria-label={t('logbook.title')} style={styles.card}>
       <ListRow leading={tile} title={title} subtitle={reason ?? identity.email} />

@@ -15,7 +15,7 @@ export interface StatusDisplay {
 }
 
 /** Describes what keeps the signed-in app from syncing, or returns null if nothing does. */
-export function useSyncObstacle(): StatusDisplay | null {
+export function useSyncProblem(): StatusDisplay | null {
   const { t } = useTranslation();
   const { formatInstant } = useFormat();
   const { isSignInExpired, isOnline, upload, download } = useLogbookState();
