@@ -92,6 +92,7 @@ export async function createLogbookStore(
   }));
   let engine: SyncEngine | null = null;
   let signInAttemptId = 0;
+  let lastAccountChange: Promise<unknown> = Promise.resolve();
 
   function startEngine(identity: AccountIdentity, credentials: Credentials | null): void {
     store.setState({ ...SIGNED_OUT_STATE, identity });
@@ -111,7 +112,7 @@ export async function createLogbookStore(
   }
 
   /** Stops the engine around `change`, and resumes with whichever account is stored afterwards. */
-  async function changeAccount(change: () => Promise<void>): Promise<void> {
+  async function applyAccountChange(change: () => Promise<void>): Promise<void> {
     stopEngine();
     try {
       await change();
@@ -125,10 +126,18 @@ export async function createLogbookStore(
     }
   }
 
+  /** Serialises the changes, so that a sign-out cannot overtake the sign-in that it follows. */
+  function changeAccount(change: () => Promise<void>): Promise<void> {
+    const applied = lastAccountChange.then(() => applyAccountChange(change));
+    lastAccountChange = Promise.allSettled([applied]);
+    return applied;
+  }
+
   async function storeAuthorization({ identity, credentials }: Authorization): Promise<void> {
     const previous = store.getState().identity;
     await writeCredentials(secretStore, credentials);
-    await (previous && isSameAccount(previous, identity)
+    // A server whose database was rebuilt or restored can give a user id to another account.
+    await (previous?.email === identity.email && isSameAccount(previous, identity)
       ? releaseEntriesAfterSignIn(database)
       : linkAccount(database, identity, settings.getState().autoSync));
   }
@@ -160,9 +169,9 @@ export async function createLogbookStore(
   }
 
   async function signOut(): Promise<void> {
-    const { identity } = store.getState();
     cancelSignIn();
     await changeAccount(async () => {
+      const { identity } = store.getState();
       const credentials = identity && (await readCredentials(secretStore, identity));
       await unlinkAccount(database);
       await removeCredentials(secretStore);

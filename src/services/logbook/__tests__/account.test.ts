@@ -7,6 +7,7 @@ import {
 } from '../../../../test/logbookHarness';
 import { getLogbookAccount } from '../../../db/logbookAccount';
 import { getWorkout } from '../../../db/workouts';
+import { waitFor } from '../../platform/Clock';
 import { computeCodeChallenge } from '../authorization';
 import { CREDENTIALS_KEY } from '../credentials';
 
@@ -98,6 +99,18 @@ describe('signing in', () => {
     expect(app.logbook.getState().identity).toBeNull();
     expect(await readStoredCredentials()).toBeNull();
   });
+
+  it('is undone if the address changes while the tokens are being stored', async () => {
+    const { secretStore } = app.services;
+    const { setItem } = secretStore;
+    secretStore.setItem = (key, value) => waitFor(app.clock, 1000).then(() => setItem(key, value));
+    void app.logbook.signIn();
+    await app.clock.advance(500);
+    void app.logbook.setServerUrl(OTHER_SERVER_URL);
+    await app.clock.advance(10_000);
+
+    expect(app.logbook.getState()).toMatchObject({ serverUrl: OTHER_SERVER_URL, identity: null });
+  });
 });
 
 describe('earlier workouts', () => {
@@ -132,10 +145,15 @@ describe('with a synced workout', () => {
     await app.storeWorkouts(detail);
   });
 
-  it('signing out revokes and removes the tokens', async () => {
+  it('signing out revokes the tokens', async () => {
     await app.runAction(app.logbook.signOut());
 
     expect(app.server.countRequests('revokeToken')).toBe(1);
+  });
+
+  it('signing out removes the tokens', async () => {
+    await app.runAction(app.logbook.signOut());
+
     expect(await readStoredCredentials()).toBeNull();
   });
 
@@ -173,6 +191,14 @@ describe('with a synced workout', () => {
 
     expect(await getStoredWorkout()).toMatchObject(UNLINKED);
     expect(app.server.getResults().listDetails()).toEqual([]);
+  });
+
+  it('another account with the same id, on a rebuilt server, takes over no remote id', async () => {
+    app.server.client.getProfile = async () => ({ id: 1, email: 'other@example.org' });
+    app.server.getResults().deleteResult((await getStoredWorkout())!.remoteId!);
+    await signIn();
+
+    expect(await getStoredWorkout()).toMatchObject(UNLINKED);
   });
 
   it('changing the address signs out without contacting the new one', async () => {
