@@ -22,7 +22,7 @@ export interface FakeSwitches {
   isUnauthorized: boolean;
   /** Every lookup returns this result of another UUID. */
   matchingRecord: ResultDetail | null;
-  /** Decides the fate of each request. */
+  /** Returns the fault to inject into each request. */
   getFault(method: ApiMethod): Fault | null;
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { getLocalDate } from '../src/domain/localTime';
 import type { Sample, WorkoutDetail } from '../src/domain/workout';
 import {
@@ -68,7 +69,8 @@ export function createFakeResults(): FakeResults {
 
   function updateResult(id: string, { workout, splits }: ResultUpload): ResultSummary {
     const result = getResult(id);
-    return workout.updatedAt > result.workout.updatedAt
+    const isChanged = !isDeepStrictEqual([workout, splits], [result.workout, result.splits]);
+    return isChanged && workout.updatedAt >= result.workout.updatedAt
       ? storeResult({ ...result, workout, splits })
       : buildSummary(result);
   }

@@ -1,3 +1,4 @@
+import { CLEAR_DOWNLOAD_QUEUE } from './downloadQueue';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { buildSetQueuedStates, IS_LOCAL_WORKOUT } from './syncQueue';
 
@@ -38,6 +39,7 @@ interface AccountRow {
 const UNLINK_STATEMENTS: SqlStatement[] = [
   { sql: 'DELETE FROM logbook_account' },
   { sql: 'DELETE FROM sync_queue' },
+  CLEAR_DOWNLOAD_QUEUE,
   { sql: "UPDATE workouts SET sync_state = 'local', remote_id = NULL WHERE kind <> 'demo'" },
 ];
 
@@ -98,6 +100,7 @@ export function buildCloseUploadQuestion(): SqlStatement {
 export function beginRestore(database: SqlDatabase): Promise<void> {
   return database.executeBatch([
     { sql: 'DELETE FROM deleted_workouts' },
+    CLEAR_DOWNLOAD_QUEUE,
     {
       sql: `UPDATE logbook_account SET change_cursor = 0, restore_status = 'running',
         restore_total_count = NULL, invalid_result_count = 0`,
@@ -121,10 +124,16 @@ export function setRestoreTotalCount(database: SqlDatabase, totalCount: number):
   ]);
 }
 
+export function buildAddInvalidResults(resultCount: number): SqlStatement {
+  return {
+    sql: 'UPDATE logbook_account SET invalid_result_count = invalid_result_count + ?',
+    params: [resultCount],
+  };
+}
+
 interface ProcessedPage {
   previousCursor: number;
   cursor: number;
-  hasMore: boolean;
   invalidResultCount: number;
 }
 
@@ -133,10 +142,19 @@ export function advanceChangeCursor(database: SqlDatabase, page: ProcessedPage):
   return database.executeBatch([
     {
       sql: `UPDATE logbook_account SET change_cursor = ?,
-        restore_status = iif(?, restore_status, 'idle'),
-        invalid_result_count = invalid_result_count + ?
-        WHERE change_cursor = ?`,
-      params: [page.cursor, Number(page.hasMore), page.invalidResultCount, page.previousCursor],
+        invalid_result_count = invalid_result_count + ? WHERE change_cursor = ?`,
+      params: [page.cursor, page.invalidResultCount, page.previousCursor],
+    },
+  ]);
+}
+
+/** Has no effect while a download is queued, or if another restore has reset the cursor. */
+export function finishRestore(database: SqlDatabase, finalCursor: number): Promise<void> {
+  return database.executeBatch([
+    {
+      sql: `UPDATE logbook_account SET restore_status = 'idle'
+        WHERE change_cursor = ? AND NOT EXISTS (SELECT 1 FROM download_queue)`,
+      params: [finalCursor],
     },
   ]);
 }

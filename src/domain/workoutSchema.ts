@@ -43,7 +43,8 @@ function createTextSchema(maxLength: number): z.ZodString {
 }
 
 export const workoutDataSchema: z.ZodType<WorkoutData> = z.object({
-  id: z.guid(),
+  // The server returns a UUID in lower case, and ids are compared as text.
+  id: z.guid().lowercase(),
   startedAt: instant,
   timeZone: createTextSchema(MAX_SHORT_TEXT_LENGTH),
   utcOffsetMinutes: z.int().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),

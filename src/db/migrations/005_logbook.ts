@@ -35,6 +35,10 @@ export const logbookMigration: string[] = [
   ) STRICT`,
   'CREATE INDEX sync_queue_by_priority ON sync_queue (attempt_count, entry_id DESC)',
   "CREATE INDEX workouts_by_sync_state ON workouts (sync_state) WHERE state <> 'recording'",
+  `CREATE TABLE download_queue (
+    remote_id TEXT PRIMARY KEY,
+    attempt_count INTEGER NOT NULL DEFAULT 1
+  ) STRICT, WITHOUT ROWID`,
   `CREATE TABLE deleted_workouts (
     workout_id TEXT PRIMARY KEY,
     remote_id TEXT

@@ -7,7 +7,8 @@ import type { Credentials } from './credentials';
 import { downloadChanges } from './downloadChanges';
 import { createRetryingTask, type RetryingTask, type TaskStatus } from './retryingTask';
 import { createSession } from './session';
-import { uploadDueEntries, type TransferContext } from './uploadQueue';
+import type { TransferContext } from './TransferContext';
+import { uploadDueEntries } from './uploadQueue';
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const RECONNECT_DELAYS_MS = [1000, 5000, ...RETRY_DELAYS_MS];

@@ -1,4 +1,3 @@
-import type { SqlDatabase } from '../../db/SqlDatabase';
 import {
   completeEntry,
   failEntriesForExpiredSignIn,
@@ -9,16 +8,9 @@ import {
 } from '../../db/syncQueue';
 import { getWorkoutDetail } from '../../db/workoutDetails';
 import { isApiError } from './ApiClient';
-import type { Session } from './session';
+import { downloadResult } from './downloadResult';
+import type { TransferContext } from './TransferContext';
 import { isUploadable, uploadWorkout } from './uploadWorkout';
-
-export interface TransferContext {
-  database: SqlDatabase;
-  session: Session;
-  isOnline(): boolean;
-  /** Called after each workout that was transferred. */
-  onProgress(): void;
-}
 
 async function uploadEntry(context: TransferContext, entry: QueueEntry): Promise<void> {
   const { database, session } = context;
@@ -28,7 +20,12 @@ async function uploadEntry(context: TransferContext, entry: QueueEntry): Promise
     return;
   }
   try {
-    await completeEntry(database, entry, await uploadWorkout(session, detail, entry.isRecheck));
+    const { needsDownload, ...link } = await uploadWorkout(session, detail, entry.isRecheck);
+    if (needsDownload) {
+      // The change cursor may have passed this result already.
+      await downloadResult(database, session, link.remoteId);
+    }
+    await completeEntry(database, entry, link);
     context.onProgress();
   } catch (error) {
     if (isApiError(error, 'rejected')) {
@@ -40,7 +37,7 @@ async function uploadEntry(context: TransferContext, entry: QueueEntry): Promise
   }
 }
 
-/** Uploads the due entries one by one, and rejects at the first failure that a retry can cure. */
+/** Uploads the due entries one by one, and rejects at the first failure that is retryable. */
 export async function uploadDueEntries(context: TransferContext): Promise<void> {
   const { database, session } = context;
   for (let entry = await getNextEntry(database); entry; entry = await getNextEntry(database)) {

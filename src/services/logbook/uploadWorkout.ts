@@ -1,12 +1,18 @@
 import type { RemoteLink } from '../../db/syncQueue';
 import { getLocalDate } from '../../domain/localTime';
 import type { WorkoutDetail } from '../../domain/workout';
+import { hasMoreData } from '../../domain/workoutVersions';
 import { ApiError, type ResultUpload } from './ApiClient';
 import { hasOutdatedSamples, isSamePiece } from './resultMatching';
 import type { Session } from './session';
 
 /** About 400 kB, which a slow mobile link sends within the timeout. */
 export const SAMPLES_PER_REQUEST = 2000;
+
+export interface UploadOutcome extends RemoteLink {
+  /** The logbook's version is later or has more data, so it was left unchanged. */
+  needsDownload: boolean;
+}
 
 export type UploadableDetail = WorkoutDetail & ResultUpload;
 
@@ -45,7 +51,7 @@ export async function uploadWorkout(
   session: Session,
   detail: UploadableDetail,
   isRecheck: boolean,
-): Promise<RemoteLink> {
+): Promise<UploadOutcome> {
   const upload: ResultUpload = { workout: detail.workout, splits: detail.splits };
   const { workout } = upload;
   const matches = await session.sendRequest((client, token) =>
@@ -59,13 +65,23 @@ export async function uploadWorkout(
   const ownMatch = matches.find(match => match.workout.id === workout.id);
   const otherMatch = matches.find(match => isSamePiece(match.workout, workout));
   if (!ownMatch && otherMatch) {
-    return { syncState: 'duplicate', remoteId: otherMatch.id };
+    return { syncState: 'duplicate', remoteId: otherMatch.id, needsDownload: false };
   }
 
   const result =
     ownMatch ?? (await session.sendRequest((client, token) => client.createResult(token, upload)));
-  const needsUpdate = result.workout.updatedAt < workout.updatedAt;
-  const needsSamples = hasOutdatedSamples(result, workout.updatedAt, detail.samples.length);
+  const sampleCount = detail.samples.length;
+  if (
+    result.workout.updatedAt > workout.updatedAt ||
+    hasMoreData(result, { workout, sampleCount })
+  ) {
+    return { syncState: 'synced', remoteId: result.id, needsDownload: true };
+  }
+
+  // Two imports of one file have the same `updatedAt`, but can differ in date or machine type.
+  const needsUpdate =
+    result.workout.updatedAt < workout.updatedAt || !isSamePiece(result.workout, workout);
+  const needsSamples = hasOutdatedSamples(result, workout.updatedAt, sampleCount);
   if (needsUpdate) {
     await session.sendRequest((client, token) => client.updateResult(token, result.id, upload));
   }
@@ -73,5 +89,6 @@ export async function uploadWorkout(
     await uploadSamples(session, result.id, detail);
   }
   const wasComplete = ownMatch !== undefined && !needsUpdate && !needsSamples;
-  return { syncState: isRecheck && wasComplete ? 'duplicate' : 'synced', remoteId: result.id };
+  const syncState = isRecheck && wasComplete ? 'duplicate' : 'synced';
+  return { syncState, remoteId: result.id, needsDownload: false };
 }

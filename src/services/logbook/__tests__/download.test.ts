@@ -8,6 +8,7 @@ import {
 import { getLogbookAccount } from '../../../db/logbookAccount';
 import { deleteWorkout } from '../../../db/workouts';
 import type { WorkoutDetail } from '../../../domain/workout';
+import { ApiError } from '../ApiClient';
 
 let app: LogbookHarness;
 const detail = buildDetail();
@@ -36,10 +37,15 @@ describe('a new phone', () => {
     history.forEach(app.server.getResults().storeDetail);
   });
 
-  it('gets every workout back at sign-in, and uploads none of them', async () => {
+  it('gets every workout back at sign-in', async () => {
     await app.runAction(app.logbook.signIn());
 
     expect(await app.listDetails()).toEqual(history);
+  });
+
+  it('uploads none of the downloaded workouts', async () => {
+    await app.runAction(app.logbook.signIn());
+
     expect(app.server.countRequests('findResults')).toBe(0);
   });
 
@@ -89,6 +95,44 @@ describe('a new phone', () => {
 
     expect(await app.listDetails()).toEqual(history);
     expect(await getLogbookAccount(app.database)).toMatchObject({ invalidResultCount: 1 });
+  });
+
+  describe('with one result whose download keeps failing', () => {
+    let isFailing: boolean;
+
+    beforeEach(async () => {
+      isFailing = true;
+      const failingId = app.server.getResults().storeDetail(history[0]);
+      const { getResult } = app.server.client;
+      app.server.client.getResult = (token, id) =>
+        isFailing && id === failingId
+          ? Promise.reject(new ApiError('server'))
+          : getResult(token, id);
+      await app.runAction(app.logbook.signIn());
+      await app.clock.advance(30_000);
+    });
+
+    it('gets the other workouts', async () => {
+      expect(await app.listDetails()).toEqual(history.slice(1));
+    });
+
+    it('does not report the restore as finished', async () => {
+      expect(await getLogbookAccount(app.database)).toMatchObject({ restoreStatus: 'running' });
+    });
+
+    it('gets that result after a restart, once its download succeeds', async () => {
+      isFailing = false;
+      await app.relaunch();
+
+      expect(await app.listDetails()).toEqual(history);
+    });
+
+    it('finishes the restore once its download succeeds', async () => {
+      isFailing = false;
+      await app.clock.advance(600_000);
+
+      expect(await getLogbookAccount(app.database)).toMatchObject({ restoreStatus: 'idle' });
+    });
   });
 
   it('links the same piece under another UUID instead of adding it', async () => {

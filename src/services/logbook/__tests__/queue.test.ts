@@ -189,7 +189,7 @@ describe('a 401', () => {
     expect(await app.getSyncState(detail)).toBe('synced');
   });
 
-  it('leaves the workout pending if the refresh meets a network error', async () => {
+  it('leaves the workout pending if the refresh fails with a network error', async () => {
     app.server.expireAccessTokens();
     app.server.failNextRequest('requestTokens', 'dropReply');
     await app.storeWorkouts(detail);
@@ -205,22 +205,30 @@ describe('a refused refresh', () => {
     await app.storeWorkouts(detail);
   });
 
-  it('fails the workout and asks for a sign-in', async () => {
+  it('fails the workout', async () => {
     expect(await getSyncFailure(app.database, detail.workout.id)).toMatchObject({
       reason: 'signInExpired',
     });
+  });
+
+  it('asks for a sign-in', () => {
     expect(app.logbook.getState().isSignInExpired).toBe(true);
   });
 
-  it('still asks for a sign-in after a restart, and sends nothing', async () => {
-    app.server.requests.length = 0;
+  it('still asks for a sign-in after a restart', async () => {
     await app.relaunch();
 
     expect(app.logbook.getState().isSignInExpired).toBe(true);
+  });
+
+  it('sends nothing after a restart', async () => {
+    app.server.requests.length = 0;
+    await app.relaunch();
+
     expect(app.server.requests).toEqual([]);
   });
 
-  it('is cured by a sign-in, also for workouts that were finished meanwhile', async () => {
+  it('uploads the failed workouts after a sign-in, also those that were finished meanwhile', async () => {
     await app.storeWorkouts(...buildDailyDetails(1));
     app.server.switches.isUnauthorized = false;
     await app.runAction(app.logbook.signIn());
