@@ -1,6 +1,7 @@
 """Archive files are at `<archive_directory>/<account id>/<job id>.zip`."""
 
 import shutil
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID
@@ -29,5 +30,7 @@ def delete_account_files(account_id: int) -> None:
 def delete_files_modified_before(cutoff: datetime) -> None:
     """Selects by age, so that it also deletes a file whose job was never committed."""
     for path in get_settings().archive_directory.glob("[0-9]*/*-*-*-*-*.zip"):
-        if path.stat().st_mtime < cutoff.timestamp():
-            path.unlink(missing_ok=True)
+        # Every worker instance runs the purge at the same minute.
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < cutoff.timestamp():
+                path.unlink()

@@ -1,5 +1,6 @@
 import os
 import time
+from uuid import uuid4
 
 import pytest
 
@@ -44,3 +45,14 @@ def test_archive_file_is_kept_for_24_hours(browser, account, age_hours, is_kept)
     os.utime(path, (modified_at, modified_at))
     purge_expired()
     assert path.exists() == is_kept
+
+
+def test_file_that_another_worker_has_deleted_is_skipped(browser, account):
+    browser.submit_form("/archives/export")
+    directory = get_account_directory(account.id)
+    [expired_path] = directory.iterdir()
+    os.utime(expired_path, (0, 0))
+    # A dangling link is listed, but has no status.
+    (directory / f"{uuid4()}.zip").symlink_to(directory / "deleted")
+    purge_expired()
+    assert not expired_path.exists()
