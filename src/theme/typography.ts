@@ -46,3 +46,17 @@ const SCRIPTS_MISSING_IN_INTER = /[\u0531-\u1c7f\u2e80-\ud7ff\uf900-\ufdff\ufe70
 export function needsSystemFont(text: string): boolean {
   return SCRIPTS_MISSING_IN_INTER.test(text);
 }
+
+/** The spacing letters and vowel signs of the Indic scripts, which are wider than Latin letters. */
+const WIDE_CHARACTER = /[\u0900-\u0dff]/;
+/** White space, hyphens, and the scripts in which a line may end after any character. */
+const WORD_BOUNDARY = /[\s\-\u00ad\u0e00-\u0e7f\u2e80-\ud7ff]/;
+/** Generous average advance of a character, per unit of font size. */
+const CHARACTER_WIDTHS = { regular: 0.56, wide: 0.72 };
+
+/** Text cannot be measured before layout, so this counts characters. The result is in dp. */
+export function estimateLongestWordWidth(text: string, fontSize: number): number {
+  const characterCount = Math.max(...text.split(WORD_BOUNDARY).map(word => word.length));
+  const { regular, wide } = CHARACTER_WIDTHS;
+  return characterCount * fontSize * (WIDE_CHARACTER.test(text) ? wide : regular);
+}

@@ -104,9 +104,23 @@ function findBrokenWords(page: Page): Promise<string[]> {
   });
 }
 
-/** Returns each visible control whose touch area is narrower or lower than the minimum. */
+/**
+ * Returns each visible control whose touch area is below 48 dp. Table columns, the days of a week and
+ * a programme's weeks share a row that a phone cannot give 48 dp each, so they may be narrower.
+ */
 function findSmallControls(page: Page): Promise<string[]> {
   return page.evaluate(minSize => {
+    const minSharedRowWidth = 32;
+    const maxFullWidthRadioCount = 6;
+
+    function isInSharedRow(control: Element): boolean {
+      const radios = control.closest('[role="radiogroup"]')?.querySelectorAll('[role="radio"]');
+      return (
+        control.closest('[role="columnheader"]') !== null ||
+        (radios?.length ?? 0) > maxFullWidthRadioCount
+      );
+    }
+
     const roles = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
     const selector = ['input', 'textarea', ...roles.map(role => `[role="${role}"]`)].join();
     return [...document.querySelectorAll(selector)]
@@ -114,8 +128,10 @@ function findSmallControls(page: Page): Promise<string[]> {
       .flatMap(control => {
         const area = window.preview.measureTouchArea(control);
         const [width, height] = [Math.round(area.width), Math.round(area.height)];
-        return Math.min(width, height) < minSize
-          ? [`"${control.ariaLabel ?? control.textContent}" has a touch area of ${width} x ${height}`]
+        const minWidth = isInSharedRow(control) ? minSharedRowWidth : minSize;
+        const name = control.ariaLabel ?? control.textContent;
+        return width < minWidth || height < minSize
+          ? [`"${name}" has a touch area of ${width} x ${height}`]
           : [];
       });
   }, sizes.touchTarget);

@@ -38,11 +38,13 @@ export function createFontScaleSetter(): (scale: number) => void {
       .map(element => ({ element, multiplier: getMultiplier(element, fontScale) }))
       .filter(({ multiplier }) => multiplier !== 1)
       .map(({ element, multiplier }) => ({ element, style: getScaledStyle(element, multiplier) }))
-      .map(({ element, style }) => element.animate(style, { fill: 'forwards' }));
+      .map(({ element, style }) => element.animate([style], { fill: 'forwards' }));
   }
 
   const observer = new MutationObserver(scaleTexts);
-  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
+  Dimensions.addEventListener('change', () =>
+    Object.assign(Dimensions.get('window'), { fontScale }),
+  );
 
   return scale => {
     if (scale === fontScale) {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { useMinTextWidth } from '../common/useMinTextWidth';
 import { FieldMessage } from './FieldMessage';
 import type { NumberInputProps } from './NumberSheet';
 import { ValueButton } from './ValueButton';
@@ -20,6 +21,7 @@ interface StepperProps extends NumberInputProps {
 export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps): ReactElement {
   const { label, value, min, max, unit, onChange } = inputProps;
   const { t } = useTranslation();
+  const flexBasis = useMinTextWidth(label, 'body') + spacing.xs;
 
   function changeWithinRange(nextValue: number): void {
     onChange(Math.min(Math.max(nextValue, min), max));
@@ -28,27 +30,29 @@ export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps):
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText>{label}</AppText>
           <FieldMessage hint={hint ?? unit} />
         </View>
-        <IconButton
-          icon={Minus}
-          label={t('common.keypad.decrease', { label })}
-          variant="secondary"
-          haptic="light"
-          isDisabled={value <= min}
-          onPress={() => changeWithinRange((Math.ceil(value / step) - 1) * step)}
-        />
-        <ValueButton {...inputProps} isBoxed={false} />
-        <IconButton
-          icon={Plus}
-          label={t('common.keypad.increase', { label })}
-          variant="secondary"
-          haptic="light"
-          isDisabled={value >= max}
-          onPress={() => changeWithinRange((Math.floor(value / step) + 1) * step)}
-        />
+        <View style={styles.controls}>
+          <IconButton
+            icon={Minus}
+            label={t('common.keypad.decrease', { label })}
+            variant="secondary"
+            haptic="light"
+            isDisabled={value <= min}
+            onPress={() => changeWithinRange((Math.ceil(value / step) - 1) * step)}
+          />
+          <ValueButton {...inputProps} isBoxed={false} />
+          <IconButton
+            icon={Plus}
+            label={t('common.keypad.increase', { label })}
+            variant="secondary"
+            haptic="light"
+            isDisabled={value >= max}
+            onPress={() => changeWithinRange((Math.floor(value / step) + 1) * step)}
+          />
+        </View>{' '}
       </View>
       <FieldMessage error={error} style={styles.error} />
     </View>
@@ -57,7 +61,9 @@ export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps):
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 5 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingEnd: spacing.xs },
+  // The controls move under a label whose longest word does not fit beside them.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  text: { flexGrow: 1, flexShrink: 1, paddingEnd: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center' },
   error: { paddingBottom: spacing.xs },
 });

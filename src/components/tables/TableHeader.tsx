@@ -16,6 +16,9 @@ interface TableHeaderProps<Row> {
   onSort(sort: TableSort): void;
 }
 
+/** The first column holds only a row number, so it is the narrowest. */
+const FIRST_COLUMN_HIT_SLOP = spacing.sm;
+
 export function TableHeader<Row>({
   columns,
   sort,
@@ -33,6 +36,7 @@ export function TableHeader<Row>({
             <Touchable
               aria-label={t(`common.table.${isSorted ? sortedKey : 'sortBy'}`, { column: name })}
               haptic="light"
+              hitSlop={columnIndex === 0 ? FIRST_COLUMN_HIT_SLOP : undefined}
               onPress={() => onSort({ columnId: id, isDescending: isSorted && !sort.isDescending })}
               style={[styles.button, columnIndex === 0 && styles.firstButton]}
             >

@@ -114,8 +114,8 @@ export function SignedInContent({
         <ListRow
           role="link"
           icon={UserRound}
-          title={account.email}
-          subtitle={t('logbook.openInBrowserHint')}
+          title={t('logbook.openInBrowserHint')}
+          subtitle={account.email}
           trailing={<Icon icon={ExternalLink} size={18} color="textSecondary" isDirectional />}
           onPress={openWebLogbook}
         />
