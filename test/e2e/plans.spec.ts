@@ -1,12 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { THEMES } from '../../src/theme/themes';
 import { buildDetail, buildSample } from '../builders';
-import { expect, test as baseTest } from './fixtures';
-import { PlansDriver } from './PlansDriver';
-
-const test = baseTest.extend<{ plans: PlansDriver }>({
-  plans: ({ page, t }, provide) => provide(new PlansDriver(page, t)),
-});
+import type { PlansDriver } from './PlansDriver';
+import { expect, test } from './plansFixtures';
 
 function convertHexToRgb(hex: string) {
   const channels = [1, 3, 5].map(index => parseInt(hex.slice(index, index + 2), 16));

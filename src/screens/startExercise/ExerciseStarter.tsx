@@ -2,25 +2,43 @@ import { useNavigation } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, ErrorState, ProgressBar } from '../../components';
 import type { Exercise } from '../../domain/exercise';
+import type { MachineType } from '../../domain/workout';
+import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
+import { usePlanMachineType } from '../exercises/usePlanText';
 import { ExerciseHero } from './ExerciseHero';
 import { useExerciseStart } from './useExerciseStart';
 
 interface ExerciseStarterProps {
   exercise: Exercise;
+  /** The machine on which a ghost's trace was recorded. */
+  ghostMachineType?: MachineType;
 }
 
-export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElement {
+export function ExerciseStarter({
+  exercise,
+  ghostMachineType,
+}: ExerciseStarterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const { stage, progress, openConnect, confirmStart, retry } = useExerciseStart(exercise);
+  const { getMachineName } = useFormat();
+  const machineType = usePlanMachineType();
+  const { stage, progress, openConnect, acceptMachine, confirmStart, retry } = useExerciseStart(
+    exercise,
+    ghostMachineType,
+  );
+
+  const cancelButton = (
+    <Button label={t('common.actions.cancel')} variant="secondary" onPress={navigation.goBack} />
+  );
 
   function renderStage(): ReactElement {
     switch (stage) {
@@ -35,6 +53,21 @@ export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElemen
             <Button label={t('plans.start.connect')} onPress={openConnect} />
           </EmptyState>
         );
+      case 'otherMachine':
+        return (
+          <EmptyState
+            icon={Ghost}
+            tone="warning"
+            title={t('plans.start.otherMachine')}
+            message={t('plans.start.otherMachineMessage', {
+              ghostMachine: getMachineName(ghostMachineType ?? machineType),
+              machine: getMachineName(machineType),
+            })}
+          >
+            <Button label={t('plans.start.raceAnyway')} onPress={acceptMachine} />
+            {cancelButton}
+          </EmptyState>
+        );
       case 'workoutRunning':
         return (
           <EmptyState
@@ -44,11 +77,7 @@ export function ExerciseStarter({ exercise }: ExerciseStarterProps): ReactElemen
             message={t('plans.start.runningMessage')}
           >
             <Button label={t('plans.start.endAndStart')} variant="danger" onPress={confirmStart} />
-            <Button
-              label={t('common.actions.cancel')}
-              variant="secondary"
-              onPress={navigation.goBack}
-            />
+            {cancelButton}
           </EmptyState>
         );
       case 'sending':

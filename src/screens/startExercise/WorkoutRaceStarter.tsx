@@ -23,7 +23,12 @@ export function WorkoutRaceStarter({ workoutId, stretch }: WorkoutRaceStarterPro
     ['workoutRace', workoutId, stretch],
     async database => {
       const detail = await getWorkoutDetail(database, workoutId);
-      return detail && buildWorkoutRace(detail, stretch);
+      return (
+        detail && {
+          exercise: buildWorkoutRace(detail, stretch),
+          machineType: detail.workout.machineType,
+        }
+      );
     },
     // A running workout writes every second, and must not make the trace load again each time.
     { staleTime: 'static', gcTime: 0 },
@@ -31,8 +36,8 @@ export function WorkoutRaceStarter({ workoutId, stretch }: WorkoutRaceStarterPro
   return (
     <QueryState query={raceQuery}>
       {race =>
-        race !== null && findExerciseViolation(race) === null ? (
-          <ExerciseStarter exercise={race} />
+        race !== null && findExerciseViolation(race.exercise) === null ? (
+          <ExerciseStarter exercise={race.exercise} ghostMachineType={race.machineType} />
         ) : (
           <EmptyState
             icon={Ghost}

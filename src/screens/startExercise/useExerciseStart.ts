@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Exercise } from '../../domain/exercise';
+import type { MachineType } from '../../domain/workout';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   MonitorCommandError,
@@ -11,20 +12,29 @@ import {
 import { isActivePhase } from '../../services/monitor/monitorEvents';
 import { useStores } from '../../stores/StoresContext';
 
-export type StartStage = 'notConnected' | 'workoutRunning' | 'sending' | CommandFailure;
+export type StartStage =
+  'notConnected' | 'otherMachine' | 'workoutRunning' | 'sending' | CommandFailure;
 
 export interface ExerciseStart {
   stage: StartStage;
   /** From 0 to 1. */
   progress: number;
   openConnect(): void;
+  /** Continues although the connected machine differs from `expectedMachineType`. */
+  acceptMachine(): void;
   /** Ends the running workout and starts the exercise. */
   confirmStart(): void;
   retry(): void;
 }
 
-/** Programs `exercise` as soon as the monitor is connected and free, and then opens Live. */
-export function useExerciseStart(exercise: Exercise): ExerciseStart {
+/**
+ * Programs `exercise` as soon as the monitor is connected and free, and then opens Live. A machine
+ * other than `expectedMachineType` needs the user's confirmation.
+ */
+export function useExerciseStart(
+  exercise: Exercise,
+  expectedMachineType?: MachineType,
+): ExerciseStart {
   const { connection, live } = useStores();
   const navigation = useNavigation<ScreenProps<'StartExercise'>['navigation']>();
   const isFocused = useIsFocused();
@@ -38,6 +48,10 @@ export function useExerciseStart(exercise: Exercise): ExerciseStart {
   const isMonitorActive = useStore(connection, state => isActivePhase(state.phase));
   const isRecording = useStore(live, state => state.workoutId !== null);
   const isWorkoutRunning = isMonitorActive || isRecording;
+  const machineType = useStore(connection, state => state.machineType);
+  const [isMachineAccepted, setIsMachineAccepted] = useState(expectedMachineType === undefined);
+  const isOtherMachine =
+    !isMachineAccepted && machineType !== null && machineType !== expectedMachineType;
 
   const { mutate, reset, status, error } = useMutation({
     mutationFn: async () => {
@@ -61,7 +75,8 @@ export function useExerciseStart(exercise: Exercise): ExerciseStart {
     }
   }, [connection, openConnect]);
 
-  const isReady = isFocused && isConnected && !isAwaitingStatus && !isWorkoutRunning;
+  const isReady =
+    isFocused && isConnected && !isAwaitingStatus && !isOtherMachine && !isWorkoutRunning;
   useEffect(() => {
     if (isReady && status === 'idle') {
       mutate();
@@ -84,8 +99,18 @@ export function useExerciseStart(exercise: Exercise): ExerciseStart {
     if (!isConnected) {
       return 'notConnected';
     }
+    if (isOtherMachine && !isAwaitingStatus) {
+      return 'otherMachine';
+    }
     return isWorkoutRunning ? 'workoutRunning' : 'sending';
   }
 
-  return { stage: getStage(), progress, openConnect, confirmStart: () => mutate(), retry: reset };
+  return {
+    stage: getStage(),
+    progress,
+    openConnect,
+    acceptMachine: () => setIsMachineAccepted(true),
+    confirmStart: () => mutate(),
+    retry: reset,
+  };
 }
