@@ -40,6 +40,16 @@ test('an interval shows its number, the rest that follows and what remains', asy
   expect(screen.getByLabelText('Interval 2 of 4')).toHaveTextContent(/Then 1:00 rest.*184.*to go/);
 });
 
+test('Essentials shows the time and distance of the interval, as the monitor does', async () => {
+  await renderLive({
+    guidance: buildGuidance(),
+    metrics: { ...EMPTY_METRICS, elapsedTenths: 1930, distanceM: 816 },
+  });
+
+  expect(screen.getByLabelText(/^Interval time,/)).toHaveTextContent(/1:14/);
+  expect(screen.getByLabelText(/^Interval distance,/)).toHaveTextContent(/316/);
+});
+
 test('an interval that was set up on the monitor has no total', async () => {
   await renderLive({ guidance: buildGuidance({ workStepCount: null, nextStep: null }) });
 

@@ -10,7 +10,7 @@ async function openTileEditor(label: string) {
 }
 
 test('choosing a metric changes the tile', async () => {
-  const getTiles = await openTileEditor('Time');
+  const getTiles = await openTileEditor('Interval time');
 
   await pressControl('radio', 'Speed');
 
@@ -18,24 +18,24 @@ test('choosing a metric changes the tile', async () => {
 });
 
 test('choosing a size resizes the tile', async () => {
-  const getTiles = await openTileEditor('Time');
+  const getTiles = await openTileEditor('Interval time');
 
   await pressControl('radio', 'Large');
 
-  expect(getTiles()[3]).toEqual({ metric: 'time', size: 'large' });
+  expect(getTiles()[3]).toEqual({ metric: 'intervalTime', size: 'large' });
 });
 
 test('the editor follows a tile that moves', async () => {
-  const getTiles = await openTileEditor('Time');
+  const getTiles = await openTileEditor('Interval time');
 
   await pressControl('button', 'Move earlier');
   await pressControl('button', 'Move earlier');
 
-  expect(getTiles()[1].metric).toBe('time');
+  expect(getTiles()[1].metric).toBe('intervalTime');
 });
 
 test('Remove removes the last tile of a page', async () => {
-  const getTiles = await openTileEditor('Distance');
+  const getTiles = await openTileEditor('Interval distance');
 
   await pressControl('button', 'Remove');
 

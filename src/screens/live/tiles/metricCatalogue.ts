@@ -18,6 +18,21 @@ const REMAINDER_QUANTITIES = {
   calories: 'energy',
 } as const;
 
+function readTime({ metrics }: LiveState): Reading {
+  return { labelKey: 'common.metrics.time', quantity: 'clock', value: metrics.elapsedTenths };
+}
+
+function readDistance({ metrics }: LiveState): Reading {
+  return { labelKey: 'common.metrics.distance', quantity: 'distance', value: metrics.distanceM };
+}
+
+/** Returns `total` itself in a continuous workout, where `intervalValue` is undefined. */
+function scopeToInterval(total: Reading, labelKey: ParseKeys, intervalValue?: number): Reading {
+  return intervalValue === undefined
+    ? total
+    : { ...total, labelKey, value: total.value === null ? null : intervalValue };
+}
+
 function readRemainder({ metrics: { remainder } }: LiveState): Reading {
   return {
     labelKey: 'live.metrics.remaining',
@@ -72,16 +87,16 @@ export const METRIC_CATALOGUE: Record<MetricId, (state: LiveState) => Reading> =
     quantity: 'energyRate',
     value: metrics.caloriesPerHour,
   }),
-  time: ({ metrics }) => ({
-    labelKey: 'common.metrics.time',
-    quantity: 'clock',
-    value: metrics.elapsedTenths,
-  }),
-  distance: ({ metrics }) => ({
-    labelKey: 'common.metrics.distance',
-    quantity: 'distance',
-    value: metrics.distanceM,
-  }),
+  time: readTime,
+  distance: readDistance,
+  intervalTime: state =>
+    scopeToInterval(readTime(state), 'live.metrics.intervalTime', state.guidance?.stepTimeTenths),
+  intervalDistance: state =>
+    scopeToInterval(
+      readDistance(state),
+      'live.metrics.intervalDistance',
+      state.guidance?.stepDistanceM,
+    ),
   remaining: readRemainder,
   projection: readProjection,
   calories: ({ metrics }) => ({
