@@ -33,9 +33,19 @@ function openSummary(navigation: NavigationContainerRef<ParamListBase>, workoutI
   );
 }
 
+/** The Summary of a reopened workout stays in front, because it offers the way to Live itself. */
+function shouldOpenLive(
+  navigation: NavigationContainerRef<ParamListBase>,
+  workoutId: string,
+): boolean {
+  const route = navigation.getCurrentRoute();
+  const params: { workoutId?: string } = route?.params ?? {};
+  return route?.name === 'Home' || (route?.name === 'Summary' && params.workoutId !== workoutId);
+}
+
 /**
- * Opens Summary for a workout that has finished or was recovered at launch. A workout that starts
- * never navigates, because the athlete may be editing something.
+ * Opens Summary for a workout that has finished or was recovered at launch, and Live for one that
+ * starts on Home or Summary. Any other screen stays in front, because it may hold unsaved input.
  */
 export function useWorkoutNavigation(): void {
   const { live } = useStores();
@@ -57,4 +67,11 @@ export function useWorkoutNavigation(): void {
     }
     live.clearWorkoutNotices();
   }, [endedWorkoutId, live, navigation]);
+
+  const workoutId = useStore(live, state => state.workoutId);
+  useEffect(() => {
+    if (navigation !== undefined && workoutId !== null && shouldOpenLive(navigation, workoutId)) {
+      navigation.navigate('Live', undefined, { pop: true });
+    }
+  }, [navigation, workoutId]);
 }

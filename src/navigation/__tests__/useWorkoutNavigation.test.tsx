@@ -5,6 +5,7 @@ import type { LiveState } from '../../services/recording/LiveState';
 
 const FINISHED = buildDetail({ name: 'Morning row' });
 const FINISH = { finishedWorkoutId: FINISHED.workout.id };
+const SUMMARY = { name: 'Summary', params: { workoutId: FINISHED.workout.id } } as const;
 
 async function publishOnScreen(route: RenderAppOptions['route'], changes: Partial<LiveState>) {
   const { stores } = await renderApp({ route, workouts: [FINISHED] });
@@ -32,7 +33,25 @@ test('a workout that finishes keeps another open screen beneath Summary', async 
   expect(screen.getByRole('heading', { name: 'Heart rate' })).toBeOnTheScreen();
 });
 
-test('a workout that starts leaves the open screen in front', async () => {
+test('a workout that starts on Home opens Live', async () => {
+  await publishOnScreen(undefined, { phase: 'work', workoutId: 'next' });
+
+  expect(await screen.findByRole('tab', { name: 'Essentials' })).toBeOnTheScreen();
+});
+
+test('a workout that starts on the Summary of another opens Live', async () => {
+  await publishOnScreen(SUMMARY, { phase: 'work', workoutId: 'next' });
+
+  expect(await screen.findByRole('tab', { name: 'Essentials' })).toBeOnTheScreen();
+});
+
+test('a reopened workout leaves its own Summary in front', async () => {
+  await publishOnScreen(SUMMARY, { phase: 'work', workoutId: FINISHED.workout.id });
+
+  expect(await screen.findByRole('heading', { name: 'Morning row' })).toBeOnTheScreen();
+});
+
+test('a workout that starts leaves any other screen in front', async () => {
   await publishOnScreen({ name: 'HeartRateSettings' }, { phase: 'work', workoutId: 'next' });
 
   expect(screen.getByRole('heading', { name: 'Heart rate' })).toBeOnTheScreen();
