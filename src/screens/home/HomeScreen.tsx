@@ -5,6 +5,7 @@ import { spacing } from '../../theme';
 import { APP_NAME } from '../../utils/appName';
 import { HomeTiles } from './HomeTiles';
 import { MonitorChip } from './MonitorChip';
+import { SignInExpiredCard } from './SignInExpiredCard';
 import { WeekCard } from './WeekCard';
 import { WorkoutHero } from './WorkoutHero';
 
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
         <MonitorChip />
       </View>
       <WorkoutHero />
+      <SignInExpiredCard />
       <WeekCard />
       <HomeTiles />
     </Screen>

@@ -19,8 +19,10 @@ export function WorkoutHero(): ReactElement {
   const machineType = useStore(connection, state => state.machineType);
   const dragFactor = useStore(connection, state => state.dragFactor);
   const isRecording = useStore(live, state => state.workoutId !== null);
+  const hasLastMonitor = useStore(connection, state => state.lastMonitor !== null);
 
-  const idleHint = isConnected ? 'ready' : 'connect';
+  const connectHint = hasLastMonitor ? 'reconnect' : 'connect';
+  const idleHint = isConnected ? 'ready' : connectHint;
   const hint = t(`home.workoutHints.${isRecording ? 'recording' : idleHint}`);
   const facts = [
     machineType && getMachineName(machineType),

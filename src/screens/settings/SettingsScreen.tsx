@@ -22,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const settings = useStore(stores.settings);
   const language = useStore(stores.locale, locale => locale.language);
   const monitorName = useStore(stores.connection, connection => connection.lastMonitor?.name);
+  const isSignInExpired = useStore(stores.logbook, logbook => logbook.isSignInExpired);
   const updateSettings = useUpdateSettings();
 
   return (
@@ -61,7 +62,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           icon={Cloud}
           title={t('settings.logbook')}
-          subtitle={t('settings.logbookHint')}
+          subtitle={t(isSignInExpired ? 'logbook.status.expired' : 'settings.logbookHint')}
           onPress={() => navigation.navigate('Logbook')}
         />
         <ListRow
