@@ -28,6 +28,7 @@ export { Screen } from './common/Screen';
 export { SectionLabel } from './common/SectionLabel';
 export { StatusChip } from './common/StatusChip';
 export { Touchable } from './common/Touchable';
+export { WeekdayHeader } from './common/WeekdayHeader';
 export { useBottomInset } from './common/useBottomInset';
 export { useReducedMotion } from './common/useReducedMotion';
 export { FieldMessage } from './forms/FieldMessage';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components';
 import { getWeekDays, listBucketBounds, type BucketRange } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
+import { AppText } from './AppText';
 
 interface WeekdayHeaderProps {
   /** Determines the first day of the week. */

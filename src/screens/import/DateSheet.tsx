@@ -5,13 +5,12 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, IconButton, NumberText, Sheet, Touchable } from '../../components';
+import { AppText, IconButton, NumberText, Sheet, Touchable, WeekdayHeader } from '../../components';
 import { DATE_FORMAT, parseLocalDate } from '../../domain/localTime';
 import { listCalendarWeeks } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { WeekdayHeader } from './WeekdayHeader';
 
 /** Every month takes this many rows, so that the buttons above them do not move. */
 const WEEK_ROW_COUNT = 6;

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconButton, SectionLabel } from '../../components';
+import { AppText, Card, IconButton, SectionLabel, WeekdayHeader } from '../../components';
 import type { VolumeScope } from '../../db/volumes';
-import { listBucketBounds, listCalendarWeeks, getWeekDays, sumVolumes } from '../../domain/volume';
+import { listBucketBounds, listCalendarWeeks, sumVolumes } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
@@ -26,7 +26,6 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
   const range = useRecentRange('month', monthsBack + 1);
   const [month] = listBucketBounds(range);
   const days = useDayVolumes(scope, { ...range, count: 1, lastDate: month }).data ?? [];
-  const weekdays = listBucketBounds(getWeekDays(range)).slice(0, -1);
 
   return (
     <>
@@ -54,19 +53,7 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
             onPress={() => setMonthsBack(monthsBack - 1)}
           />
         </View>
-        <View aria-hidden style={styles.week}>
-          {weekdays.map(date => (
-            <AppText
-              key={date}
-              variant="small"
-              color="textSecondary"
-              align="center"
-              style={styles.fill}
-            >
-              {formatDate(date, 'weekdayInitial')}
-            </AppText>
-          ))}
-        </View>
+        <WeekdayHeader range={range} />
         {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
             {week.map((date, dayIndex) => (
