@@ -79,6 +79,16 @@ test('a stroke file is filed under the date and machine that the user gives', as
   ]);
 });
 
+test('a file with a question is listed before the others', async ({ app, page, t }) => {
+  await app.launch();
+  await chooseImportFiles(page, t, {
+    'season.csv': SEASON,
+    'ride.csv': buildStrokeCsv([{ seconds: 60, metres: 480 }]),
+  });
+
+  await expect(page.getByText(/\.csv$/)).toHaveText(['ride.csv', 'season.csv']);
+});
+
 test('a doubtful match is kept as its own workout when the user says so', async ({
   app,
   page,

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText, Card, HeroCard } from '../../components';
@@ -20,7 +20,7 @@ interface FileListProps {
   onAnswer(fileIndex: number, changes: FileAnswers): void;
 }
 
-/** The totals, then the refused files, then each readable file with its questions or its result. */
+/** The totals, then the files with questions, the refused files and the others. */
 export function FileList({
   title,
   counts,
@@ -30,6 +30,15 @@ export function FileList({
 }: FileListProps): ReactElement {
   const { t } = useTranslation();
   const { readable, refused, answers, results } = selection;
+  // The order is fixed at mount, so that a card stays in place while its questions are answered.
+  const [items] = useState(() => {
+    const fileIndexes = [...readable.keys()];
+    return [
+      ...fileIndexes.filter(index => !plans[index].isReady),
+      ...refused,
+      ...fileIndexes.filter(index => plans[index].isReady),
+    ];
+  });
 
   /** A number is an index into `readable`. */
   function renderFile(item: RefusedFile | number): ReactElement {
@@ -54,7 +63,8 @@ export function FileList({
 
   return (
     <FlatList
-      data={[...refused, ...readable.keys()]}
+      data={items}
+      extraData={selection}
       renderItem={({ item }) => renderFile(item)}
       keyExtractor={(_, index) => String(index)}
       contentContainerStyle={styles.content}
