@@ -17,6 +17,8 @@ export interface MeasureFormatter {
   getRateUnitLabel(machineType: MachineType): string;
   /** Stroke rate, or Cadence on the bike. */
   getRateName(machineType: MachineType): string;
+  /** Rate, or Cadence on the bike. */
+  getShortRateName(machineType: MachineType): string;
   getMachineName(machineType: MachineType): string;
   getZoneName(zoneIndex: number): string;
 }
@@ -67,6 +69,8 @@ export function createMeasureFormatter(
       t(machineType === 'bike' ? 'common.units.rpm' : 'common.units.spm'),
     getRateName: machineType =>
       t(machineType === 'bike' ? 'common.metrics.cadence' : 'common.metrics.strokeRate'),
+    getShortRateName: machineType =>
+      t(machineType === 'bike' ? 'common.metrics.cadence' : 'common.metrics.rate'),
     getMachineName: machineType => t(`common.machines.${machineType}`),
     getZoneName: zoneIndex => t(`common.zoneNames.${ZONE_NUMBERS[zoneIndex]}`),
   };

@@ -38,7 +38,7 @@ export function ComparisonCard({ workout, splits }: WorkoutWithSplits): ReactEle
       formatValue: format.formatDuration,
       formatChange: format.formatSignedDuration,
     },
-    { field: 'spm', label: t('common.metrics.rate'), ...numberFormats },
+    { field: 'spm', label: format.getShortRateName(workout.machineType), ...numberFormats },
     { field: 'hr', label: t('common.metrics.heartRate'), ...numberFormats },
   ] as const;
   const figures = metrics.flatMap(({ field, label, formatValue, formatChange }): Figure[] => {

@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 
 export function SplitsCard({ workout, splits }: WorkoutWithSplits): ReactElement | null {
   const { t } = useTranslation();
-  const { formatAveragePace, formatDuration, formatNumber } = useFormat();
+  const { formatAveragePace, formatDuration, formatNumber, getShortRateName } = useFormat();
   if (splits.length === 0) {
     return null;
   }
@@ -54,7 +54,7 @@ export function SplitsCard({ workout, splits }: WorkoutWithSplits): ReactElement
                 label: t('common.metrics.pace'),
                 value: formatAveragePace(mainSet.timeTenths, mainSet.distanceM, machineType),
               },
-              { label: t('common.metrics.rate'), value: formatNumber(mainSet.spm) },
+              { label: getShortRateName(machineType), value: formatNumber(mainSet.spm) },
             ]}
           />
         </View>

@@ -50,7 +50,7 @@ export function SummaryHero({ workout }: SummaryHeroProps): ReactElement {
       value: format.formatNumber(workout.avgWatts),
       unit: t('common.units.watts'),
     },
-    { label: t('common.metrics.rate'), value: format.formatNumber(workout.avgSpm) },
+    { label: format.getShortRateName(machineType), value: format.formatNumber(workout.avgSpm) },
     { label: t('summary.averageHeartRate'), value: format.formatNumber(workout.avgHr) },
   ];
 
