@@ -5,7 +5,7 @@ import { getMaxSampleGapTenths } from '../../src/domain/samples';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../src/domain/workout';
 
-const SPLITS_PER_PIECE = 5;
+const DEFAULT_SPLIT_COUNT = 5;
 const RESTING_HR = 95;
 
 export interface WorkoutTemplate {
@@ -16,6 +16,8 @@ export interface WorkoutTemplate {
   /** One distance for a single piece, or one for each interval. */
   partsM: number[];
   restSec?: number;
+  /** The number of splits of a single piece; it must divide the distance. */
+  splitCount?: number;
 }
 
 export interface SampleWorkoutOptions {
@@ -29,9 +31,10 @@ export interface SampleWorkoutOptions {
 
 function generateSplits({ template, random }: SampleWorkoutOptions): Split[] {
   const { partsM, restSec, machineType, pace500Tenths, spm } = template;
+  const { splitCount = DEFAULT_SPLIT_COUNT } = template;
   const distancesM: number[] = restSec
     ? partsM
-    : new Array(SPLITS_PER_PIECE).fill(partsM[0] / SPLITS_PER_PIECE);
+    : new Array(splitCount).fill(partsM[0] / splitCount);
   const splits = distancesM.flatMap((distanceM, partIndex) => {
     const timeTenths = Math.round(((pace500Tenths * distanceM) / 500) * (0.985 + 0.03 * random()));
     const targetValue = restSec ? Math.round((pace500Tenths * 1.005 * distanceM) / 500) : null;

@@ -3,6 +3,7 @@ export { LineChart } from './charts/LineChart';
 export { CHART_METRICS, MetricChart, type ChartMetric } from './charts/MetricChart';
 export { type PlotPoint, type ChartRange } from './charts/series';
 export { ZoneBar } from './charts/ZoneBar';
+export { AfterFirstPaint } from './common/AfterFirstPaint';
 export { AppText } from './common/AppText';
 export { Banner } from './common/Banner';
 export { Button } from './common/Button';

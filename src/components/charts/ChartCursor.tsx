@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { useStore } from 'zustand';
 import { useTheme } from '../../theme';
+import type { CursorStore } from './cursorStore';
 import type { LineGeometry } from './lineGeometry';
-import type { PlotPoint } from './series';
 
 interface ChartCursorProps {
   geometry: LineGeometry;
-  x: number;
-  /** Null where the series has a gap. */
-  point: PlotPoint | null;
+  cursorStore: CursorStore;
 }
 
-export function ChartCursor({ geometry, x, point }: ChartCursorProps): ReactElement {
+export function ChartCursor({ geometry, cursorStore }: ChartCursorProps): ReactElement | null {
   const { colors } = useTheme();
+  const cursor = useStore(cursorStore);
+  if (cursor === null) {
+    return null;
+  }
+  const { x, point } = cursor;
   const position = geometry.xScale(point?.x ?? x);
   return (
     <Svg width={geometry.width} height={geometry.height} style={StyleSheet.absoluteFill}>

@@ -3,14 +3,15 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { MISSING_VALUE } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DirectionView } from '../common/DirectionView';
 import { AxisLabel } from './AxisLabel';
 import { ChartCursor } from './ChartCursor';
-import { ChartHeader, type ChartHeaderProps } from './ChartHeader';
+import type { ChartHeaderProps } from './ChartHeader';
+import { ChartReadout } from './ChartReadout';
+import { createCursorStore } from './cursorStore';
 import { computeLineGeometry, type PlotSize, type SeriesOptions } from './lineGeometry';
 import { LinePlot, type LinePlotProps } from './LinePlot';
 import { findNearestPoint } from './series';
@@ -39,7 +40,7 @@ export function LineChart(props: LineChartProps): ReactElement {
   const { isInspectable = true, hasXAxis = true } = props;
   const { t } = useTranslation();
   const [size, setSize] = useState<PlotSize>();
-  const [cursorX, setCursorX] = useState<number | null>(null);
+  const [cursorStore] = useState(createCursorStore);
 
   const [minY, maxY] = useMemo(() => extent(points, point => point.y), [points]);
   const isEmpty = minY === undefined || maxY === undefined;
@@ -52,7 +53,10 @@ export function LineChart(props: LineChartProps): ReactElement {
   );
 
   function moveCursor(event: { x: number }): void {
-    setCursorX(geometry?.xScale.invert(event.x) ?? null);
+    if (geometry) {
+      const x = geometry.xScale.invert(event.x);
+      cursorStore.setState({ x, point: findNearestPoint(points, x) });
+    }
   }
 
   const drag = usePanGesture({
@@ -61,17 +65,9 @@ export function LineChart(props: LineChartProps): ReactElement {
     failOffsetY: [-12, 12],
     onActivate: moveCursor,
     onUpdate: moveCursor,
-    onDeactivate: () => setCursorX(null),
+    onDeactivate: () => cursorStore.setState(null),
   });
 
-  const cursorPoint = cursorX === null ? null : findNearestPoint(points, cursorX);
-  const headline =
-    cursorX === null
-      ? { value: props.value, valueLabel: props.valueLabel }
-      : {
-          value: cursorPoint ? formatY(cursorPoint.y) : MISSING_VALUE,
-          valueLabel: formatX(cursorPoint?.x ?? cursorX),
-        };
   const description = isEmpty
     ? t('common.chart.empty')
     : t('common.chart.range', { label: title, min: formatY(minY), max: formatY(maxY) });
@@ -80,7 +76,15 @@ export function LineChart(props: LineChartProps): ReactElement {
 
   return (
     <Card style={[styles.card, fillStyle, props.style]}>
-      <ChartHeader title={title} unit={unit} {...headline} />
+      <ChartReadout
+        title={title}
+        unit={unit}
+        value={props.value}
+        valueLabel={props.valueLabel}
+        cursorStore={cursorStore}
+        formatX={formatX}
+        formatY={formatY}
+      />
       <DirectionView
         direction="ltr"
         accessible
@@ -105,9 +109,7 @@ export function LineChart(props: LineChartProps): ReactElement {
                   bands={props.bands}
                 />
               )}
-              {geometry && cursorX !== null && (
-                <ChartCursor geometry={geometry} x={cursorX} point={cursorPoint} />
-              )}
+              {geometry && <ChartCursor geometry={geometry} cursorStore={cursorStore} />}
               {isEmpty && (
                 <AppText variant="caption" color="textSecondary" align="center">
                   {description}

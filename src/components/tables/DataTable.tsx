@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
 import { sortRows, type Column, type TableSort } from './columns';
@@ -22,6 +22,8 @@ export interface DataTableProps<Row> {
   isFollowingEnd?: boolean;
 }
 
+/** More rows than fit on a phone under a screen's header. */
+const FIRST_PAINT_ROW_COUNT = 12;
 const MARK_WIDTH = 20;
 const FONT_SIZES = { regular: 19, large: 23 };
 /** The gutters and card padding around a table. */
@@ -45,6 +47,7 @@ export function DataTable<Row>({
   const [sort, setSort] = useState<TableSort>({ columnId: columns[0].id, isDescending: false });
   const listRef = useRef<FlashListRef<Row>>(null);
   const followsEnd = isFollowingEnd && sort.columnId === columns[0].id && !sort.isDescending;
+  const rowLimit = useDeferredValue(Infinity, isScrollable ? Infinity : FIRST_PAINT_ROW_COUNT);
   const sortedRows = useMemo(
     () =>
       sortRows(
@@ -105,7 +108,9 @@ export function DataTable<Row>({
           maintainVisibleContentPosition={followsEnd ? FOLLOW_END : KEEP_OFFSET}
         />
       ) : (
-        sortedRows.map(row => <Fragment key={getKey(row)}>{renderRow(row)}</Fragment>)
+        sortedRows
+          .slice(0, rowLimit)
+          .map(row => <Fragment key={getKey(row)}>{renderRow(row)}</Fragment>)
       )}
     </View>
   );

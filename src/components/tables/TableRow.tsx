@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../../theme';
-import { NumberText } from '../common/NumberText';
 import type { Column } from './columns';
+import { TableCell } from './TableCell';
 
 export interface RowDecoration {
   /** An icon after the last column. */
@@ -43,20 +43,16 @@ export function TableRow<Row>({
     >
       <View style={styles.cells}>
         {columns.map((column, index) => (
-          <View
+          <TableCell
             key={column.id}
-            role="cell"
-            style={[index === 0 ? styles.firstCell : styles.cell, { flex: column.weight }]}
-          >
-            <NumberText
-              value={texts[index]}
-              size={fontSize}
-              isScalable={false}
-              color={column.getTone?.(row) ?? (index === 0 ? 'textSecondary' : 'textPrimary')}
-            />
-          </View>
+            text={texts[index]}
+            tone={column.getTone?.(row)}
+            isFirst={index === 0}
+            weight={column.weight}
+            fontSize={fontSize}
+          />
         ))}
-        <View style={[styles.cell, { width: markWidth }]}>{mark}</View>
+        <View style={[styles.mark, { width: markWidth }]}>{mark}</View>
       </View>
       {detail ? <View role="cell">{detail}</View> : null}
     </View>
@@ -66,6 +62,5 @@ export function TableRow<Row>({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { gap: 2, paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  firstCell: { alignItems: 'flex-start' },
-  cell: { alignItems: 'flex-end' },
+  mark: { alignItems: 'flex-end' },
 }));

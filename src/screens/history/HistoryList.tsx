@@ -17,6 +17,9 @@ interface HistoryListProps {
   onEndReached(): void;
 }
 
+/** By default the list mounts and measures two rows at a time until it has filled the screen. */
+const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 12 };
+
 export function HistoryList({ items, machineType, onEndReached }: HistoryListProps): ReactElement {
   const { formatDate, formatDistance, formatLongDuration } = useFormat();
   const paddingBottom = useBottomInset();
@@ -54,6 +57,7 @@ export function HistoryList({ items, machineType, onEndReached }: HistoryListPro
       renderItem={renderItem}
       keyExtractor={item => (item.type === 'month' ? item.startDate : item.workout.id)}
       getItemType={item => item.type}
+      overrideProps={FIRST_SCREEN_BATCH}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       // A workout added at the top must come into view, and not be inserted above it.

@@ -4,7 +4,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, ButtonRow, Card, IconButton, Label, Screen } from '../../components';
+import {
+  AfterFirstPaint,
+  AppText,
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  Label,
+  Screen,
+} from '../../components';
 import type { WorkoutWithSplits } from '../../db/history';
 import { useFormat } from '../../i18n/format';
 import { SyncCard } from '../logbook/SyncCard';
@@ -77,13 +86,15 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
           </Card>
         )}
         <SplitsCard workout={workout} splits={splits} />
-        {workout.planId !== null && workout.state === 'complete' && (
-          <ComparisonCard workout={workout} splits={splits} />
-        )}
-        <ZonesCard zoneSeconds={workout.zoneSeconds} />
-        {workout.sampleCount > 0 && <SampleSections workout={workout} />}
-        <DetailsCard workout={workout} />
-        <SyncCard workout={workout} />
+        <AfterFirstPaint>
+          {workout.planId !== null && workout.state === 'complete' && (
+            <ComparisonCard workout={workout} splits={splits} />
+          )}
+          <ZonesCard zoneSeconds={workout.zoneSeconds} />
+          {workout.sampleCount > 0 && <SampleSections workout={workout} />}
+          <DetailsCard workout={workout} />
+          <SyncCard workout={workout} />
+        </AfterFirstPaint>
       </Screen>
       <SummarySheets
         workout={workout}
