@@ -12,6 +12,7 @@ import {
   type WorkoutData,
   type WorkoutDetail,
 } from '../domain/workout';
+import { selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
 import { WORKOUT_ROW_ID } from './workoutRow';
 
@@ -49,21 +50,39 @@ async function queryEfforts(
   return rows.map(row => ({ ...row, isStretch: row.isStretch === 1 }));
 }
 
-export function buildInsertEfforts(detail: WorkoutDetail): SqlStatement[] {
-  return computeEfforts(detail).map(effort => ({
-    sql: `INSERT INTO efforts
-      SELECT row_id, ?, kind = 'demo', machine_type, started_at, ?, ?, ?, ?, ?
-      FROM workouts WHERE id = ?`,
-    params: [
-      effort.lengthId,
-      getEffortScore(effort),
-      effort.startElapsedTenths,
-      effort.timeTenths,
-      effort.distanceM,
-      Number(effort.isStretch),
-      detail.workout.id,
-    ],
-  }));
+const EFFORT_COLUMNS = [
+  'length_id',
+  'score',
+  'start_elapsed_tenths',
+  'time_tenths',
+  'distance_m',
+  'is_stretch',
+];
+
+// CROSS JOIN makes SQLite look each workout up by its id, and not scan the workouts.
+const INSERT_EFFORTS = `INSERT INTO efforts
+  (${EFFORT_COLUMNS.join(', ')}, workout_row_id, is_demo, machine_type, started_at)
+  SELECT ${selectJsonColumns(EFFORT_COLUMNS.length)}, row_id, kind = 'demo', machine_type, started_at
+  FROM json_each(?) CROSS JOIN workouts ON workouts.id = value ->> ${EFFORT_COLUMNS.length}`;
+
+/** Returns the values of `EFFORT_COLUMNS`, and then the workout's id. */
+function encodeEffort(effort: Effort, workoutId: string): SqlValue[] {
+  return [
+    effort.lengthId,
+    getEffortScore(effort),
+    effort.startElapsedTenths,
+    effort.timeTenths,
+    effort.distanceM,
+    Number(effort.isStretch),
+    workoutId,
+  ];
+}
+
+export function buildInsertEfforts(details: WorkoutDetail[]): SqlStatement {
+  const rows = details.flatMap(detail =>
+    computeEfforts(detail).map(effort => encodeEffort(effort, detail.workout.id)),
+  );
+  return { sql: INSERT_EFFORTS, params: [JSON.stringify(rows)] };
 }
 
 export function buildDeleteEfforts(workoutId: string): SqlStatement {

@@ -1,4 +1,5 @@
 import type { Sample } from '../domain/workout';
+import { selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { WORKOUT_ROW_ID } from './workoutRow';
 
@@ -25,7 +26,7 @@ type SampleTuple = [number, number, number, number, number, number, ...Reading[]
 
 const INSERT_SAMPLES = `INSERT OR REPLACE INTO samples
   (workout_row_id, sample_index, ${COLUMNS.join(', ')})
-  SELECT ${WORKOUT_ROW_ID}, ? + key, ${COLUMNS.map((_, index) => `value ->> ${index}`).join(', ')}
+  SELECT ${WORKOUT_ROW_ID}, ? + key, ${selectJsonColumns(COLUMNS.length)}
   FROM json_each(?)`;
 
 function encodeSample(sample: Sample): SampleTuple {

@@ -4,17 +4,22 @@ import { buildDeleteSamples, buildInsertSamples, getSamples } from './samples';
 import { buildDeleteSplits, buildUpsertSplits, getSplits } from './splits';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { mapWorkoutData, SELECT_WORKOUTS, type WorkoutRow } from './workoutRow';
-import { buildUpsertRecording, buildUpsertWorkout } from './workouts';
+import { buildUpsertRecording, buildUpsertWorkouts } from './workouts';
 
-/** Stores a workout whose id is not in the database yet, with its personal-best efforts. */
-export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
-  const { workout, splits, samples } = detail;
+/** Stores workouts whose ids are not in the database yet, with their personal-best efforts. */
+export function buildInsertDetails(details: WorkoutDetail[]): SqlStatement[] {
   return [
-    buildUpsertWorkout(workout),
-    ...buildUpsertSplits(workout.id, splits),
-    ...(samples.length > 0 ? [buildInsertSamples(workout.id, 0, samples)] : []),
-    ...buildInsertEfforts(detail),
+    buildUpsertWorkouts(details.map(({ workout }) => workout)),
+    ...details.flatMap(({ workout, splits, samples }) => [
+      ...buildUpsertSplits(workout.id, splits),
+      ...(samples.length > 0 ? [buildInsertSamples(workout.id, 0, samples)] : []),
+    ]),
+    buildInsertEfforts(details),
   ];
+}
+
+export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
+  return buildInsertDetails([detail]);
 }
 
 /** Like `buildInsertDetail`, but replaces whatever is stored under the workout's id. */
@@ -36,7 +41,7 @@ export function buildCloseRecording(detail: WorkoutDetail): SqlStatement[] {
     buildDeleteEfforts(workout.id),
     buildUpsertRecording(workout),
     ...buildUpsertSplits(workout.id, splits),
-    ...buildInsertEfforts(detail),
+    buildInsertEfforts([detail]),
   ];
 }
 

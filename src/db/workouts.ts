@@ -1,5 +1,6 @@
 import { getLocalDate } from '../domain/localTime';
 import type { MachineType, Workout, WorkoutData } from '../domain/workout';
+import { selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
 import { mapWorkout, SELECT_WORKOUTS, WORKOUT_DATA_COLUMNS, type WorkoutRow } from './workoutRow';
 
@@ -18,26 +19,27 @@ function buildAssignments(excludedColumns: string[]): string {
     .join(', ');
 }
 
+// Without a WHERE clause, SQLite would parse the ON of an upsert as that of a join.
 const INSERT_WORKOUT = `INSERT INTO workouts (${COLUMN_NAMES.join(', ')}, sync_state)
-  VALUES (${COLUMN_NAMES.map(() => '?').join(', ')}, ?)`;
+  SELECT ${selectJsonColumns(COLUMN_NAMES.length + 1)} FROM json_each(?) WHERE true`;
 const UPSERT_WORKOUT = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET ${buildAssignments(['id'])}`;
 const UPSERT_RECORDING = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET
   ${buildAssignments(['id', 'name', 'note', 'updated_at'])},
   ${buildUpdatedAtAssignment('excluded.updated_at')}`;
 
-function getInsertParams(workout: WorkoutData): SqlValue[] {
+function encodeWorkout(workout: WorkoutData): SqlValue[] {
   const initialSyncState = workout.kind === 'demo' ? 'never' : 'local';
   return [...COLUMN_GETTERS.map(getValue => getValue(workout)), initialSyncState];
 }
 
-/** Inserts `workout`, or updates its data and keeps its sync state and remote id. */
-export function buildUpsertWorkout(workout: WorkoutData): SqlStatement {
-  return { sql: UPSERT_WORKOUT, params: getInsertParams(workout) };
+/** Inserts each of `workouts`, or updates its data and keeps its sync state and remote id. */
+export function buildUpsertWorkouts(workouts: WorkoutData[]): SqlStatement {
+  return { sql: UPSERT_WORKOUT, params: [JSON.stringify(workouts.map(encodeWorkout))] };
 }
 
-/** Like `buildUpsertWorkout`, but also keeps a name or note that the user has set meanwhile. */
+/** Like `buildUpsertWorkouts`, but also keeps a name or note that the user has set meanwhile. */
 export function buildUpsertRecording(workout: WorkoutData): SqlStatement {
-  return { sql: UPSERT_RECORDING, params: getInsertParams(workout) };
+  return { sql: UPSERT_RECORDING, params: [JSON.stringify([encodeWorkout(workout)])] };
 }
 
 /** Returns the workouts that `clauses` (`WHERE`, `ORDER BY`, `LIMIT`) select. */

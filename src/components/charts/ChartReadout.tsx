@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MISSING_VALUE } from '../../i18n/format';
 import { ChartHeader, type ChartHeaderProps } from './ChartHeader';
@@ -10,7 +11,10 @@ interface ChartReadoutProps extends ChartHeaderProps {
   formatY(y: number): string;
 }
 
-/** A chart's header, in which the value at the cursor replaces the headline figure. */
+/**
+ * A chart's header, in which the value at the cursor replaces the headline figure. That value is
+ * an overlay, so that a drag does not lay out the rest of the screen again.
+ */
 export function ChartReadout({
   cursorStore,
   formatX,
@@ -22,5 +26,20 @@ export function ChartReadout({
     value: cursor.point ? formatY(cursor.point.y) : MISSING_VALUE,
     valueLabel: formatX(cursor.point?.x ?? cursor.x),
   };
-  return <ChartHeader {...headerProps} {...readout} />;
+  return (
+    <View>
+      <View aria-hidden={readout !== null} style={readout && styles.hidden}>
+        <ChartHeader {...headerProps} />
+      </View>
+      {readout && (
+        <View style={StyleSheet.absoluteFill}>
+          <ChartHeader {...headerProps} {...readout} />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});

@@ -2,31 +2,30 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel, useBottomInset } from '../../components';
-import { listBestWorkoutIds } from '../../db/efforts';
-import { listMonthVolumes } from '../../db/volumes';
-import type { MachineType } from '../../domain/workout';
+import type { DatedVolume } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
-import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
 import type { HistoryItem } from './historyItems';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
   items: readonly HistoryItem[];
-  machineType: MachineType | null;
+  monthVolumes: DatedVolume[] | undefined;
+  bestWorkoutIds: string[] | undefined;
   onEndReached(): void;
 }
 
 /** By default the list mounts and measures two rows at a time until it has filled the screen. */
 const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 12 };
 
-export function HistoryList({ items, machineType, onEndReached }: HistoryListProps): ReactElement {
+export function HistoryList({
+  items,
+  monthVolumes,
+  bestWorkoutIds,
+  onEndReached,
+}: HistoryListProps): ReactElement {
   const { formatDate, formatDistance, formatLongDuration } = useFormat();
   const paddingBottom = useBottomInset();
-  const { data: monthVolumes } = useDatabaseQuery(['historyMonthVolumes', machineType], database =>
-    listMonthVolumes(database, { machineType, isDemo: false }),
-  );
-  const { data: bestWorkoutIds } = useDatabaseQuery(['bestWorkoutIds'], listBestWorkoutIds);
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.type === 'workout') {

@@ -11,9 +11,12 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components';
+import { listBestWorkoutIds } from '../../db/efforts';
+import { listMonthVolumes } from '../../db/volumes';
 import { MACHINE_TYPES, type MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { HistoryList } from './HistoryList';
 import { useHistoryQuery } from './useHistoryQuery';
 
@@ -22,6 +25,11 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const { getMachineName } = useFormat();
   const [filter, setFilter] = useState<MachineType | 'all'>('all');
   const machineType = filter === 'all' ? null : filter;
+  // The database answers in order, so the list has its totals and tags when it first renders.
+  const { data: monthVolumes } = useDatabaseQuery(['historyMonthVolumes', machineType], database =>
+    listMonthVolumes(database, { machineType, isDemo: false }),
+  );
+  const { data: bestWorkoutIds } = useDatabaseQuery(['bestWorkoutIds'], listBestWorkoutIds);
   const query = useHistoryQuery(machineType);
   const isEmpty = query.data?.length === 0;
 
@@ -86,7 +94,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
             <HistoryList
               key={filter}
               items={items}
-              machineType={machineType}
+              monthVolumes={monthVolumes}
+              bestWorkoutIds={bestWorkoutIds}
               onEndReached={loadNextPage}
             />
           )

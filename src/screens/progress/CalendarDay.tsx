@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { NumberText } from '../../components';
 import { parseLocalDate } from '../../domain/localTime';
@@ -12,7 +12,11 @@ interface CalendarDayProps {
   distanceM: number | null;
 }
 
-export function CalendarDay({ date, isToday, distanceM }: CalendarDayProps): ReactElement {
+export const CalendarDay = memo(function CalendarDayContent({
+  date,
+  isToday,
+  distanceM,
+}: CalendarDayProps): ReactElement {
   const styles = useStyles();
   const { formatDate, formatDistance } = useFormat();
   const hasWorkout = distanceM !== null;
@@ -31,7 +35,7 @@ export function CalendarDay({ date, isToday, distanceM }: CalendarDayProps): Rea
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   day: {

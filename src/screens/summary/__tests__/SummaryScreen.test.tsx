@@ -3,17 +3,24 @@ import { createMigratedDatabase } from '../../../../dev/node/nodeDatabase';
 import { buildDetail, buildSplit } from '../../../../test/builders';
 import { renderApp, type RenderAppOptions } from '../../../../test/renderApp';
 import type { SqlDatabase } from '../../../db/SqlDatabase';
-import { buildUpsertWorkout, getWorkout } from '../../../db/workouts';
+import { buildUpsertWorkouts, getWorkout } from '../../../db/workouts';
 import type { Split, WorkoutData, WorkoutDetail } from '../../../domain/workout';
 
-async function renderSummary(detail: WorkoutDetail, { workouts = [], services }: RenderAppOptions = {}) {
+async function renderSummary(
+  detail: WorkoutDetail,
+  { workouts = [], services }: RenderAppOptions = {},
+) {
   const route = { name: 'Summary', params: { workoutId: detail.workout.id } } as const;
   const app = await renderApp({ route, services, workouts: [detail, ...workouts] });
-  await screen.findByTestId('summary-distance');
+  // The cards below the splits mount after the first paint.
+  await screen.findByRole('heading', { name: 'Details' });
   return app;
 }
 
-function buildIntervals(splits: Partial<Split>[], overrides: Partial<WorkoutData> = {}): WorkoutDetail {
+function buildIntervals(
+  splits: Partial<Split>[],
+  overrides: Partial<WorkoutData> = {},
+): WorkoutDetail {
   const detail = buildDetail({ kind: 'intervals', structure: 'intervals', ...overrides });
   return { ...detail, splits: splits.map((split, index) => buildSplit({ index, ...split })) };
 }
@@ -30,7 +37,8 @@ it('shows the totals while the samples are still loading', async () => {
   const database = await createMigratedDatabase();
   const stalledDatabase: SqlDatabase = {
     ...database,
-    executeQuery: (sql, params) => (isSampleQuery(sql) ? new Promise(() => undefined) : database.executeQuery(sql, params)),
+    executeQuery: (sql, params) =>
+      isSampleQuery(sql) ? new Promise(() => undefined) : database.executeQuery(sql, params),
   };
   await renderSummary(buildDetail(), { services: { openDatabase: async () => stalledDatabase } });
 
@@ -41,7 +49,11 @@ it('shows the totals while the samples are still loading', async () => {
 it('charts only the metrics that have readings', async () => {
   await renderSummary(buildDetail({ avgHr: null }));
   const charts = await screen.findAllByRole('img', { name: / chart, / });
-  expect(charts.map(chart => chart.props['aria-label'].split(' chart')[0])).toEqual(['Pace', 'Power', 'Stroke rate']);
+  expect(charts.map(chart => chart.props['aria-label'].split(' chart')[0])).toEqual([
+    'Pace',
+    'Power',
+    'Stroke rate',
+  ]);
 });
 
 it('explains why an import without samples has no charts', async () => {
@@ -67,7 +79,11 @@ it('offers the way back to Live in place of editing once the workout is reopened
   const detail = buildDetail({ state: 'interrupted' });
   const { stores } = await renderSummary(detail);
 
-  await act(() => stores.database.executeBatch([buildUpsertWorkout({ ...detail.workout, state: 'recording' })]));
+  await act(() =>
+    stores.database.executeBatch([
+      buildUpsertWorkouts([{ ...detail.workout, state: 'recording' }]),
+    ]),
+  );
 
   expect(await screen.findByRole('button', { name: 'Back to Live' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
@@ -81,7 +97,9 @@ it('says so when the workout no longer exists', async () => {
 describe('an interval workout', () => {
   it('counts the targets that were met', async () => {
     const target = { targetType: 'time', targetValue: 1200 } as const;
-    await renderSummary(buildIntervals([true, false, true, null].map(isTargetMet => ({ ...target, isTargetMet }))));
+    await renderSummary(
+      buildIntervals([true, false, true, null].map(isTargetMet => ({ ...target, isTargetMet }))),
+    );
     expect(screen.getByText('2 of 3 on target')).toBeOnTheScreen();
   });
 
@@ -95,12 +113,18 @@ describe('an interval workout', () => {
         { role: 'cooldown', timeTenths: 1600 },
       ]),
     );
-    expect(within(screen.getByLabelText('Main set')).getByRole('group', { name: 'Pace 1:51.0' })).toBeOnTheScreen();
+    expect(
+      within(screen.getByLabelText('Main set')).getByRole('group', { name: 'Pace 1:51.0' }),
+    ).toBeOnTheScreen();
   });
 
   it('is compared with the last complete, real workout of its plan', async () => {
     function buildAttempt(day: number, timeTenths: number, overrides: Partial<WorkoutData> = {}) {
-      return buildIntervals([{ timeTenths }], { planId: 'plan-1', startedAt: `2026-07-${day}T09:00:00.000Z`, ...overrides });
+      return buildIntervals([{ timeTenths }], {
+        planId: 'plan-1',
+        startedAt: `2026-07-${day}T09:00:00.000Z`,
+        ...overrides,
+      });
     }
     const workouts = [
       buildAttempt(10, 1300),

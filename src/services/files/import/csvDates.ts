@@ -100,7 +100,7 @@ export async function readDateColumn(
     return cell;
   });
 
-  return dateCells.map(({ row, dateText, timeText }) => {
+  return mapInSlices(dateCells, checkpoint, ({ row, dateText, timeText }) => {
     const dateMs = parsers[0](dateText);
     if (parsers.some(parse => parse(dateText) !== dateMs)) {
       throw createValueError('ambiguousDate', 'is an ambiguous date; write it as YYYY-MM-DD', {

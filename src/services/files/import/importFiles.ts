@@ -1,13 +1,13 @@
 import { listKnownWorkouts } from '../../../db/knownWorkouts';
 import type { SqlDatabase, SqlStatement } from '../../../db/SqlDatabase';
 import {
-  buildInsertDetail,
+  buildInsertDetails,
   buildReplaceDetail,
   getWorkoutDetail,
 } from '../../../db/workoutDetails';
 import type { Clock } from '../../platform/Clock';
 import type { PickedFile } from '../../platform/FileAccess';
-import { CancellationError, mapInSlices, scopeCheckpoint, type Checkpoint } from '../checkpoint';
+import { CancellationError, forEachSlice, scopeCheckpoint, type Checkpoint } from '../checkpoint';
 import { FileError } from '../FileError';
 import { planImport, type AnsweredFile, type FilePlan } from './importPlan';
 import { mergeDetails } from './merge';
@@ -39,6 +39,8 @@ export interface FileResult {
 /** Files with exact totals come first, so that the others add their detail to them. */
 const IMPORT_ORDER: ImportFormat[] = ['historyCsv', 'seasonCsv', 'fit', 'tcx', 'strokeCsv'];
 
+const INSERT_SLICE_LENGTH = 100;
+
 /** Parses `files` and stores nothing. One bad file does not affect the others. */
 export async function readFiles(
   files: PickedFile[],
@@ -68,7 +70,10 @@ async function storeFile(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const added = workouts.filter(({ action }) => action === 'add').map(({ detail }) => detail);
-  const statements: SqlStatement[][] = await mapInSlices(added, checkpoint, buildInsertDetail);
+  const statements: SqlStatement[][] = [];
+  await forEachSlice(added, INSERT_SLICE_LENGTH, checkpoint, slice => {
+    statements.push(buildInsertDetails(slice));
+  });
   for (const { action, target, detail } of workouts) {
     if (action === 'enrich' && target !== null) {
       const stored = await getWorkoutDetail(database, target.id);

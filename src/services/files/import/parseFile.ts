@@ -44,7 +44,13 @@ export async function parseFile(
   if (head.length === file.sizeBytes && headText === '') {
     throw new FileError('emptyFile', 'The file is empty');
   }
-  const context = { ...dependencies, externalId: LOGBOOK_FILE_NAME.exec(file.name)?.[1] ?? null };
+  // Each row of a season needs the zone's name, and looking it up constructs an Intl formatter.
+  const timeZone = dependencies.clock.getTimeZone();
+  const context = {
+    ...dependencies,
+    clock: { ...dependencies.clock, getTimeZone: () => timeZone },
+    externalId: LOGBOOK_FILE_NAME.exec(file.name)?.[1] ?? null,
+  };
   const { text, start, end } = FIT_SIGNATURE;
   if (String.fromCharCode(...head.subarray(start, end)) === text) {
     return readFit(file, context);
