@@ -47,7 +47,7 @@ test('Essentials shows the time and distance of the interval, as the monitor doe
   });
 
   expect(screen.getByLabelText(/^Interval time,/)).toHaveTextContent(/1:14/);
-  expect(screen.getByLabelText(/^Interval distance,/)).toHaveTextContent(/316/);
+  expect(screen.getByLabelText(/^Interval metres,/)).toHaveTextContent(/316/);
 });
 
 test('an interval that was set up on the monitor has no total', async () => {

@@ -35,7 +35,7 @@ test('the editor follows a tile that moves', async () => {
 });
 
 test('Remove removes the last tile of a page', async () => {
-  const getTiles = await openTileEditor('Interval distance');
+  const getTiles = await openTileEditor('Interval metres');
 
   await pressControl('button', 'Remove');
 
