@@ -37,7 +37,7 @@ export function EffortTrendChart({
       height={110}
       minSpanY={40}
       points={points}
-      formatX={index => formatStart(efforts[Math.round(index)], 'dayMonth')}
+      formatX={index => formatStart(efforts[Math.round(index)], 'dayMonthYear')}
       formatY={formatDuration}
       formatYTick={formatClock}
     />
