@@ -9,6 +9,7 @@ import {
   type TextVariantSpec,
 } from '../../theme/typography';
 import { useDirection } from './direction';
+import { protectMeasures } from './measureText';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -50,7 +51,7 @@ export function AppText({
         style,
       ]}
     >
-      {children}
+      {typeof children === 'string' ? protectMeasures(children, writingDirection) : children}
     </Text>
   );
 }

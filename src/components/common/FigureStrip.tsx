@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../theme';
+import { spacing, useWindowClass, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { NumberText } from './NumberText';
 
@@ -15,7 +15,7 @@ export interface Figure {
 
 interface FigureStripProps {
   figures: readonly Figure[];
-  /** Wraps into a grid of equal columns; without it the figures share one row. */
+  /** Wraps into a grid of equal columns; without it the figures share one row if they fit. */
   columnCount?: number;
   size?: number;
   labelColor?: Tone;
@@ -27,10 +27,13 @@ export function FigureStrip({
   size = 24,
   labelColor = 'textSecondary',
 }: FigureStripProps): ReactElement {
+  const { isNarrow } = useWindowClass();
+  // Four figures would wrap into three and one.
+  const gridColumnCount = columnCount ?? (isNarrow && figures.length === 4 ? 2 : undefined);
   const cellStyle =
-    columnCount === undefined
+    gridColumnCount === undefined
       ? styles.flexibleCell
-      : { width: `${Math.floor(100 / columnCount)}%` as const };
+      : { width: `${Math.floor(100 / gridColumnCount)}%` as const };
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value, unit, tone, caption }) => (
@@ -59,5 +62,5 @@ export function FigureStrip({
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   cell: { justifyContent: 'space-between', paddingEnd: spacing.sm },
-  flexibleCell: { flexGrow: 1 },
+  flexibleCell: { flexGrow: 1, minWidth: '22%' },
 });

@@ -35,15 +35,16 @@ export function NumberText({
   testID,
 }: NumberTextProps): ReactElement {
   const { colors } = useTheme();
+  const isRightToLeft = useDirection() === 'rtl';
   // Android ignores `writingDirection`; the mark keeps a leading sign on the left.
-  const text = useDirection() === 'rtl' ? LEFT_TO_RIGHT_MARK + value : value;
+  const text = isRightToLeft ? LEFT_TO_RIGHT_MARK + value : value;
   const font = {
     fontSize: size,
     lineHeight: Math.round(size * NUMBER_METRICS.lineHeight),
     color: colors[color],
   };
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRightToLeft && styles.reversedRow]}>
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
@@ -70,6 +71,8 @@ export function NumberText({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  // The unit stays on the right of its number, and the pair stays at the start of the line.
+  reversedRow: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   digits: {
     fontFamily: NUMBER_FAMILY,
     fontVariant: ['tabular-nums'],

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { useMinTextWidth } from '../common/useMinTextWidth';
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -14,6 +15,9 @@ interface SegmentedControlProps<Value> {
   isRaised?: boolean;
 }
 
+/** Segments are equally wide, except that one with a longer word than this gets more room. */
+const MIN_BASIS = 56;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -22,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   isRaised = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const getMinTextWidth = useMinTextWidth('captionStrong');
   return (
     <View
       role="radiogroup"
@@ -38,7 +43,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option['aria-label'] ?? option.label}
             haptic="light"
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[
+              styles.target,
+              { flexBasis: Math.max(getMinTextWidth(option.label), MIN_BASIS) },
+            ]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -65,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   raisedTrack: { backgroundColor: colors.surfaceRaised },
-  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

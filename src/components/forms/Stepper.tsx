@@ -21,7 +21,8 @@ interface StepperProps extends NumberInputProps {
 export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps): ReactElement {
   const { label, value, min, max, unit, onChange } = inputProps;
   const { t } = useTranslation();
-  const flexBasis = useMinTextWidth(label, 'body') + spacing.xs;
+  const getMinTextWidth = useMinTextWidth('body');
+  const flexBasis = getMinTextWidth(label) + spacing.xs;
 
   function changeWithinRange(nextValue: number): void {
     onChange(Math.min(Math.max(nextValue, min), max));
@@ -52,7 +53,7 @@ export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps):
             isDisabled={value >= max}
             onPress={() => changeWithinRange((Math.floor(value / step) + 1) * step)}
           />
-        </View>{' '}
+        </View>
       </View>
       <FieldMessage error={error} style={styles.error} />
     </View>

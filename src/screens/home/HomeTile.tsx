@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconTile, type Glyph } from '../../components';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 
 interface HomeTileProps {
   icon: Glyph;
@@ -11,12 +11,18 @@ interface HomeTileProps {
 }
 
 export function HomeTile({ icon, title, hint, onPress }: HomeTileProps): ReactElement {
+  const { isLandscape, isTablet } = useWindowClass();
+  const phoneStyle = isLandscape && styles.lowCard;
   return (
-    <Card aria-label={`${title}. ${hint}`} onPress={onPress} style={styles.card}>
-      <IconTile icon={icon} size={42} />
-      <View>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" color="textSecondary">
+    <Card
+      aria-label={`${title}. ${hint}`}
+      onPress={onPress}
+      style={[styles.card, isTablet ? styles.tabletCard : phoneStyle]}
+    >
+      <IconTile icon={icon} size={isTablet ? 56 : 42} />
+      <View style={styles.text}>
+        <AppText variant={isTablet ? 'title' : 'heading'}>{title}</AppText>
+        <AppText variant={isTablet ? 'body' : 'caption'} color="textSecondary">
           {hint}
         </AppText>
       </View>
@@ -25,10 +31,8 @@ export function HomeTile({ icon, title, hint, onPress }: HomeTileProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    gap: spacing.gap,
-    padding: 14,
-    paddingEnd: spacing.sm,
-  },
+  card: { flex: 1, gap: spacing.gap, padding: 14, paddingEnd: spacing.sm },
+  lowCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  tabletCard: { justifyContent: 'space-between', padding: spacing.xl },
+  text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 import { HomeTile } from './HomeTile';
 import { useBestHint, useLastWorkoutHint, useProgrammeHint } from './useTileHints';
 
@@ -18,54 +18,46 @@ export function HomeTiles(): ReactElement {
   const lastWorkoutHint = useLastWorkoutHint();
   const programmeHint = useProgrammeHint();
   const bestHint = useBestHint();
+  const columnCount = useWindowClass().isLandscape ? 3 : 2;
+  const tiles = [
+    { route: 'Exercises', icon: Timer, title: t('home.exercises'), hint: t('home.exercisesHint') },
+    {
+      route: 'History',
+      icon: History,
+      title: t('home.history'),
+      hint: lastWorkoutHint ?? t('home.historyHint'),
+    },
+    {
+      route: 'Programme',
+      icon: CalendarDays,
+      title: t('home.programme'),
+      hint: programmeHint ?? t('home.programmeHint'),
+    },
+    {
+      route: 'Progress',
+      icon: Trophy,
+      title: t('home.progress'),
+      hint: bestHint ?? t('home.progressHint'),
+    },
+    { route: 'Settings', icon: Settings, title: t('home.settings'), hint: t('home.settingsHint') },
+    { route: 'Help', icon: LifeBuoy, title: t('home.help'), hint: t('home.helpHint') },
+  ] as const;
+  const rows = Array.from({ length: tiles.length / columnCount }, (_, rowIndex) =>
+    tiles.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
   return (
     <>
-      <View style={styles.row}>
-        <HomeTile
-          icon={Timer}
-          title={t('home.exercises')}
-          hint={t('home.exercisesHint')}
-          onPress={() => navigate('Exercises')}
-        />
-        <HomeTile
-          icon={History}
-          title={t('home.history')}
-          hint={lastWorkoutHint ?? t('home.historyHint')}
-          onPress={() => navigate('History')}
-        />
-      </View>
-      <View style={styles.row}>
-        <HomeTile
-          icon={CalendarDays}
-          title={t('home.programme')}
-          hint={programmeHint ?? t('home.programmeHint')}
-          onPress={() => navigate('Programme')}
-        />
-        <HomeTile
-          icon={Trophy}
-          title={t('home.progress')}
-          hint={bestHint ?? t('home.progressHint')}
-          onPress={() => navigate('Progress')}
-        />
-      </View>
-      <View style={styles.row}>
-        <HomeTile
-          icon={Settings}
-          title={t('home.settings')}
-          hint={t('home.settingsHint')}
-          onPress={() => navigate('Settings')}
-        />
-        <HomeTile
-          icon={LifeBuoy}
-          title={t('home.help')}
-          hint={t('home.helpHint')}
-          onPress={() => navigate('Help')}
-        />
-      </View>
+      {rows.map(row => (
+        <View key={row[0].route} style={styles.row}>
+          {row.map(({ route, ...tile }) => (
+            <HomeTile key={route} {...tile} onPress={() => navigate(route)} />
+          ))}
+        </View>
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gap },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.gap },
 });

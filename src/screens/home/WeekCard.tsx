@@ -8,7 +8,7 @@ import { MISSING_VALUE, useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 import { VolumeCaption } from '../progress/VolumeCaption';
 
 export function WeekCard(): ReactElement {
@@ -19,23 +19,24 @@ export function WeekCard(): ReactElement {
   const { data } = useDayVolumes({ machineType: null, isDemo }, week);
   const days = sumVolumesByBucket(data ?? [], getWeekDays(week));
   const total = sumVolumes(days);
+  const { isTablet, isLandscape } = useWindowClass();
   const title = t('home.thisWeek');
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isTablet && styles.tabletCard]}>
       <View style={styles.figures}>
         <Label>{isDemo ? `${title} · ${t('common.demo')}` : title}</Label>
         <NumberText
           value={data ? formatNumber(total.distanceM) : MISSING_VALUE}
           unit={t('common.units.m')}
-          size={34}
+          size={isTablet ? 52 : 34}
         />
         <VolumeCaption volume={total} />
       </View>
       <View style={styles.chart}>
         <BarChart
           label={title}
-          height={50}
+          height={isTablet || isLandscape ? 90 : 50}
           highlightedIndex={days.findIndex(day => day.startDate === week.lastDate)}
           bars={days.map(({ startDate, distanceM }) => ({
             key: startDate,
@@ -50,7 +51,14 @@ export function WeekCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, paddingVertical: 14 },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingVertical: 14,
+  },
+  tabletCard: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xl },
   figures: { flex: 1, gap: 2 },
-  chart: { width: '43%', maxWidth: 220 },
+  chart: { width: '43%' },
 });

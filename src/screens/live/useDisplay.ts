@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { useWindowClass } from '../../theme';
 
-const MIN_TABLET_SIDE = 600;
 const TABLET_SCALE = 1.4;
 const MAX_FONT_SCALE = 1.3;
 
@@ -13,10 +13,11 @@ interface Display {
 }
 
 export function useDisplay(): Display {
-  const { width, height, fontScale } = useWindowDimensions();
-  const deviceScale = Math.min(width, height) >= MIN_TABLET_SIDE ? TABLET_SCALE : 1;
+  const { fontScale } = useWindowDimensions();
+  const { isLandscape, isTablet } = useWindowClass();
+  const deviceScale = isTablet ? TABLET_SCALE : 1;
   return {
-    isLandscape: width > height,
+    isLandscape,
     deviceScale,
     textScale: deviceScale * Math.min(fontScale, MAX_FONT_SCALE),
   };

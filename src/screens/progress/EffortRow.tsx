@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, NumberText, Touchable } from '../../components';
 import type { Effort } from '../../domain/efforts';
-import { sizes, spacing, type Tone } from '../../theme';
+import { sizes, spacing, type Tone, useWindowClass } from '../../theme';
 import { useEffortFormat } from './useEffortFormat';
 
 interface EffortRowProps {
@@ -26,23 +26,26 @@ export function EffortRow({
 }: EffortRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatResult } = useEffortFormat();
+  const { isNarrow } = useWindowClass();
+  const result = <NumberText value={formatResult(effort)} size={24} color={resultTone} />;
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={[styles.row, styles.main]}>
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
-
+          <View style={styles.titleLine}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            {isNarrow && result}
+          </View>
           <AppText variant="caption" color="textSecondary">
             {detail}
           </AppText>
-
           {effort.isStretch && (
             <AppText variant="small" color="textSecondary">
               {t('progress.stretch')}
             </AppText>
           )}
         </View>
-        <NumberText value={formatResult(effort)} size={24} color={resultTone} />
+        {!isNarrow && result}
       </Touchable>
       {action}
     </View>
@@ -52,5 +55,12 @@ export function EffortRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   main: { flex: 1, minHeight: sizes.row, paddingVertical: spacing.md, gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   text: { flex: 1, gap: 1 },
 });

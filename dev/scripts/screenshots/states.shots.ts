@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+import { openDataScreen, pressButton } from '../../../test/e2e/fileActions';
+import { test } from '../../../test/e2e/fixtures';
+
+/** Leaves each later query of the workouts table unanswered. */
+function suspendWorkoutQueries(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { database } = window.preview;
+    const { executeQuery } = database;
+    database.executeQuery = (sql, params) =>
+      sql.includes('workouts') ? new Promise(() => {}) : executeQuery(sql, params);
+  });
+}
+
+test('loading', async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await suspendWorkoutQueries(page);
+  await pressButton(page, t('home.history'));
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await captureScreen('history-loading');
+});
+
+test('load error', async ({ app, page, t, captureScreen }) => {
+  await app.launch();
+  await app.queryDatabase('ALTER TABLE workouts RENAME TO missing_workouts');
+  await pressButton(page, t('home.history'));
+  await page.getByText(t('common.loadError.title')).waitFor();
+  await captureScreen('history-load-error');
+});
+
+test('render error', async ({ app, page, t, captureScreen }) => {
+  await app.launch({ sampleWorkoutCount: 1 });
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
+  );
+  await pressButton(page, t('home.history'));
+  await page.getByRole('button', { name: t('common.actions.retry') }).waitFor();
+  await captureScreen('render-error');
+});
+
+test('export progress', async ({ app, page, t, captureScreen }) => {
+  await app.launch({ sampleWorkoutCount: 12 });
+  await openDataScreen(page, t);
+  await suspendWorkoutQueries(page);
+  await pressButton(page, t('files.data.backup'));
+  await page.getByText(t('files.export.preparing')).waitFor();
+  await captureScreen('data-export-progress');
+});
