@@ -1,11 +1,17 @@
 import { createInstance, type BackendModule, type i18n } from 'i18next';
-import { en } from './en';
+import type { Language } from './languages';
+import { loadMessages } from './loadMessages';
 
 /** Loads a language's messages when it becomes active. */
 const messageBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
-  read: (_language, _namespace, callback) => callback(null, en),
+  read: (language, _namespace, callback) => {
+    loadMessages(language as Language).then(
+      messages => callback(null, messages),
+      error => callback(error, null),
+    );
+  },
 };
 
 export async function createI18n(language: string): Promise<i18n> {
