@@ -78,7 +78,7 @@ export interface WorkoutData {
   zoneMaxHr: number;
   zoneThresholdsPct: number[];
   state: WorkoutState;
-  /** UTC instant of the last change to any field above, or to the splits or samples. */
+  /** UTC instant of the last change, to splits and samples too; in 1970 for an unedited import. */
   updatedAt: string;
 }
 

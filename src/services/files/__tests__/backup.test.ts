@@ -102,6 +102,7 @@ describe('a backup', () => {
     ['damagedBackup', 'no last line', FIXTURE.replace(/{"workoutCount.*/, '')],
     ['damagedBackup', 'a missing workout', FIXTURE.replace(/{"workout":.*\n/, '')],
     ['damagedBackup', 'an impossible value', FIXTURE.replace('"distanceM":2000', '"distanceM":-1')],
+    ['damagedBackup', 'an upper-case UUID', FIXTURE.replace(/("workout":{"id":")./, '$1A')],
     ['newerBackup', 'a later version', FIXTURE.replace('"version":1', '"version":2')],
     ['notBackup', 'other content', buildSeasonCsv([{}])],
   ])('is refused with %s for %s, and changes nothing', async (code, _fault, content) => {
@@ -118,6 +119,30 @@ describe('restoring onto a phone with workouts', () => {
     await phone.restoreBackup(FIXTURE);
 
     expect(await phone.restoreBackup(FIXTURE)).toEqual({ add: 0, enrich: 0, skip: 2 });
+  });
+
+  describe('whose later version lacks the samples', () => {
+    const detail = buildDetail({ source: 'seasonCsv' });
+    const later = { workout: { ...detail.workout, name: 'After', updatedAt: LATER } };
+
+    async function restoreSamples() {
+      const phone = await FileTestPhone.create([{ ...later, splits: [], samples: [] }]);
+      await phone.restoreBackup(await saveBackupOf([detail]));
+      return (await phone.listDetails())[0];
+    }
+
+    it('adds the samples and keeps the later name', async () => {
+      expect(await restoreSamples()).toMatchObject({
+        workout: { name: 'After' },
+        samples: detail.samples,
+      });
+    });
+
+    it('advances updatedAt, so that the samples are uploaded', async () => {
+      expect(Date.parse((await restoreSamples()).workout.updatedAt)).toBeGreaterThan(
+        Date.parse(LATER),
+      );
+    });
   });
 
   it('keeps a name that was changed after the backup', async () => {

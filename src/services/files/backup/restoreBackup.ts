@@ -2,6 +2,9 @@ import { listKnownWorkouts, type KnownWorkout } from '../../../db/knownWorkouts'
 import { buildMergePlansBackup } from '../../../db/plansBackup';
 import type { SqlDatabase, SqlStatement } from '../../../db/SqlDatabase';
 import { buildReplaceDetail } from '../../../db/workoutDetails';
+import { getWorkout } from '../../../db/workouts';
+import type { WorkoutDetail } from '../../../domain/workout';
+import { applyLaterText } from '../../../domain/workoutVersions';
 import type { PickedFile } from '../../platform/FileAccess';
 import type { Checkpoint } from '../checkpoint';
 import {
@@ -87,6 +90,19 @@ async function planRestore(
   });
 }
 
+/** A stored version that is not older keeps its name and note, and its `updatedAt` advances. */
+async function buildRestoredDetail(
+  detail: WorkoutDetail,
+  { action, id }: RestoreStep,
+  database: SqlDatabase,
+): Promise<WorkoutDetail> {
+  const restored = { ...detail, workout: { ...detail.workout, id } };
+  const stored = action === 'enrich' ? await getWorkout(database, id) : null;
+  return stored && stored.updatedAt >= detail.workout.updatedAt
+    ? applyLaterText(restored, stored)
+    : restored;
+}
+
 function countSteps(steps: RestoreStep[]): RestoreCounts {
   const counts = { add: 0, enrich: 0, skip: 0 };
   steps.forEach(({ action }) => counts[action]++);
@@ -131,7 +147,7 @@ export async function restoreBackup(
     if (step === undefined || step.action === 'skip') {
       return;
     }
-    batch.push(buildReplaceDetail({ ...detail, workout: { ...detail.workout, id: step.id } }));
+    batch.push(buildReplaceDetail(await buildRestoredDetail(detail, step, database)));
     batchSampleCount += detail.samples.length;
     if (batch.length >= BATCH_LIMITS.workoutCount || batchSampleCount >= BATCH_LIMITS.sampleCount) {
       await commitBatch();

@@ -9,12 +9,16 @@ import {
 } from '../../../domain/workout';
 import { MAX_DISTANCE_M, MAX_TIME_TENTHS } from '../../../domain/workoutSchema';
 import { ZONE_COUNT } from '../../../domain/zones';
-import { getIsoTimestamp, type Clock } from '../../platform/Clock';
+import type { Clock } from '../../platform/Clock';
 import type { ReadContext } from './ParsedFile';
 
 // Changing either changes the ids of imported workouts, and so breaks duplicate detection.
 const ID_NAMESPACE = '6f1c0b52-7a43-4d5e-9a0c-3c1f5d8e2b74';
 const LOGBOOK_ID_PREFIX = '6f1c0b52-7a43-8000-8000-';
+// An import is older than any edit, so that repeating it never replaces a name or note in the
+// logbook or a backup. A file with samples supersedes a season row.
+const SUMMARY_UPDATED_AT = '1970-01-01T00:00:00.000Z';
+const DETAIL_UPDATED_AT = '1970-01-01T00:00:00.001Z';
 const EARLIEST_START = '1980';
 const LATEST_START = '2100';
 /** The minimum catches a distance read 1000 times too small; the bike reaches about 20 m/s. */
@@ -106,7 +110,7 @@ function cleanText(text: string, maxLength: number): string {
 /** Completes what a file states to a workout; pace and power follow from the totals. */
 export function createImportedWorkout(
   fields: ImportedFields,
-  { clock, zones }: Pick<ReadContext, 'clock' | 'zones'>,
+  { zones }: Pick<ReadContext, 'zones'>,
 ): WorkoutData {
   const { startedAt, totalTimeTenths, distanceM, machineType, externalId = null } = fields;
   const id =
@@ -147,6 +151,6 @@ export function createImportedWorkout(
     zoneMaxHr: zones.maxHr,
     zoneThresholdsPct: [...zones.zoneThresholdsPct],
     state: fields.state ?? 'complete',
-    updatedAt: getIsoTimestamp(clock),
+    updatedAt: fields.source === 'seasonCsv' ? SUMMARY_UPDATED_AT : DETAIL_UPDATED_AT,
   };
 }

@@ -1,6 +1,7 @@
 import type { KnownWorkout } from '../../../db/knownWorkouts';
 import { computeHeartRateSummary } from '../../../domain/heartRateTotals';
 import type { WorkoutData, WorkoutDetail } from '../../../domain/workout';
+import { getNextUpdatedAt } from '../../../domain/workoutVersions';
 import { alignStrokesToWorkout } from './strokeAlignment';
 import { hasStrokeTotals } from './matching';
 import { applyMachineType } from './origin';
@@ -48,11 +49,9 @@ export function mergeDetails(stored: WorkoutDetail, incoming: WorkoutDetail): Wo
     ? [incoming.workout, stored.workout]
     : [stored.workout, incoming.workout];
   const { splits, samples } = adaptSeries(incoming.samples.length > 0 ? incoming : stored, primary);
-  const { zoneMaxHr, zoneThresholdsPct, updatedAt } = incoming.workout;
+  const { zoneMaxHr, zoneThresholdsPct } = incoming.workout;
   const zones = { maxHr: zoneMaxHr, zoneThresholdsPct };
   const heartRate = computeHeartRateSummary(samples, zones, MAX_IMPORT_GAP_TENTHS);
-  // Sync uploads a workout again only if `updatedAt` advances, whatever the phone's clock says.
-  const updatedMs = Math.max(Date.parse(updatedAt), Date.parse(stored.workout.updatedAt) + 1);
 
   const workout: WorkoutData = {
     ...primary,
@@ -68,7 +67,8 @@ export function mergeDetails(stored: WorkoutDetail, incoming: WorkoutDetail): Wo
     zoneSeconds: heartRate.zoneSeconds,
     zoneMaxHr,
     zoneThresholdsPct,
-    updatedAt: new Date(updatedMs).toISOString(),
+    // Not the current time, which would override a name or note from another phone.
+    updatedAt: getNextUpdatedAt(stored.workout),
   };
   return { workout, splits, samples };
 }

@@ -75,6 +75,14 @@ describe('a deleted workout that is stored again', () => {
     await expectOnBothSides(renamed);
   });
 
+  it("by an import takes the logbook's note", async () => {
+    const imported = await parseWorkout(buildSeasonCsv([{}]));
+    const annotated = editWorkout(imported, { note: 'Hot', updatedAt: '2024-05-01T00:00:00.000Z' });
+    await replaceAfterDeletion(annotated, imported);
+
+    await expectOnBothSides(annotated);
+  });
+
   it('by an import for another machine corrects the logbook', async () => {
     const imported = await parseWorkout(buildSeasonCsv([{}]));
     const corrected = editWorkout(imported, { machineType: 'ski' });
