@@ -21,6 +21,7 @@ export function buildWorkout(overrides: Partial<WorkoutData> = {}): WorkoutData 
     includesRest: false,
     planId: null,
     ghost: null,
+    unreachedGoal: null,
     name: '',
     note: '',
     totalTimeTenths,

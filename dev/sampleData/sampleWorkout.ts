@@ -129,6 +129,7 @@ export function generateWorkout(options: SampleWorkoutOptions): WorkoutDetail {
       includesRest: false,
       planId: null,
       ghost: null,
+      unreachedGoal: null,
       name: template.name,
       note: '',
       totalTimeTenths,

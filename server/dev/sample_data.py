@@ -41,6 +41,7 @@ def build_workout(
         "includesRest": False,
         "planId": None,
         "ghost": None,
+        "unreachedGoal": None,
         "name": "",
         "note": "",
         "totalTimeTenths": time_tenths,

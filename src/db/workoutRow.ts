@@ -1,5 +1,5 @@
 import { getLocalDate } from '../domain/localTime';
-import type { SyncState, Workout, WorkoutData } from '../domain/workout';
+import type { SyncState, TargetType, Workout, WorkoutData } from '../domain/workout';
 import type { SqlValue } from './SqlDatabase';
 
 /** Selects a workout's `row_id`; its one parameter is the workout's UUID. */
@@ -23,6 +23,8 @@ export const WORKOUT_DATA_COLUMNS: Record<string, (workout: WorkoutData) => SqlV
   plan_id: workout => workout.planId,
   ghost_distance_m: workout => workout.ghost?.distanceM ?? null,
   ghost_target_time_tenths: workout => workout.ghost?.targetTimeTenths ?? null,
+  unreached_goal_type: workout => workout.unreachedGoal?.type ?? null,
+  unreached_goal_value: workout => workout.unreachedGoal?.value ?? null,
   name: workout => workout.name,
   note: workout => workout.note,
   total_time_tenths: workout => workout.totalTimeTenths,
@@ -66,6 +68,8 @@ export interface WorkoutRow {
   plan_id: string | null;
   ghost_distance_m: number | null;
   ghost_target_time_tenths: number | null;
+  unreached_goal_type: TargetType | null;
+  unreached_goal_value: number | null;
   name: string;
   note: string;
   total_time_tenths: number;
@@ -109,6 +113,10 @@ export function mapWorkoutData(row: WorkoutRow): WorkoutData {
       row.ghost_distance_m === null || row.ghost_target_time_tenths === null
         ? null
         : { distanceM: row.ghost_distance_m, targetTimeTenths: row.ghost_target_time_tenths },
+    unreachedGoal:
+      row.unreached_goal_type === null || row.unreached_goal_value === null
+        ? null
+        : { type: row.unreached_goal_type, value: row.unreached_goal_value },
     name: row.name,
     note: row.note,
     totalTimeTenths: row.total_time_tenths,

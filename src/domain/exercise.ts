@@ -1,10 +1,6 @@
-import type { GhostTarget, SplitRole, TargetType } from './workout';
+import type { GhostTarget, Goal, SplitRole } from './workout';
 
-export interface Goal {
-  type: TargetType;
-  /** Seconds for `time`, metres for `distance`. */
-  value: number;
-}
+export type { Goal };
 
 export interface Interval extends Goal {
   restSec: number;

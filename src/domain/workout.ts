@@ -25,6 +25,12 @@ export type TargetType = (typeof TARGET_TYPES)[number];
 export const MAX_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
 
+export interface Goal {
+  type: TargetType;
+  /** Seconds for `time`, metres for `distance`. */
+  value: number;
+}
+
 export interface GhostTarget {
   distanceM: number;
   targetTimeTenths: number;
@@ -56,6 +62,8 @@ export interface WorkoutData {
   includesRest: boolean;
   planId: string | null;
   ghost: GhostTarget | null;
+  /** The goal of a distance or time piece whose totals fall short of it; otherwise null. */
+  unreachedGoal: Goal | null;
   /** Empty if unnamed; the app then displays a title derived from the structure. */
   name: string;
   note: string;
@@ -133,4 +141,9 @@ export interface WorkoutDetail {
   workout: WorkoutData;
   splits: Split[];
   samples: Sample[];
+}
+
+/** True for a piece that the athlete stopped short of its goal; an interruption does not count. */
+export function isEndedEarly({ state, unreachedGoal }: WorkoutData): boolean {
+  return state === 'complete' && unreachedGoal !== null;
 }

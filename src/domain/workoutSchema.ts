@@ -58,6 +58,7 @@ export const workoutDataSchema: z.ZodType<WorkoutData> = z.object({
   includesRest: z.boolean(),
   planId: createTextSchema(MAX_SHORT_TEXT_LENGTH).nullable(),
   ghost: z.object({ distanceM: metres, targetTimeTenths: tenths }).nullable(),
+  unreachedGoal: z.object({ type: z.enum(TARGET_TYPES), value: count }).nullable(),
   name: createTextSchema(MAX_NAME_LENGTH),
   note: createTextSchema(MAX_NOTE_LENGTH),
   totalTimeTenths: tenths,

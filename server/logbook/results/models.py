@@ -55,6 +55,7 @@ class Result(Base):
     includes_rest: Mapped[bool]
     plan_id: Mapped[str | None]
     ghost: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
+    unreached_goal: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     name: Mapped[str]
     note: Mapped[str]
     total_time_tenths: Mapped[int]

@@ -30,6 +30,10 @@ def build_title(result: Result) -> str:
         return result.name
     if result.kind == "ghost":
         return "Ghost race"
+    if goal := result.unreached_goal:
+        if goal["type"] == "time":
+            return format_time_goal(goal["value"] * 10)
+        return f"{format_number(goal['value'])} m"
     if result.structure == "intervals":
         return build_intervals_title(result)
     if result.structure == "distance":

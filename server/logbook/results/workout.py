@@ -62,6 +62,11 @@ class GhostTarget(ApiModel):
     target_time_tenths: Tenths
 
 
+class Goal(ApiModel):
+    type: Literal["time", "distance"]
+    value: Count = Field(description="Seconds for `time`, metres for `distance`.")
+
+
 class WorkoutData(ApiModel):
     """Time, distance, pace and power cover work only. Null means unknown."""
 
@@ -79,6 +84,7 @@ class WorkoutData(ApiModel):
     includes_rest: StrictBool
     plan_id: ShortText | None
     ghost: GhostTarget | None
+    unreached_goal: Goal | None
     name: ShortText
     note: Annotated[Text, StringConstraints(max_length=2000)]
     total_time_tenths: Tenths

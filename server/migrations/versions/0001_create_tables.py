@@ -182,6 +182,11 @@ def upgrade() -> None:
         sa.Column(
             "ghost", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
+        sa.Column(
+            "unreached_goal",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("total_time_tenths", sa.Integer(), nullable=False),

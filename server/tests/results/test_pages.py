@@ -45,6 +45,8 @@ class TestLogbook:
             ({"structure": "intervals"}, "5 × 400 m"),
             ({"structure": "intervals", "distance_m": 4025, "time_tenths": 9000}, "5 × 3 min"),
             ({"kind": "ghost"}, "Ghost race"),
+            ({"unreachedGoal": {"type": "distance", "value": 5000}}, "5,000 m"),
+            ({"unreachedGoal": {"type": "time", "value": 1800}}, "30 min"),
         ],
     )
     def test_unnamed_workout_gets_a_title(self, phone, browser, fields, expected_title):

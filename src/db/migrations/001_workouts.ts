@@ -18,6 +18,8 @@ export const workoutsMigration: string[] = [
     plan_id TEXT,
     ghost_distance_m INTEGER,
     ghost_target_time_tenths INTEGER,
+    unreached_goal_type TEXT,
+    unreached_goal_value INTEGER,
     name TEXT NOT NULL,
     note TEXT NOT NULL,
     total_time_tenths INTEGER NOT NULL,

@@ -8,7 +8,14 @@ import { joinUnit } from './numbers';
 
 export type TitledWorkout = Pick<
   WorkoutData,
-  'name' | 'structure' | 'ghost' | 'machineType' | 'distanceM' | 'totalTimeTenths' | 'calories'
+  | 'name'
+  | 'structure'
+  | 'ghost'
+  | 'unreachedGoal'
+  | 'machineType'
+  | 'distanceM'
+  | 'totalTimeTenths'
+  | 'calories'
 >;
 
 export interface TitleFormatter {
@@ -63,6 +70,9 @@ export function createTitleFormatter(
     }
     if (workout.ghost !== null) {
       return t('common.titles.ghost');
+    }
+    if (workout.unreachedGoal !== null) {
+      return formatGoal(workout.unreachedGoal);
     }
     const openTitle = t(`common.titles.${workout.machineType}`);
     switch (workout.structure) {

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Divider, IconTile, MACHINE_ICONS, NumberText, Touchable } from '../../components';
+import { isEndedEarly } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { SyncBadge } from '../logbook/SyncBadge';
@@ -32,6 +33,11 @@ export const HistoryRow = memo(function HistoryRowContent({
       label: t('summary.notices.interrupted'),
       color: 'textPrimary',
       applies: workout.state === 'interrupted',
+    },
+    {
+      label: t('summary.notices.endedEarly'),
+      color: 'textPrimary',
+      applies: isEndedEarly(workout),
     },
     { label: t('history.personalBest'), color: 'warning', applies: isPersonalBest },
   ] as const;

@@ -1,11 +1,12 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Info from 'lucide-react-native/icons/info';
 import Play from 'lucide-react-native/icons/play';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-import type { Workout } from '../../domain/workout';
+import { isEndedEarly, type Workout } from '../../domain/workout';
 
 interface WorkoutNoticesProps {
   workout: Workout;
@@ -20,6 +21,13 @@ export function WorkoutNotices({ workout }: WorkoutNoticesProps): ReactElement {
       tone: 'warning',
       icon: Unplug,
       applies: workout.state === 'interrupted',
+    },
+    {
+      name: 'endedEarly',
+      tone: 'textSecondary',
+      icon: CircleStop,
+      // The outcome card reports an unfinished ghost race.
+      applies: isEndedEarly(workout) && workout.ghost === null,
     },
     { name: 'includesRest', tone: 'textSecondary', icon: Info, applies: workout.includesRest },
     { name: 'demo', tone: 'textSecondary', icon: Play, applies: workout.kind === 'demo' },

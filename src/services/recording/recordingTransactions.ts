@@ -12,12 +12,19 @@ import type { SqlStatement } from '../../db/SqlDatabase';
 import { buildCloseRecording } from '../../db/workoutDetails';
 import { buildUpsertRecording } from '../../db/workouts';
 import { fillSplitHeartRates } from '../../domain/heartRateTotals';
-import type { WorkoutData, WorkoutDetail, WorkoutKind } from '../../domain/workout';
+import type { Goal, WorkoutData, WorkoutDetail, WorkoutKind } from '../../domain/workout';
 import type { ZoneSettings } from '../../domain/zones';
 import { encodeCheckpoint, selectDetails } from './checkpoint';
+import { convertToGoal } from './liveMetrics';
 import type { Recording } from './Recording';
+import { isGoalReached } from './reducer/totals';
 import { MAX_SAMPLE_GAP_TENTHS } from './sampleLog';
-import { advanceWorkoutResult, buildWorkoutResult, type WorkoutResult } from './workoutResult';
+import {
+  advanceWorkoutResult,
+  buildWorkoutResult,
+  type WorkoutResult,
+  type WorkoutTotals,
+} from './workoutResult';
 import type { Transaction } from './writeQueue';
 
 export interface WriteContext {
@@ -34,6 +41,14 @@ function getWorkoutKind({ header, state }: Recording): WorkoutKind {
     return 'ghost';
   }
   return state.structure === 'intervals' ? 'intervals' : 'free';
+}
+
+function getUnreachedGoal({ state }: Recording, totals: WorkoutTotals): Goal | null {
+  const goal = state.structure === 'intervals' ? null : convertToGoal(state.current?.goal ?? null);
+  const progress = { timeTenths: totals.totalTimeTenths, distanceM: totals.distanceM };
+  return goal === null || isGoalReached(goal, progress)
+    ? null
+    : { type: goal.type, value: Math.round(goal.value) };
 }
 
 function buildDetail(
@@ -58,6 +73,7 @@ function buildDetail(
     includesRest: false,
     planId: exercise?.planId ?? null,
     ghost: exercise?.type === 'ghost' ? exercise.target : null,
+    unreachedGoal: getUnreachedGoal(recording, totals),
     name: exercise?.name ?? '',
     note: '',
     ...totals,

@@ -118,6 +118,7 @@ describe('the title of a workout', () => {
     [{ name: 'Club trial' }, 'Club trial'],
     [{ structure: 'distance' }, '2,000\u00a0m'],
     [{ structure: 'time', totalTimeTenths: 18_000 }, '30\u00a0min'],
+    [{ structure: 'distance', unreachedGoal: { type: 'distance', value: 5000 } }, '5,000\u00a0m'],
     [{ structure: 'calories', calories: 100 }, '100\u00a0kcal'],
     [{ structure: 'open', machineType: 'bike' }, 'Free ride'],
     [{ ghost: { distanceM: 2000, targetTimeTenths: 4800 } }, 'Ghost race'],

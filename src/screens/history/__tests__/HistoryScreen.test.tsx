@@ -5,7 +5,10 @@ import { renderApp } from '../../../../test/renderApp';
 import type { WorkoutData } from '../../../domain/workout';
 
 function renderHistory(workouts: Partial<WorkoutData>[]) {
-  return renderApp({ route: { name: 'History' }, workouts: workouts.map(overrides => buildDetail(overrides)) });
+  return renderApp({
+    route: { name: 'History' },
+    workouts: workouts.map(overrides => buildDetail(overrides)),
+  });
 }
 
 async function selectMachine(name: string) {
@@ -14,11 +17,19 @@ async function selectMachine(name: string) {
 
 it('shows the empty message without workouts', async () => {
   await renderHistory([]);
-  expect(await screen.findByText('No workouts yet — connect a monitor or try demo mode.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No workouts yet — connect a monitor or try demo mode.'),
+  ).toBeOnTheScreen();
 });
 
-it("files a workout under the month of its own time zone", async () => {
-  await renderHistory([{ startedAt: '2026-08-01T03:00:00.000Z', timeZone: 'America/Los_Angeles', utcOffsetMinutes: -420 }]);
+it('files a workout under the month of its own time zone', async () => {
+  await renderHistory([
+    {
+      startedAt: '2026-08-01T03:00:00.000Z',
+      timeZone: 'America/Los_Angeles',
+      utcOffsetMinutes: -420,
+    },
+  ]);
   expect(await screen.findByRole('heading', { name: 'July 2026' })).toBeOnTheScreen();
 });
 
@@ -35,6 +46,7 @@ it("leaves a demo workout out of a month's total", async () => {
 it.each([
   [{ kind: 'demo' }, 'Demo'],
   [{ state: 'interrupted' }, 'Interrupted'],
+  [{ unreachedGoal: { type: 'distance', value: 5000 } }, 'Ended early'],
   [{}, 'Personal best'],
 ] as const)('tags a workout with %j as %s', async (overrides, tag) => {
   await renderHistory([overrides]);
@@ -43,7 +55,10 @@ it.each([
 
 it('titles an unnamed interval workout from its splits', async () => {
   const splits = [0, 1, 2].map(index => buildSplit({ index }));
-  await renderApp({ route: { name: 'History' }, workouts: [{ ...buildDetail({ structure: 'intervals' }), splits }] });
+  await renderApp({
+    route: { name: 'History' },
+    workouts: [{ ...buildDetail({ structure: 'intervals' }), splits }],
+  });
   expect(await screen.findByText('3 × 500 m')).toBeOnTheScreen();
 });
 
@@ -64,7 +79,9 @@ it('offers all workouts when the chosen machine has none', async () => {
 it('recovers from a failed read on retry', async () => {
   const { stores } = await renderHistory([{ name: 'Steady row' }]);
   await screen.findByText('Steady row');
-  const executeQuery = jest.spyOn(stores.database, 'executeQuery').mockRejectedValue(new Error('disk I/O error'));
+  const executeQuery = jest
+    .spyOn(stores.database, 'executeQuery')
+    .mockRejectedValue(new Error('disk I/O error'));
   await selectMachine('Rower');
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
 

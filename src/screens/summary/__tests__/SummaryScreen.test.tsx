@@ -204,3 +204,15 @@ describe('deleting', () => {
     expect(await screen.findByRole('alert', { name: /could not be deleted/ })).toBeOnTheScreen();
   });
 });
+
+it('says that a piece was ended early', async () => {
+  await renderSummary(buildDetail({ unreachedGoal: { type: 'distance', value: 5000 } }));
+
+  expect(screen.getByText('Ended early')).toBeOnTheScreen();
+});
+
+it("calls the bike's rate cadence", async () => {
+  await renderSummary(buildDetail({ machineType: 'bike', avgSpm: 84 }));
+
+  expect(screen.getByLabelText('Cadence 84')).toBeOnTheScreen();
+});

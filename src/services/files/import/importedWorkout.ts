@@ -133,6 +133,7 @@ export function createImportedWorkout(
     includesRest: fields.includesRest ?? false,
     planId: null,
     ghost: null,
+    unreachedGoal: null,
     name: cleanText(fields.name ?? '', MAX_NAME_LENGTH),
     note: cleanText(fields.note ?? '', MAX_NOTE_LENGTH),
     totalTimeTenths,

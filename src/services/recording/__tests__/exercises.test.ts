@@ -176,3 +176,25 @@ test('the goals of the plan give the rows of intervals that an outage hid', asyn
     [200, 100],
   ]);
 });
+
+test.each([
+  ['distance', 500],
+  ['time', 120],
+] as const)('a %s piece that is ended early keeps its goal', async (type, value) => {
+  const harness = await createRecordingHarness();
+  await harness.startRowing(buildPiece(type, value));
+  await harness.advanceSeconds(30);
+  harness.simulator.pressMenu();
+  await harness.advanceSeconds(10);
+
+  const { workout } = await harness.getOnlyWorkout();
+  expect(workout).toMatchObject({ state: 'complete', unreachedGoal: { type, value } });
+});
+
+test('a finished piece has no unreached goal', async () => {
+  const harness = await createRecordingHarness();
+  await harness.startRowing(buildPiece('distance', 100));
+  await harness.advanceSeconds(40);
+
+  expect((await harness.getOnlyWorkout()).workout.unreachedGoal).toBeNull();
+});
