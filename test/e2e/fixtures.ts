@@ -1,7 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
-import type { TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { ThemeName } from '../../src/domain/settings';
-import { createI18n } from '../../src/i18n/createI18n';
 import { AppDriver } from './AppDriver';
 import { findAccessibilityViolations, findLayoutProblems } from './screenChecks';
 import { applyViewport, VIEWPORT_NAMES, waitForStableLayout, type ViewportName } from './viewports';
@@ -20,6 +21,16 @@ interface AppFixtures {
   t: TFunction;
   /** Checks the current screen in each viewport, and writes its screenshots. */
   captureScreen(name: string): Promise<void>;
+}
+
+/** Reads the file itself, because Playwright's loader cannot import JSON as the app does. */
+function createTranslator(language: string): Promise<TFunction> {
+  const path = join(__dirname, `../../src/i18n/locales/${language}.json`);
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: JSON.parse(readFileSync(path, 'utf8')) } },
+    interpolation: { escapeValue: false },
+  });
 }
 
 export const test = baseTest.extend<AppOptions & AppFixtures>({
@@ -41,7 +52,7 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  t: async ({ language }, provide) => provide((await createI18n(language)).t),
+  t: async ({ language }, provide) => provide(await createTranslator(language)),
 
   captureScreen: async ({ page, viewportNames, screenshotDirectory }, provide) =>
     provide(async name => {

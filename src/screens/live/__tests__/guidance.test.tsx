@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildSplit } from '../../../../test/builders';
 import { LIVE_PAGES } from '../../../domain/layouts';
-import { en } from '../../../i18n/en';
+import en from '../../../i18n/locales/en.json';
 import { EMPTY_METRICS, type Guidance, type LiveStep } from '../../../services/recording/LiveState';
 import { pressControl, renderLive } from './renderLive';
 
