@@ -163,7 +163,7 @@ test('a sign-in that was revoked on the server is asked for again', async ({
   await phone.signIn(email);
   await phone.revokeSignIn();
   await phone.pressButton('Upload');
-  await expect(page.getByText('Your sign-in has expired')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Your sign-in has expired')).toBeVisible();
   await expect.poll(() => phone.listSyncStates()).toEqual(['failed']);
 
   await phone.grantConsent(await phone.openSignInPage('Sign in again'), email);
