@@ -7,11 +7,8 @@ import { DEFAULT_LAYOUTS } from '../src/domain/layouts';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import type { WorkoutDetail } from '../src/domain/workout';
 import type { Preferences } from '../src/services/files/backup/backupFormat';
-import {
-  inspectBackup,
-  restoreBackup,
-  type RestoreCounts,
-} from '../src/services/files/backup/restoreBackup';
+import { inspectBackup, restoreBackup } from '../src/services/files/backup/restoreBackup';
+import type { RestoreCounts } from '../src/services/files/backup/planRestore';
 import { createBackupFile } from '../src/services/files/backup/writeBackup';
 import type { Checkpoint } from '../src/services/files/checkpoint';
 import {

@@ -4,6 +4,7 @@ import { recordingMigration } from './003_recording';
 import { plansMigration } from './004_plans';
 import { logbookMigration } from './005_logbook';
 import { progressMigration } from './006_progress';
+import { restoreMigration } from './007_restore';
 
 /** Migration n brings the schema to version n. Never edit a released one; append another. */
 export const MIGRATIONS: string[][] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: string[][] = [
   plansMigration,
   logbookMigration,
   progressMigration,
+  restoreMigration,
 ];

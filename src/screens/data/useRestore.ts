@@ -3,8 +3,8 @@ import {
   inspectBackup,
   restoreBackup,
   type InspectedBackup,
-  type RestoreCounts,
 } from '../../services/files/backup/restoreBackup';
+import type { RestoreCounts } from '../../services/files/backup/planRestore';
 import { FileError } from '../../services/files/FileError';
 import { useStores } from '../../stores/StoresContext';
 import { useFileTask } from './useFileTask';

@@ -188,4 +188,15 @@ describe('restoring onto a phone with workouts', () => {
 
     expect(await phone.listDetails()).toHaveLength(2);
   });
+
+  it('keeps twins apart when hundreds of workouts lie between them in the backup', async () => {
+    const twins = Array.from({ length: 250 }, () =>
+      buildDetail({ totalTimeTenths: 240, distanceM: 100 }),
+    );
+    const phone = await FileTestPhone.create([twins.at(-1)]);
+
+    const counts = await phone.restoreBackup(await saveBackupOf(twins));
+
+    expect(counts).toEqual({ add: 249, enrich: 0, skip: 1 });
+  });
 });
