@@ -64,7 +64,12 @@ const INTL_MEMBERS_MISSING_IN_HERMES = [
 
 module.exports = [
   { ignores: ['android/', 'ios/', 'server/', 'build/', 'coverage/', '**/generated/'] },
-  ...reactNativeConfig,
+  // The preset does not know the extension of Vite's configuration file.
+  ...reactNativeConfig.map(config =>
+    config.files?.includes('**/*.ts')
+      ? { ...config, files: [...config.files, '**/*.mts'] }
+      : config,
+  ),
   {
     files: ['**/*.{ts,tsx,mts}'],
     plugins: { 'import-x': importPlugin },

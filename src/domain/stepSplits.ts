@@ -74,7 +74,11 @@ function advanceTo(splits: StepSplits, point: Point, readings: Sample | null): S
 }
 
 /** Adds a work sample, and interpolates each boundary between it and the sample before. */
-export function addStepSample(previous: StepSplits, sample: Sample, isAfterGap: boolean): StepSplits {
+export function addStepSample(
+  previous: StepSplits,
+  sample: Sample,
+  isAfterGap: boolean,
+): StepSplits {
   const axis = previous.step.type === 'distance' ? 'distanceDm' : 'elapsedTenths';
   const readings = isAfterGap ? null : sample;
   let splits = previous;

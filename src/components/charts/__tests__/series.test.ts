@@ -15,7 +15,9 @@ describe('downsampleIntoSegments', () => {
   it('returns at most four points for each bucket', () => {
     fc.assert(
       fc.property(valuesArbitrary, values => {
-        expect(downsampleIntoSegments(createPoints(values), BUCKET_COUNT).flat().length).toBeLessThanOrEqual(4 * BUCKET_COUNT);
+        expect(
+          downsampleIntoSegments(createPoints(values), BUCKET_COUNT).flat().length,
+        ).toBeLessThanOrEqual(4 * BUCKET_COUNT);
       }),
       RUN_OPTIONS,
     );
@@ -25,8 +27,12 @@ describe('downsampleIntoSegments', () => {
     fc.assert(
       fc.property(valuesArbitrary, values => {
         const readings = values.filter(value => value !== null);
-        const kept = downsampleIntoSegments(createPoints(values), BUCKET_COUNT).flat().map(point => point.y);
-        expect(kept).toEqual(expect.arrayContaining([Math.min(...readings), Math.max(...readings)]));
+        const kept = downsampleIntoSegments(createPoints(values), BUCKET_COUNT)
+          .flat()
+          .map(point => point.y);
+        expect(kept).toEqual(
+          expect.arrayContaining([Math.min(...readings), Math.max(...readings)]),
+        );
       }),
       RUN_OPTIONS,
     );
@@ -34,14 +40,22 @@ describe('downsampleIntoSegments', () => {
 
   it('starts a new segment after a gap', () => {
     const segments = downsampleIntoSegments(createPoints([1, 2, null, 4, 5]), BUCKET_COUNT);
-    expect(segments.map(segment => segment.map(point => point.y))).toEqual([[1, 2], [4, 5]]);
+    expect(segments.map(segment => segment.map(point => point.y))).toEqual([
+      [1, 2],
+      [4, 5],
+    ]);
   });
 });
 
 describe('findNearestPoint', () => {
   const points = createPoints([10, 20, null, 40]);
 
-  it.each([[0, 10], [0.4, 10], [0.6, 20], [3, 40]])('at x %d finds the value %d', (x, expected) => {
+  it.each([
+    [0, 10],
+    [0.4, 10],
+    [0.6, 20],
+    [3, 40],
+  ])('at x %d finds the value %d', (x, expected) => {
     expect(findNearestPoint(points, x)?.y).toBe(expected);
   });
 

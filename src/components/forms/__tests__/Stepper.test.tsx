@@ -9,7 +9,17 @@ function pressButton(name: string | RegExp) {
 
 async function renderStepper(props: Partial<ComponentProps<typeof Stepper>> = {}) {
   const onChange = jest.fn();
-  await renderComponent(<Stepper label="Goal" value={520} min={100} max={5000} step={50} onChange={onChange} {...props} />);
+  await renderComponent(
+    <Stepper
+      label="Goal"
+      value={520}
+      min={100}
+      max={5000}
+      step={50}
+      onChange={onChange}
+      {...props}
+    />,
+  );
   return onChange;
 }
 
@@ -21,7 +31,10 @@ async function typeOnKeypad(digits: string) {
   await pressButton('Done');
 }
 
-it.each([['Increase Goal', 550], ['Decrease Goal', 500]])('%s moves to the adjacent multiple of the step', async (name, expected) => {
+it.each([
+  ['Increase Goal', 550],
+  ['Decrease Goal', 500],
+])('%s moves to the adjacent multiple of the step', async (name, expected) => {
   const onChange = await renderStepper();
   await pressButton(name);
   expect(onChange).toHaveBeenCalledWith(expected);
@@ -38,7 +51,11 @@ it('cannot be decreased at its minimum', async () => {
   expect(screen.getByRole('button', { name: 'Decrease Goal' })).toBeDisabled();
 });
 
-it.each([['integer', '750', 750], ['seconds', '230', 150], ['tenths', '1585', 1185]] as const)('as %s reads the digits %s as %d', async (kind, digits, expected) => {
+it.each([
+  ['integer', '750', 750],
+  ['seconds', '230', 150],
+  ['tenths', '1585', 1185],
+] as const)('as %s reads the digits %s as %d', async (kind, digits, expected) => {
   const onChange = await renderStepper({ kind });
   await typeOnKeypad(digits);
   expect(onChange).toHaveBeenCalledWith(expected);

@@ -4,7 +4,16 @@ import { TextEditSheet } from '../TextEditSheet';
 
 async function renderSheet(onSave = jest.fn()) {
   const onClose = jest.fn();
-  await renderComponent(<TextEditSheet isVisible title="Rename" label="Name" initialValue="" onSave={onSave} onClose={onClose} />);
+  await renderComponent(
+    <TextEditSheet
+      isVisible
+      title="Rename"
+      label="Name"
+      initialValue=""
+      onSave={onSave}
+      onClose={onClose}
+    />,
+  );
   return { onSave, onClose };
 }
 

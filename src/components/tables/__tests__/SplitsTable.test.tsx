@@ -5,7 +5,12 @@ import type { Split } from '../../../domain/workout';
 import { SplitsTable } from '../SplitsTable';
 
 function renderTable(splits: Partial<Split>[]) {
-  return renderComponent(<SplitsTable splits={splits.map((split, index) => buildSplit({ index, ...split }))} machineType="rower" />);
+  return renderComponent(
+    <SplitsTable
+      splits={splits.map((split, index) => buildSplit({ index, ...split }))}
+      machineType="rower"
+    />,
+  );
 }
 
 function listRowNumbers() {
@@ -34,7 +39,10 @@ it('numbers only the work intervals', async () => {
   expect(listRowNumbers()).toEqual(['–', '1', '2', '–']);
 });
 
-it.each([['warmup', /Warm-up/], ['cooldown', /Cool-down/]] as const)('labels a %s', async (role, name) => {
+it.each([
+  ['warmup', /Warm-up/],
+  ['cooldown', /Cool-down/],
+] as const)('labels a %s', async (role, name) => {
   await renderTable([{ role }]);
   expect(screen.getByRole('row', { name })).toBeOnTheScreen();
 });
@@ -44,7 +52,10 @@ it('shows a rest with the interval before it', async () => {
   expect(screen.getByRole('row', { name: /^Number 1,.*Rest 1:00, 12 m$/ })).toBeOnTheScreen();
 });
 
-it.each([[true, /Target met, Target 2:00.0/], [false, /Target missed, Target 2:00.0/]])('gives the verdict when isTargetMet is %s', async (isTargetMet, name) => {
+it.each([
+  [true, /Target met, Target 2:00.0/],
+  [false, /Target missed, Target 2:00.0/],
+])('gives the verdict when isTargetMet is %s', async (isTargetMet, name) => {
   await renderTable([{ targetType: 'time', targetValue: 1200, isTargetMet }]);
   expect(screen.getByRole('row', { name })).toBeOnTheScreen();
 });

@@ -5,11 +5,17 @@ import type { Sample } from '../../../domain/workout';
 
 function renderStrokes(samples: Partial<Sample>[]) {
   const detail = { ...buildDetail(), samples: samples.map(sample => buildSample(sample)) };
-  return renderApp({ route: { name: 'Strokes', params: { workoutId: detail.workout.id } }, workouts: [detail] });
+  return renderApp({
+    route: { name: 'Strokes', params: { workoutId: detail.workout.id } },
+    workouts: [detail],
+  });
 }
 
 it('has a row for each stroke and none for a status sample', async () => {
-  await renderStrokes([{ elapsedTenths: 10 }, { elapsedTenths: 25, distanceDm: 98, isStroke: true, hr: 120 }]);
+  await renderStrokes([
+    { elapsedTenths: 10 },
+    { elapsedTenths: 25, distanceDm: 98, isStroke: true, hr: 120 },
+  ]);
   const rows = await screen.findAllByRole('row');
   expect(rows.map(row => row.props['aria-label'])).toEqual([
     'Number 1, Time 0:02, Distance 9, Pace 2:00.0, Power 203, Stroke rate 24, Heart rate 120',

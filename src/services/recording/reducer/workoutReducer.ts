@@ -3,7 +3,12 @@ import type { Exercise } from '../../../domain/exercise';
 import type { MonitorEvent, MonitorStatus } from '../../monitor/monitorEvents';
 import { applyStatus } from './applyStatus';
 import { getPosition } from './continuity';
-import { reduceSplit, reduceSplitDetail, reduceSummary, reduceSummaryDetail } from './reduceResults';
+import {
+  reduceSplit,
+  reduceSplitDetail,
+  reduceSummary,
+  reduceSummaryDetail,
+} from './reduceResults';
 import { reduceStatus } from './reduceStatus';
 import { reduceStroke } from './reduceStroke';
 import { getWorkTotals, ZERO_COUNTERS } from './totals';
