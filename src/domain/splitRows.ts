@@ -25,3 +25,9 @@ export function createSplitRows(splits: readonly Split[]): SplitRow[] {
   });
   return rows;
 }
+
+/** Returns `rows` and a row for `split`, which is in progress and so has no rest yet. */
+export function appendSplitRow(rows: SplitRow[], split: Split): SplitRow[] {
+  const workCount = rows.filter(row => row.number !== null).length;
+  return [...rows, { split, number: split.role === 'work' ? workCount + 1 : null, rest: null }];
+}

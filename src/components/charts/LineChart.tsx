@@ -15,6 +15,7 @@ import { createCursorStore } from './cursorStore';
 import { computeLineGeometry, type PlotSize, type SeriesOptions } from './lineGeometry';
 import { LinePlot, type LinePlotProps } from './LinePlot';
 import { findNearestPoint } from './series';
+import { YAxisLabel } from './YAxisLabel';
 
 export interface LineChartProps
   extends ChartHeaderProps, SeriesOptions, Omit<LinePlotProps, 'geometry'> {
@@ -31,7 +32,6 @@ export interface LineChartProps
 }
 
 const Y_AXIS_WIDTH = 38;
-const TICK_LABEL_HALF_HEIGHT = 7;
 
 /** A chart in a card. Dragging across the plot shows the value under the finger in the header. */
 export function LineChart(props: LineChartProps): ReactElement {
@@ -120,12 +120,7 @@ export function LineChart(props: LineChartProps): ReactElement {
           {!isEmpty && (
             <View style={styles.yAxis}>
               {geometry?.yTicks.map(tick => (
-                <AxisLabel
-                  key={tick}
-                  style={[styles.yTick, { top: geometry.yScale(tick) - TICK_LABEL_HALF_HEIGHT }]}
-                >
-                  {formatYTick(tick)}
-                </AxisLabel>
+                <YAxisLabel key={tick} text={formatYTick(tick)} y={geometry.yScale(tick)} />
               ))}
             </View>
           )}
@@ -149,7 +144,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   plot: { flex: 1, justifyContent: 'center' },
   yAxis: { width: Y_AXIS_WIDTH },
-  yTick: { position: 'absolute', end: 0 },
   xAxis: {
     minHeight: 18,
     flexDirection: 'row',

@@ -1,9 +1,14 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import type { LineGeometry } from './lineGeometry';
+import { PlotGradient } from './PlotGradient';
 import type { ChartRange } from './series';
+
+// A live chart renders with every sample, but its bands and grid lines seldom move.
+const MemoizedRect = memo(Rect);
+const MemoizedLine = memo(Line);
 
 export interface LinePlotProps {
   geometry: LineGeometry;
@@ -31,31 +36,17 @@ export const LinePlot = memo(function LinePlotContent({
   const gradient = `url(#${gradientId})`;
   const [plotBottom, plotTop] = yScale.range();
   const hasBaseline = baselineY !== undefined;
-  // With a baseline the gradient is two solid colours that meet there; otherwise it fades out.
-  const stops = hasBaseline
-    ? [color, belowBaselineColor].map(stopColor => ({
-        offset: yScale(baselineY) / height,
-        stopColor,
-      }))
-    : [1, 0].map((stopOpacity, offset) => ({ offset, stopColor: color, stopOpacity }));
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient
-          id={gradientId}
-          gradientUnits="userSpaceOnUse"
-          x1={0}
-          y1={0}
-          x2={0}
-          y2={height}
-        >
-          {stops.map((stop, index) => (
-            <Stop key={index} {...stop} />
-          ))}
-        </LinearGradient>
-      </Defs>
+      <PlotGradient
+        id={gradientId}
+        height={height}
+        color={color}
+        belowBaselineColor={belowBaselineColor}
+        baselineOffset={hasBaseline ? yScale(baselineY) / height : undefined}
+      />
       {bands.map(band => (
-        <Rect
+        <MemoizedRect
           key={band.start}
           y={yScale(band.end)}
           width={width}
@@ -76,7 +67,7 @@ export const LinePlot = memo(function LinePlotContent({
         />
       ))}
       {yTicks.map(tick => (
-        <Line
+        <MemoizedLine
           key={tick}
           x2={width}
           y1={yScale(tick)}

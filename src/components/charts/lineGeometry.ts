@@ -1,6 +1,6 @@
 import { quantileSorted } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 import type { ChartPoint } from '../../domain/chartSeries';
 import { downsampleIntoSegments, type ChartRange, type PlotPoint } from './series';
 
@@ -82,15 +82,20 @@ export function computeLineGeometry(
   const getX = (point: PlotPoint): number => xScale(point.x);
   const getY = (point: PlotPoint): number => yScale(point.y);
   const createLinePath = line(getX, getY).digits(1);
-  const createAreaPath = area(getX, yScale(baselineY ?? yDomain[0]), getY).digits(1);
+  const linePaths = segments.map(segment => createLinePath(segment) ?? '');
+  // An area is its line, closed along the base, so that each point is formatted only once.
+  const baseY = yScale(baselineY ?? yDomain[0]).toFixed(1);
+  const areaPaths = segments.map(
+    ([first], index) => `${linePaths[index]}V${baseY}H${getX(first).toFixed(1)}Z`,
+  );
   return {
     width,
     height,
     xScale,
     yScale,
     yTicks: yScale.ticks(Math.min(Math.max(Math.floor(height / MIN_TICK_SPACING), 2), 4)),
-    linePath: segments.map(segment => createLinePath(segment)).join(''),
-    areaPath: segments.map(segment => createAreaPath(segment)).join(''),
+    linePath: linePaths.join(''),
+    areaPath: areaPaths.join(''),
     lastPoint: plotPoints[plotPoints.length - 1],
   };
 }

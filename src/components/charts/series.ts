@@ -17,7 +17,10 @@ export function hasValue(point: ChartPoint): point is PlotPoint {
 }
 
 /** Returns the first, lowest, highest and last point of `bucket`, in order and without repeats. */
-function selectExtremes(bucket: readonly PlotPoint[]): PlotPoint[] {
+function selectExtremes(bucket: PlotPoint[]): PlotPoint[] {
+  if (bucket.length <= 2) {
+    return bucket;
+  }
   const lowest = bucket.reduce((best, point) => (point.y < best.y ? point : best));
   const highest = bucket.reduce((best, point) => (point.y > best.y ? point : best));
   const extremes = new Set([bucket[0], lowest, highest, bucket[bucket.length - 1]]);

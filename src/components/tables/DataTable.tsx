@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Fragment, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
 import { sortRows, type Column, type TableSort } from './columns';
@@ -75,17 +83,18 @@ export function DataTable<Row>({
     }
   }
 
-  function renderRow(row: Row): ReactElement {
-    return (
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => (
       <TableRow
-        row={row}
+        row={item}
         columns={columns}
         fontSize={fontSize}
         markWidth={markWidth}
-        {...getDecoration?.(row)}
+        {...getDecoration?.(item)}
       />
-    );
-  }
+    ),
+    [columns, fontSize, markWidth, getDecoration],
+  );
 
   return (
     <View
@@ -104,13 +113,13 @@ export function DataTable<Row>({
 
           data={sortedRows}
           keyExtractor={getKey}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={renderRow}
           maintainVisibleContentPosition={followsEnd ? FOLLOW_END : KEEP_OFFSET}
         />
       ) : (
         sortedRows
           .slice(0, rowLimit)
-          .map(row => <Fragment key={getKey(row)}>{renderRow(row)}</Fragment>)
+          .map(row => <Fragment key={getKey(row)}>{renderRow({ item: row })}</Fragment>)
       )}
     </View>
   );

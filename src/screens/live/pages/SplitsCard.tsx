@@ -23,7 +23,6 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
     hasIntervals: state.structure === 'intervals',
   }));
   const currentSplit = useLiveSelector(state => state.currentSplit);
-  const rows = currentSplit === null ? splits : [...splits, currentSplit];
   return (
     <Card style={styles.card}>
       {!hasIntervals && (
@@ -38,7 +37,7 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
           />
         </View>
       )}
-      {rows.length === 0 ? (
+      {splits.length === 0 && currentSplit === null ? (
         <View style={styles.empty}>
           <AppText color="textSecondary" align="center">
             {t('live.splits.empty')}
@@ -48,9 +47,9 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
         <SplitsTable
           isLarge
           isScrollable
-          splits={rows}
+          splits={splits}
           machineType={machineType}
-          currentIndex={currentSplit?.index}
+          currentSplit={currentSplit}
         />
       )}
     </Card>
