@@ -132,34 +132,46 @@ export async function getBestEffort(
   return best ?? null;
 }
 
-/** Returns the ids of the real workouts that hold a personal best. */
-export async function listBestWorkoutIds(database: SqlDatabase): Promise<string[]> {
-  const bests = await Promise.all(
-    MACHINE_TYPES.map(machineType => listBestEfforts(database, { machineType, isDemo: false })),
-  );
-  return [...new Set(bests.flat().map(best => best.workoutId))];
-}
-
 export interface WorkoutBest {
   effort: StoredEffort;
   /** The second-best effort at the same length. */
   runnerUp: StoredEffort | null;
 }
 
-/** Returns the personal bests that `workout` holds. */
+/** Omits a stretch without a runner-up: a first workout is the best at every length inside it. */
+async function selectNotableBests(
+  database: SqlDatabase,
+  scope: EffortScope,
+  efforts: StoredEffort[],
+): Promise<WorkoutBest[]> {
+  const bests = await Promise.all(
+    efforts.map(async effort => {
+      const options = { ...scope, lengthId: effort.lengthId, order: 'best', limit: 2 } as const;
+      const [, runnerUp] = await listEfforts(database, options);
+      return { effort, runnerUp: runnerUp ?? null };
+    }),
+  );
+  return bests.filter(({ effort, runnerUp }) => !effort.isStretch || runnerUp !== null);
+}
+
+/** Returns the ids of the real workouts for which `listWorkoutBests` is not empty. */
+export async function listBestWorkoutIds(database: SqlDatabase): Promise<string[]> {
+  const bests = await Promise.all(
+    MACHINE_TYPES.map(async machineType => {
+      const scope = { machineType, isDemo: false };
+      return selectNotableBests(database, scope, await listBestEfforts(database, scope));
+    }),
+  );
+  return [...new Set(bests.flat().map(best => best.effort.workoutId))];
+}
+
+/** Returns the notable personal bests that `workout` holds. */
 export async function listWorkoutBests(
   database: SqlDatabase,
   workout: WorkoutData,
 ): Promise<WorkoutBest[]> {
   const scope = { machineType: workout.machineType, isDemo: workout.kind === 'demo' };
   const bests = await listBestEfforts(database, scope);
-  return Promise.all(
-    bests
-      .filter(effort => effort.workoutId === workout.id)
-      .map(async effort => {
-        const options = { ...scope, lengthId: effort.lengthId, order: 'best', limit: 2 } as const;
-        const [, runnerUp] = await listEfforts(database, options);
-        return { effort, runnerUp: runnerUp ?? null };
-      }),
-  );
+  const ownBests = bests.filter(effort => effort.workoutId === workout.id);
+  return selectNotableBests(database, scope, ownBests);
 }

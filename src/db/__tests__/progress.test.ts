@@ -1,6 +1,6 @@
 import { createMigratedDatabase } from '../../../dev/node/nodeDatabase';
 import { buildDetail } from '../../../test/builders';
-import { getBestEffort, listBestEfforts, listWorkoutBests } from '../efforts';
+import { getBestEffort, listBestEfforts, listBestWorkoutIds, listWorkoutBests } from '../efforts';
 import { listDayVolumes, listMonthVolumes } from '../volumes';
 import { buildInsertDetail, buildReplaceDetail } from '../workoutDetails';
 import { deleteWorkout } from '../workouts';
@@ -36,6 +36,11 @@ describe('personal bests', () => {
       buildDetail({ totalTimeTenths: 4000, kind: 'demo' }),
     );
     expect((await getBestEffort(database, 'rower', '2000m')).timeTenths).toBe(4800);
+  });
+
+  it('does not tag a first workout whose only bests are stretches', async () => {
+    const database = await createDatabaseWith(buildDetail({ distanceM: 1900 }));
+    expect(await listBestWorkoutIds(database)).toEqual([]);
   });
 
   it('gives the runner-up with each best of a workout', async () => {

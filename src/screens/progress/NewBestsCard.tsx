@@ -19,11 +19,9 @@ interface NewBestsCardProps {
 export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatLength, formatResult } = useEffortFormat();
-  const { data = [] } = useDatabaseQuery(['workoutBests', workout.id], database =>
+  const { data: bests = [] } = useDatabaseQuery(['workoutBests', workout.id], database =>
     listWorkoutBests(database, workout),
   );
-  // A first workout is the best at every length inside it, which is no achievement.
-  const bests = data.filter(({ effort, runnerUp }) => !effort.isStretch || runnerUp !== null);
   if (bests.length === 0) {
     return null;
   }
