@@ -136,6 +136,21 @@ for (const [format, expectedContent] of [
   });
 }
 
+test.describe('in German', () => {
+  test.use({ language: 'de', locale: 'de-DE' });
+
+  test('a TCX file has decimal points', async ({ app, page, t }) => {
+    await app.launch({ workouts: [buildDetail({ name: 'Time trial', totalTimeTenths: 3929 })] });
+    await pressButton(page, t('home.history'));
+    await pressButton(page, 'Time trial');
+    await pressButton(page, t('summary.export'), true);
+
+    const { content } = await shareFile(page, /^TCX/);
+
+    expect(content.toString()).toContain('<TotalTimeSeconds>392.9</TotalTimeSeconds>');
+  });
+});
+
 test('the history is exported with a row per workout', async ({ app, page, t }) => {
   await app.launch({ workouts: [buildDetail(), buildDetail()] });
   await openDataScreen(page, t);
