@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { listKnownWorkouts, type KnownWorkout } from '../../db/knownWorkouts';
+import { createCheckpoint } from '../../services/files/checkpoint';
 import { FileError } from '../../services/files/FileError';
 import {
   importFiles,
@@ -9,16 +10,18 @@ import {
 } from '../../services/files/import/importFiles';
 import {
   planImport,
+  type AnsweredFile,
   type FileAnswers,
   type FilePlan,
 } from '../../services/files/import/importPlan';
 import { useStores } from '../../stores/StoresContext';
 import { useFileTask } from '../data/useFileTask';
 
-/** `answers` and `results` have an element for each of `readable`. */
+/** `answers`, `plans` and `results` have an element for each of `readable`. */
 export interface Selection extends ReadFiles {
   stored: KnownWorkout[];
   answers: FileAnswers[];
+  plans: FilePlan[];
   results: FileResult[] | null;
 }
 
@@ -29,9 +32,13 @@ export interface ImportFlow {
   /** Why the last step failed as a whole; null if it did not. */
   failure: unknown;
   chooseFiles(): Promise<void>;
-  answerQuestion(fileIndex: number, changes: FileAnswers): void;
+  answerQuestion(fileIndex: number, changes: FileAnswers): Promise<void>;
   confirmImport(): Promise<void>;
   cancel(): void;
+}
+
+function listAnsweredFiles({ readable }: ReadFiles, answers: FileAnswers[]): AnsweredFile[] {
+  return readable.map(({ parsed }, index) => ({ parsed, answers: answers[index] }));
 }
 
 export function useImport(): ImportFlow {
@@ -41,21 +48,6 @@ export function useImport(): ImportFlow {
   const [selection, setSelection] = useState<Selection | null>(null);
   const [activityName, setActivityName] = useState<'reading' | 'importing' | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
-
-  const files = useMemo(
-    () =>
-      selection?.readable.map(({ parsed }, index) => ({
-        parsed,
-        answers: selection.answers[index],
-      })) ?? [],
-    [selection],
-  );
-  const plans = useMemo(
-    () =>
-      selection?.results?.map(result => result.plan) ??
-      planImport(files, selection?.stored ?? [], clock),
-    [files, selection, clock],
-  );
 
   async function chooseFiles(): Promise<void> {
     const outcome = await task.run(async checkpoint => {
@@ -68,40 +60,53 @@ export function useImport(): ImportFlow {
       setActivityName('reading');
       const read = await readFiles(picked, { clock, checkpoint, zones: settings.getState() });
       const stored = await listKnownWorkouts(database);
+      const answers = read.readable.map(() => ({}));
+      const files = listAnsweredFiles(read, answers);
+      const plans = await planImport(files, stored, { clock, checkpoint });
       await checkpoint(1);
-      setSelection({ ...read, stored, answers: read.readable.map(() => ({})), results: null });
+      setSelection({ ...read, stored, answers, plans, results: null });
     });
     setFailure(outcome.status === 'failed' ? outcome.error : null);
     setActivityName(null);
   }
 
   async function confirmImport(): Promise<void> {
+    const files = selection ? listAnsweredFiles(selection, selection.answers) : [];
     setActivityName('importing');
     const outcome = await task.run(async checkpoint => {
       const results = await importFiles(files, { database, clock, checkpoint });
-      setSelection(current => current && { ...current, results });
+      const plans = results.map(result => result.plan);
+      setSelection(current => current && { ...current, plans, results });
     });
     setFailure(outcome.status === 'failed' ? outcome.error : null);
     setActivityName(null);
   }
 
-  function answerQuestion(fileIndex: number, changes: FileAnswers): void {
-    setSelection(
-      current =>
-        current && {
-          ...current,
-          answers: current.answers.map((answers, index) =>
-            index === fileIndex
-              ? { ...answers, ...changes, matches: { ...answers.matches, ...changes.matches } }
-              : answers,
-          ),
-        },
+  async function answerQuestion(fileIndex: number, changes: FileAnswers): Promise<void> {
+    if (selection === null) {
+      return;
+    }
+    const answers = selection.answers.map((previous, index) =>
+      index === fileIndex
+        ? { ...previous, ...changes, matches: { ...previous.matches, ...changes.matches } }
+        : previous,
+    );
+    setSelection({ ...selection, answers });
+    const context = { clock, checkpoint: createCheckpoint(clock) };
+    const plans = await planImport(
+      listAnsweredFiles(selection, answers),
+      selection.stored,
+      context,
+    );
+    // A later answer, or the import itself, supersedes these plans.
+    setSelection(current =>
+      current?.answers === answers && current.results === null ? { ...current, plans } : current,
     );
   }
 
   return {
     selection,
-    plans,
+    plans: selection?.plans ?? [],
     activity: activityName && { name: activityName, progress: task.progress ?? 0 },
     failure,
     chooseFiles,

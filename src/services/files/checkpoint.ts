@@ -63,11 +63,11 @@ const MAP_SLICE_LENGTH = 100;
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   checkpoint: Checkpoint,
-  convert: (item: Item) => Result,
+  convert: (item: Item, index: number) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];
   await forEachSlice(items, MAP_SLICE_LENGTH, checkpoint, slice => {
-    results.push(...slice.map(convert));
+    slice.forEach(item => results.push(convert(item, results.length)));
   });
   return results;
 }

@@ -95,7 +95,7 @@ export async function importFiles(
   files: AnsweredFile[],
   { database, clock, checkpoint }: { database: SqlDatabase; clock: Clock; checkpoint: Checkpoint },
 ): Promise<FileResult[]> {
-  const plans = planImport(files, await listKnownWorkouts(database), clock);
+  const plans = await planImport(files, await listKnownWorkouts(database), { clock, checkpoint });
   const results: FileResult[] = [];
   let stopStatus: FileResult['status'] | null = null;
 

@@ -2,6 +2,7 @@ import { rollup } from 'd3-array';
 import type { KnownWorkout } from '../../../db/knownWorkouts';
 import type { WorkoutDetail } from '../../../domain/workout';
 import type { Clock } from '../../platform/Clock';
+import { mapInSlices, type Checkpoint } from '../checkpoint';
 import {
   convertToKnown,
   createWorkoutIndex,
@@ -45,6 +46,11 @@ export interface AnsweredFile {
   answers: FileAnswers;
 }
 
+export interface PlanContext {
+  clock: Clock;
+  checkpoint: Checkpoint;
+}
+
 interface Match {
   target: KnownWorkout | null;
   candidates: KnownWorkout[];
@@ -83,19 +89,20 @@ function listEarlierMerges(incoming: KnownWorkout, index: WorkoutIndex): KnownWo
 }
 
 /** A stored workout is the certain match of at most one workout of a file. */
-function matchWorkouts(
+async function matchWorkouts(
   incomings: KnownWorkout[],
   file: AnsweredFile,
   index: WorkoutIndex,
-): Match[] {
+  checkpoint: Checkpoint,
+): Promise<Match[]> {
   const identicals = incomings.map(index.findIdentical);
   const claimedIds = new Set(identicals.map(known => known?.id));
   const isUnclaimed = (known: KnownWorkout): boolean => !claimedIds.has(known.id);
 
-  const comparables = incomings.map((incoming, rowIndex) =>
+  const comparables = await mapInSlices(incomings, checkpoint, (incoming, rowIndex) =>
     identicals[rowIndex] ? [] : listComparable(incoming, file, index).filter(isUnclaimed),
   );
-  const nearMatches = incomings.map((incoming, rowIndex) =>
+  const nearMatches = await mapInSlices(incomings, checkpoint, (incoming, rowIndex) =>
     filterNearMatches(incoming, comparables[rowIndex]),
   );
   const claimCounts = rollup(
@@ -110,7 +117,7 @@ function matchWorkouts(
   );
   targets.forEach(target => claimedIds.add(target?.id));
 
-  return incomings.map((incoming, rowIndex) => {
+  return mapInSlices(incomings, checkpoint, (incoming, rowIndex) => {
     const target = targets[rowIndex];
     if (target !== null) {
       return { target, candidates: [] };
@@ -124,14 +131,18 @@ function matchWorkouts(
   });
 }
 
-function planFile(file: AnsweredFile, index: WorkoutIndex, clock: Clock): FilePlan {
+async function planFile(
+  file: AnsweredFile,
+  index: WorkoutIndex,
+  { clock, checkpoint }: PlanContext,
+): Promise<FilePlan> {
   const { parsed, answers } = file;
   const details = parsed.details.map(detail => applyOrigin(detail, parsed.missing, answers, clock));
-  const incomings = details.map(convertToKnown);
-  const matches = matchWorkouts(incomings, file, index);
+  const incomings = await mapInSlices(details, checkpoint, convertToKnown);
+  const matches = await matchWorkouts(incomings, file, index, checkpoint);
   const changes = new Map<string, KnownWorkout>();
 
-  const workouts = details.map((detail, rowIndex): PlannedWorkout => {
+  const workouts = await mapInSlices(details, checkpoint, (detail, rowIndex): PlannedWorkout => {
     const incoming = incomings[rowIndex];
     const { target: certainTarget, candidates } = matches[rowIndex];
     const answer = answers.matches?.[incoming.id];
@@ -154,7 +165,7 @@ function planFile(file: AnsweredFile, index: WorkoutIndex, clock: Clock): FilePl
 
   const isReady = workouts.every(({ action }) => action !== 'undecided');
   if (isReady) {
-    changes.forEach(change => index.put(change));
+    await mapInSlices([...changes.values()], checkpoint, index.put);
   }
   const isIdentified = matches.every(({ target }) => target !== null);
   const wasAnswered = answers.machineType !== undefined || answers.localDate !== undefined;
@@ -162,13 +173,18 @@ function planFile(file: AnsweredFile, index: WorkoutIndex, clock: Clock): FilePl
 }
 
 /** Decides what each workout adds to `stored` and to the files before it. */
-export function planImport(
+export async function planImport(
   files: AnsweredFile[],
   stored: KnownWorkout[],
-  clock: Clock,
-): FilePlan[] {
-  const index = createWorkoutIndex(stored);
-  return files.map(file => planFile(file, index, clock));
+  context: PlanContext,
+): Promise<FilePlan[]> {
+  const index = createWorkoutIndex([]);
+  await mapInSlices(stored, context.checkpoint, index.put);
+  const plans: FilePlan[] = [];
+  for (const file of files) {
+    plans.push(await planFile(file, index, context));
+  }
+  return plans;
 }
 
 export type ActionCounts = Record<PlannedWorkout['action'], number>;
