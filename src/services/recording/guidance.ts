@@ -85,7 +85,12 @@ export function getGuidance(state: WorkoutState, splits: Split[]): Guidance {
       restTenths: (closed ?? current)?.programmedRestTenths ?? 0,
       counters: closed ? convertToCounters(closed) : (current ?? ZERO_COUNTERS),
     }),
-    lastResult: splits.filter(split => !split.isRest).at(-1) ?? null,
+    // At most one rest row follows the last interval.
+    lastResult:
+      splits
+        .slice(-2)
+        .filter(split => !split.isRest)
+        .at(-1) ?? null,
   };
   if (position.phase === 'work' || state.end !== null) {
     return guidance;

@@ -21,9 +21,29 @@ export function sumProgress(rows: readonly Progress[]): Progress {
   };
 }
 
+/** Returns null if none of `counts` was reported. */
+function sumCounts(counts: (number | null)[]): number | null {
+  return counts.every(count => count === null) ? null : sum(counts);
+}
+
+type ClosedTotals = Progress & Pick<ClosedInterval, 'calories' | 'strokeCount'>;
+
+/** Each packet needs these totals, and the array changes only when one of its intervals does. */
+const closedTotalsCache = new WeakMap<ClosedInterval[], ClosedTotals>();
+
+function getClosedTotals(intervals: ClosedInterval[]): ClosedTotals {
+  const totals = closedTotalsCache.get(intervals) ?? {
+    ...sumProgress(intervals),
+    calories: sumCounts(intervals.map(interval => interval.calories)),
+    strokeCount: sumCounts(intervals.map(interval => interval.strokeCount)),
+  };
+  closedTotalsCache.set(intervals, totals);
+  return totals;
+}
+
 /** Returns the work of the whole workout, given the `counters` of the interval in progress. */
 export function addClosedWork(intervals: ClosedInterval[], counters: Counters | null): Counters {
-  const closed = convertToCounters(sumProgress(intervals));
+  const closed = convertToCounters(getClosedTotals(intervals));
   return {
     elapsedTenths: closed.elapsedTenths + (counters?.elapsedTenths ?? 0),
     distanceDm: closed.distanceDm + (counters?.distanceDm ?? 0),
@@ -39,8 +59,7 @@ export function sumIntervalField(
   { intervals, current }: WorkoutState,
   field: 'calories' | 'strokeCount',
 ): number | null {
-  const values = [...intervals.map(interval => interval[field]), current?.[field] ?? null];
-  return values.every(value => value === null) ? null : sum(values);
+  return sumCounts([getClosedTotals(intervals)[field], current?.[field] ?? null]);
 }
 
 export function isSameGoal(first: MonitorGoal | null, second: MonitorGoal | null): boolean {
