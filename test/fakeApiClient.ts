@@ -11,10 +11,10 @@ import { waitFor, type Clock } from '../src/services/platform/Clock';
 import type { AuthBrowser } from '../src/services/platform/device';
 import { createFakeResults, type FakeResults } from './fakeResults';
 
-export type ApiMethod = keyof ApiClient;
+type ApiMethod = keyof ApiClient;
 export type Fault = 'dropRequest' | 'dropReply' | ApiError;
 
-export interface FakeSwitches {
+interface FakeSwitches {
   /** Time until a request is processed; from 15 s on, it times out instead. */
   delayMs: number;
   isOffline: boolean;

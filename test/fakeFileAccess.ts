@@ -1,7 +1,7 @@
 import { collectFileContent, createPickedFile } from '../dev/node/memoryFiles';
 import type { FileAccess } from '../src/services/platform/FileAccess';
 
-export interface FakeFileAccess extends FileAccess {
+interface FakeFileAccess extends FileAccess {
   /** The content of each shared file, by name. */
   sharedFiles: Map<string, string>;
 }

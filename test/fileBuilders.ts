@@ -20,7 +20,7 @@ const SEASON_ROW = {
   Comments: '',
 };
 
-export type SeasonRow = Partial<typeof SEASON_ROW>;
+type SeasonRow = Partial<typeof SEASON_ROW>;
 
 /** Each row is 5000 m in 20:48.3 with an id of its own, unless it says otherwise. */
 export function buildSeasonCsv(rows: SeasonRow[], delimiter: string = ','): string {
@@ -32,7 +32,7 @@ export function buildSeasonCsv(rows: SeasonRow[], delimiter: string = ','): stri
   return Papa.unparse({ fields: Object.keys(SEASON_ROW), data }, { delimiter, newline: '\n' });
 }
 
-export interface FileLap {
+interface FileLap {
   seconds: number;
   metres: number;
   isRest?: boolean;

@@ -1,6 +1,7 @@
 import { createRandom } from '../dev/simulator/random';
 import { generateWorkout, type WorkoutTemplate } from '../dev/sampleData/sampleWorkout';
 import { computeGhostRace } from '../src/domain/ghost';
+import { MS_PER_DAY } from '../src/domain/units';
 import type { Split, WorkoutData, WorkoutDetail } from '../src/domain/workout';
 
 const NO_TARGET = { targetType: null, targetValue: null, isTargetMet: null };
@@ -25,7 +26,7 @@ export function generateDetail(
     timeZone: 'UTC',
     utcOffsetMinutes: 0,
     hasSamples: true,
-    random: createRandom(Math.floor(startEpochMs / 86_400_000)),
+    random: createRandom(Math.floor(startEpochMs / MS_PER_DAY)),
   });
   return { ...detail, workout: { ...detail.workout, ...overrides } };
 }

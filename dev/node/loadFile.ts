@@ -14,7 +14,7 @@ import { parseFile } from '../../src/services/files/import/parseFile';
 import { systemClock, type Clock } from '../../src/services/platform/Clock';
 import type { PickedFile } from '../../src/services/platform/FileAccess';
 
-export interface LoadedFile {
+interface LoadedFile {
   details: WorkoutDetail[];
   skippedRows: SkippedRow[];
 }

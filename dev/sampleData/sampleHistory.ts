@@ -1,9 +1,9 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/units';
 import type { WorkoutDetail } from '../../src/domain/workout';
 import type { Clock } from '../../src/services/platform/Clock';
 import { createRandom } from '../simulator/random';
 import { generateWorkout, type WorkoutTemplate } from './sampleWorkout';
 
-const DAY_MS = 86_400_000;
 const MAX_HISTORY_DAYS = 3650;
 const AVERAGE_DAYS_PER_WORKOUT = 1.5;
 /** Older workouts have totals only, like a history imported from season files. */
@@ -48,17 +48,18 @@ export function generateSampleHistory({
 }: SampleHistoryOptions): WorkoutDetail[] {
   const random = createRandom(seed);
   const daysPerWorkout = Math.min(AVERAGE_DAYS_PER_WORKOUT, MAX_HISTORY_DAYS / workoutCount);
-  const todayUtcMs = Math.floor(clock.getEpochMs() / DAY_MS) * DAY_MS;
+  const todayUtcMs = Math.floor(clock.getEpochMs() / MS_PER_DAY) * MS_PER_DAY;
 
   return Array.from({ length: workoutCount }, (_, index) => {
     const template = TEMPLATES[(index + Math.floor(index / 11)) % TEMPLATES.length];
-    const dayUtcMs = todayUtcMs - Math.floor(1 + (index + random() / 2) * daysPerWorkout) * DAY_MS;
+    const dayUtcMs =
+      todayUtcMs - Math.floor(1 + (index + random() / 2) * daysPerWorkout) * MS_PER_DAY;
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(dayUtcMs);
     const startMinute = 390 + Math.floor(random() * 720);
     const slowdown = 1 + (0.05 * index) / workoutCount + 0.02 * random();
     return generateWorkout({
       template: { ...template, pace500Tenths: template.pace500Tenths * slowdown },
-      startEpochMs: dayUtcMs + (startMinute - utcOffsetMinutes) * 60_000,
+      startEpochMs: dayUtcMs + (startMinute - utcOffsetMinutes) * MS_PER_MINUTE,
       timeZone: clock.getTimeZone(),
       utcOffsetMinutes,
       hasSamples: index < DETAILED_WORKOUT_COUNT,

@@ -1,8 +1,10 @@
+import { sum } from 'd3-array';
 import { v4 as createUuid } from 'uuid';
 import { computeHeartRateSummary, fillSplitHeartRates } from '../../src/domain/heartRateTotals';
 import { computeCaloriesPerHour, computePaceTenths, computeWatts } from '../../src/domain/pace';
 import { getMaxSampleGapTenths } from '../../src/domain/samples';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { TENTHS_PER_HOUR, TENTHS_PER_MINUTE } from '../../src/domain/units';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../src/domain/workout';
 
 const DEFAULT_SPLIT_COUNT = 5;
@@ -20,7 +22,7 @@ export interface WorkoutTemplate {
   splitCount?: number;
 }
 
-export interface SampleWorkoutOptions {
+interface SampleWorkoutOptions {
   template: WorkoutTemplate;
   startEpochMs: number;
   timeZone: string;
@@ -102,7 +104,7 @@ function generateSamples(splits: Split[], { template, random }: SampleWorkoutOpt
 }
 
 function sumTimeTenths(splits: Split[]): number {
-  return splits.reduce((total, split) => total + split.timeTenths, 0);
+  return sum(splits, split => split.timeTenths);
 }
 
 export function generateWorkout(options: SampleWorkoutOptions): WorkoutDetail {
@@ -110,7 +112,7 @@ export function generateWorkout(options: SampleWorkoutOptions): WorkoutDetail {
   const splits = generateSplits(options);
   const samples = hasSamples ? generateSamples(splits, options) : [];
   const totalTimeTenths = sumTimeTenths(splits.filter(split => !split.isRest));
-  const distanceM = template.partsM.reduce((total, partM) => total + partM, 0);
+  const distanceM = sum(template.partsM);
   const avgWatts = computeWatts(totalTimeTenths, distanceM, template.machineType);
   const maxGapTenths = getMaxSampleGapTenths('monitor');
   return {
@@ -136,8 +138,10 @@ export function generateWorkout(options: SampleWorkoutOptions): WorkoutDetail {
       distanceM,
       restTimeTenths: sumTimeTenths(splits) - totalTimeTenths,
       restDistanceM: 0,
-      strokeCount: Math.round((totalTimeTenths * template.spm) / 600),
-      calories: Math.round((computeCaloriesPerHour(avgWatts ?? 0) * totalTimeTenths) / 36_000),
+      strokeCount: Math.round((totalTimeTenths * template.spm) / TENTHS_PER_MINUTE),
+      calories: Math.round(
+        (computeCaloriesPerHour(avgWatts ?? 0) * totalTimeTenths) / TENTHS_PER_HOUR,
+      ),
       avgPace500Tenths: computePaceTenths(totalTimeTenths, distanceM),
       avgWatts,
       avgSpm: template.spm,

@@ -13,16 +13,16 @@ import { JUST_ROW, type Program } from './program';
 const MAX_SPLIT_COUNT = 50;
 const SPLIT_RANGES = { distance: { min: 100, max: 60_000 }, time: { min: 20, max: 5400 } };
 
-export interface Command {
+interface Command {
   id: number;
   data: number[];
 }
 
-export type CommandOutcome =
+type CommandOutcome =
   { type: 'accepted' | 'rejected' | 'terminate' } | { type: 'load'; program: Program };
 
 /** Takes the commands of consecutive frames, which together can define one workout. */
-export type CommandInterpreter = (commands: Command[], machine: MachineProfile) => CommandOutcome;
+type CommandInterpreter = (commands: Command[], machine: MachineProfile) => CommandOutcome;
 
 interface Draft extends Program {
   intervalIndex: number;

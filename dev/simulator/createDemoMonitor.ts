@@ -7,7 +7,7 @@ import { createSimulator, type Simulator } from './createSimulator';
 const START_DELAY_MS = 1_000;
 const REST_PACE_SEC = 210;
 
-export interface SimulatedDemoMonitor extends DemoMonitor {
+interface SimulatedDemoMonitor extends DemoMonitor {
   simulator: Simulator;
 }
 

@@ -11,7 +11,7 @@ import { STEP_MS } from './workoutEngine';
 /** After a longer suspension of the timers, the simulation resumes instead of catching up. */
 const MAX_CATCH_UP_MS = 60_000;
 
-export interface SimulatorOptions {
+interface SimulatorOptions {
   settings?: Partial<SimulatorSettings>;
   seed?: number;
   /** A result of `getErgState`, from which to continue. */

@@ -1,3 +1,4 @@
+import { clampValue } from '../../src/domain/arithmetic';
 import type { Athlete } from './athlete';
 import { convertSpeedToWatts, invertPace, type MachineProfile } from './machines';
 import { truncate, type Counters, type WorkoutState } from './workoutState';
@@ -18,7 +19,7 @@ export interface PacketSource {
   isOldFirmware: boolean;
 }
 
-export interface Averages {
+interface Averages {
   speedMps: number;
   /** In the machine's own unit. */
   paceSec: number;
@@ -27,7 +28,7 @@ export interface Averages {
 }
 
 function encodeLittleEndian(value: number, byteCount: number): number[] {
-  const integer = Math.min(Math.max(0, truncate(value)), 256 ** byteCount - 1);
+  const integer = clampValue(truncate(value), 0, 256 ** byteCount - 1);
   return Array.from({ length: byteCount }, (_, index) => (integer >> (8 * index)) & 0xff);
 }
 

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { computeCaloriesPerHour } from '../../src/domain/pace';
 import { CHARACTERISTIC } from '../../src/services/monitor/pm5/characteristics';
 import { INTERVAL_TYPE } from '../../src/services/monitor/pm5/enums';
@@ -74,7 +75,7 @@ export function encodeSummary({ workout, machine, isOldFirmware }: PacketSource)
     ...encodeUint8(results.length),
     ...encodeUint16(total.calories),
     ...encodeUint16(averages.watts),
-    ...encodeUint24(results.reduce((sum, result) => sum + result.restDistanceM, 0)),
+    ...encodeUint24(sum(results, result => result.restDistanceM)),
     ...encodeUint16(0),
     ...encodeUint16(computeCaloriesPerHour(averages.watts)),
   ];

@@ -3,7 +3,7 @@ import type { BluetoothState } from '../../src/services/monitor/MonitorLink';
 
 /** `discard` acknowledges each frame but loads no workout; `ignore` sends no response. */
 export const COMMAND_MODES = ['accept', 'reject', 'ignore', 'discard'] as const;
-export type CommandMode = (typeof COMMAND_MODES)[number];
+type CommandMode = (typeof COMMAND_MODES)[number];
 
 export interface SimulatorSettings {
   model: MachineModel;

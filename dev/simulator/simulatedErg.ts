@@ -26,7 +26,7 @@ export interface ErgState {
   rowingDelayMs: number | null;
 }
 
-export interface ErgOptions {
+interface ErgOptions {
   state: ErgState;
   getSettings(): SimulatorSettings;
   getRandom(): number;

@@ -20,7 +20,7 @@ const FIRMWARE_REVISION = '8200-000372-178.069';
 const ALL_CHARACTERISTICS: string[] = Object.values(CHARACTERISTIC);
 const MISSING_ON_OLD_FIRMWARE: string[] = [CHARACTERISTIC.forceCurve];
 
-export interface LinkOptions {
+interface LinkOptions {
   clock: Clock;
   getSettings(): SimulatorSettings;
   respondToCommand: CommandResponder;
@@ -39,7 +39,7 @@ export interface LinkActivity {
   openedSettingsFor: BluetoothState | null;
 }
 
-export interface SimulatedLink {
+interface SimulatedLink {
   link: MonitorLink;
   activity: LinkActivity;
   notify(notification: Notification): void;

@@ -20,7 +20,7 @@ const START_DELAY_SEC = 0.8;
 const FLYWHEEL_STOP_MS = 6_000;
 
 /** What the athlete did in one step. */
-export interface StepInput {
+interface StepInput {
   /** The increase of each counter; its `timeSec` is the length of the step. */
   increase: Counters;
   heartRate: number;

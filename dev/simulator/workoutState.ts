@@ -10,7 +10,7 @@ export interface Counters {
   strokeCount: number;
 }
 
-export interface SplitResult extends Counters {
+interface SplitResult extends Counters {
   type: TargetType;
   restSec: number;
   restDistanceM: number;

@@ -6,6 +6,7 @@ import {
   type IntervalPlanContent,
   type PlanContent,
 } from '../domain/plan';
+import { TENTHS_PER_MINUTE } from '../domain/units';
 import { toMetres, toMinutes } from './goals';
 
 export const STANDARD_PIECES: Goal[] = [
@@ -30,7 +31,12 @@ function buildIntervalPlan(intervals: Interval[]): IntervalPlanContent {
 }
 
 function buildGhostPlan(distanceM: number, targetTimeMin: number): GhostPlanContent {
-  return { type: 'ghost', name: '', distanceM, targetTimeTenths: targetTimeMin * 600 };
+  return {
+    type: 'ghost',
+    name: '',
+    distanceM,
+    targetTimeTenths: targetTimeMin * TENTHS_PER_MINUTE,
+  };
 }
 
 /** What a new plan starts from. */

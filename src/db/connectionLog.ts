@@ -1,6 +1,6 @@
 import type { SqlDatabase } from './SqlDatabase';
 
-export const MAX_LOG_ENTRY_COUNT = 100;
+const MAX_LOG_ENTRY_COUNT = 100;
 
 export type ConnectionLogType =
   | 'connected'

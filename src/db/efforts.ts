@@ -132,7 +132,7 @@ export async function getBestEffort(
   return best ?? null;
 }
 
-export interface WorkoutBest {
+interface WorkoutBest {
   effort: StoredEffort;
   /** The second-best effort at the same length. */
   runnerUp: StoredEffort | null;

@@ -94,10 +94,3 @@ export function listRelatedWorkouts(
     valueLists.map(values => JSON.stringify(values)),
   );
 }
-
-export async function countFinishedWorkouts(database: SqlDatabase): Promise<number> {
-  const [{ count }] = await database.executeQuery<{ count: number }>(
-    "SELECT count(*) AS count FROM workouts WHERE state <> 'recording'",
-  );
-  return count;
-}

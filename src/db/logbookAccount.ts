@@ -8,7 +8,7 @@ export interface AccountIdentity {
   email: string;
 }
 
-export type RestoreStatus = 'idle' | 'running' | 'paused';
+type RestoreStatus = 'idle' | 'running' | 'paused';
 
 /** The account to which every remote id and sync state in the database belongs. */
 export interface LogbookAccount extends AccountIdentity {

@@ -1,7 +1,7 @@
 import type { MachineType } from '../domain/workout';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 
-export interface SavedMonitor {
+interface SavedMonitor {
   id: string;
   name: string;
   machineType: MachineType | null;

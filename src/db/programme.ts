@@ -13,7 +13,7 @@ const FINISHES_SESSION = `workouts.plan_id = session_links.plan_id
       WHERE splits.workout_row_id = workouts.row_id AND splits.role = 'work' AND NOT splits.is_rest)`;
 
 /** The workout that finished a session. */
-export interface SessionResult {
+interface SessionResult {
   sessionId: string;
   workoutId: string;
 }

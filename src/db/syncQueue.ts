@@ -15,7 +15,7 @@ export interface RemoteLink {
   remoteId: string;
 }
 
-export interface SyncFailure {
+interface SyncFailure {
   reason: 'rejected' | 'signInExpired';
   /** The server's explanation of a rejection, in English. */
   detail: string | null;

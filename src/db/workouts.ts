@@ -86,6 +86,13 @@ export function listWorkouts(
   );
 }
 
+export async function countFinishedWorkouts(database: SqlDatabase): Promise<number> {
+  const [{ count }] = await database.executeQuery<{ count: number }>(
+    "SELECT count(*) AS count FROM workouts WHERE state <> 'recording'",
+  );
+  return count;
+}
+
 export function updateWorkoutText(
   database: SqlDatabase,
   id: string,

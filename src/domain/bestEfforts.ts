@@ -4,7 +4,7 @@ import { getMaxSampleGapTenths } from './samples';
 import type { MachineType, Sample, WorkoutDetail } from './workout';
 
 /** Above every world record; a faster result comes from a defect in the data. */
-const MAX_SPEED_M_PER_S: Record<MachineType, number> = { rower: 9, ski: 9, bike: 19 };
+const MAX_EFFORT_SPEED_MPS: Record<MachineType, number> = { rower: 9, ski: 9, bike: 19 };
 /** In Just Row the monitor's clock stops with the athlete; a longer stop is a rest. */
 const MAX_CLOCK_STOP_TENTHS = 30;
 
@@ -97,7 +97,7 @@ function listMeasuredResults({ workout, splits }: WorkoutDetail): EffortResult[]
     });
 }
 
-function computeSpeedMPerS({ distanceM, timeTenths }: EffortResult): number {
+function computeSpeedMps({ distanceM, timeTenths }: EffortResult): number {
   return (distanceM * 10) / timeTenths;
 }
 
@@ -121,8 +121,8 @@ export function computeEfforts(detail: WorkoutDetail): Effort[] {
     }
     const [fastest] = candidates
       .filter(result => result.distanceM > 0)
-      .filter(result => computeSpeedMPerS(result) <= MAX_SPEED_M_PER_S[workout.machineType])
-      .sort((first, second) => computeSpeedMPerS(second) - computeSpeedMPerS(first));
+      .filter(result => computeSpeedMps(result) <= MAX_EFFORT_SPEED_MPS[workout.machineType])
+      .sort((first, second) => computeSpeedMps(second) - computeSpeedMps(first));
     if (fastest) {
       efforts.push({ ...fastest, lengthId, isStretch });
     }

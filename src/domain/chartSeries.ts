@@ -10,7 +10,7 @@ export interface ChartPoint {
 export type ChartSeries = ChartPoint[];
 
 /** A series that keeps only the lowest and the highest point of each `bucketWidth` seconds. */
-export interface BoundedSeries {
+interface BoundedSeries {
   bucketWidth: number;
   points: ChartSeries;
 }

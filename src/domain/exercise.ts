@@ -29,7 +29,7 @@ export interface IntervalExercise extends ExerciseBase {
   steps: ExerciseStep[];
 }
 
-export interface PieceExercise extends ExerciseBase {
+interface PieceExercise extends ExerciseBase {
   type: 'piece';
   goal: Goal;
 }
@@ -43,3 +43,12 @@ export interface GhostExercise extends ExerciseBase {
 
 /** What the app programs on the monitor and then guides. */
 export type Exercise = IntervalExercise | PieceExercise | GhostExercise;
+
+export const START_POINT: GhostPoint = { elapsedTenths: 0, distanceDm: 0 };
+
+/** A `Goal`, or a goal of the monitor, which can also be in calories. */
+type ComparableGoal = { type: string; value: number } | null;
+
+export function isSameGoal(first: ComparableGoal, second: ComparableGoal): boolean {
+  return first?.type === second?.type && first?.value === second?.value;
+}

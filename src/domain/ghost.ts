@@ -1,5 +1,5 @@
 import { bisector } from 'd3-array';
-import type { GhostExercise, GhostPoint } from './exercise';
+import { START_POINT, type GhostExercise, type GhostPoint } from './exercise';
 
 export interface GhostRace {
   raceDistanceM: number;
@@ -14,8 +14,6 @@ export interface GhostRace {
 type Ghost = Pick<GhostExercise, 'target' | 'trace'>;
 type Axis = keyof GhostPoint;
 
-const START: GhostPoint = { elapsedTenths: 0, distanceDm: 0 };
-
 /** Returns `outputAxis` where the trace first reaches `value` on `inputAxis`, or at its end. */
 function interpolateTrace(
   trace: GhostPoint[],
@@ -24,7 +22,7 @@ function interpolateTrace(
   value: number,
 ): number {
   const index = bisector((point: GhostPoint) => point[inputAxis]).left(trace, value);
-  const before = trace[index - 1] ?? START;
+  const before = trace[index - 1] ?? START_POINT;
   const after = trace[index];
   if (after === undefined || after[inputAxis] === before[inputAxis]) {
     return before[outputAxis];

@@ -1,6 +1,6 @@
 import type { GhostTarget, WorkoutData } from './workout';
 
-export type GhostOutcome =
+type GhostOutcome =
   | { result: 'unfinished' }
   /** `marginTenths` is positive when the athlete was faster. */
   | { result: 'won' | 'tied' | 'lost'; marginTenths: number };

@@ -1,15 +1,13 @@
 import type { EffortResult } from './efforts';
-import type { GhostExercise, GhostPoint } from './exercise';
+import { START_POINT, type GhostExercise, type GhostPoint } from './exercise';
 import type { GhostTarget, Sample, WorkoutDetail } from './workout';
-
-const ORIGIN: GhostPoint = { elapsedTenths: 0, distanceDm: 0 };
 
 function interpolateDistanceDm(points: GhostPoint[], elapsedTenths: number): number {
   const nextIndex = points.findIndex(point => point.elapsedTenths > elapsedTenths);
   if (nextIndex < 0) {
     return points[points.length - 1].distanceDm;
   }
-  const previous = points[nextIndex - 1] ?? ORIGIN;
+  const previous = points[nextIndex - 1] ?? START_POINT;
   const next = points[nextIndex];
   const fraction =
     (elapsedTenths - previous.elapsedTenths) / (next.elapsedTenths - previous.elapsedTenths);
@@ -33,7 +31,7 @@ export function buildGhostTrace(
     startElapsedTenths === 0 ? 0 : interpolateDistanceDm(workSamples, startElapsedTenths);
   const finish = { elapsedTenths: target.targetTimeTenths, distanceDm: target.distanceM * 10 };
 
-  const trace = [ORIGIN];
+  const trace = [START_POINT];
   for (const sample of workSamples) {
     const point = {
       elapsedTenths: sample.elapsedTenths - startElapsedTenths,

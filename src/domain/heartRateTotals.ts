@@ -1,44 +1,24 @@
+import {
+  addReading,
+  EMPTY_WEIGHTED_SUM,
+  getWeightedAverage,
+  type WeightedSum,
+} from './weightedSum';
 import type { Sample, Split, WorkoutData } from './workout';
 import { getZoneIndex, ZONE_COUNT, type ZoneSettings } from './zones';
 
-/** A time-weighted sum of readings. */
-export interface WeightedSum {
-  weightedTotal: number;
-  durationTenths: number;
-}
-
-export interface HeartRateTotals extends WeightedSum {
+interface HeartRateTotals extends WeightedSum {
   maxHr: number | null;
   zoneTenths: number[];
 }
 
 export type HeartRateSummary = Pick<WorkoutData, 'avgHr' | 'maxHr' | 'zoneSeconds'>;
 
-export const EMPTY_WEIGHTED_SUM: WeightedSum = { weightedTotal: 0, durationTenths: 0 };
-
 export const EMPTY_HEART_RATE_TOTALS: HeartRateTotals = {
   ...EMPTY_WEIGHTED_SUM,
   maxHr: null,
   zoneTenths: new Array(ZONE_COUNT).fill(0),
 };
-
-export function addReading(
-  sum: WeightedSum,
-  reading: number | null,
-  durationTenths: number,
-): WeightedSum {
-  if (reading === null) {
-    return sum;
-  }
-  return {
-    weightedTotal: sum.weightedTotal + reading * durationTenths,
-    durationTenths: sum.durationTenths + durationTenths,
-  };
-}
-
-export function getWeightedAverage({ weightedTotal, durationTenths }: WeightedSum): number | null {
-  return durationTenths > 0 ? Math.round(weightedTotal / durationTenths) : null;
-}
 
 /** Returns the time that `sample` stands for: since the sample before it, or 0 after a gap. */
 export function getSampleDurationTenths(

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { MS_PER_MINUTE } from './units';
 import type { WorkoutData } from './workout';
 
 dayjs.extend(utc);
@@ -10,7 +11,7 @@ export type LocalStart = Pick<WorkoutData, 'startedAt' | 'utcOffsetMinutes'>;
 
 /** Returns a date whose UTC fields are the wall-clock time at which the workout started. */
 export function getWallClockStart({ startedAt, utcOffsetMinutes }: LocalStart): Date {
-  return new Date(Date.parse(startedAt) + utcOffsetMinutes * 60_000);
+  return new Date(Date.parse(startedAt) + utcOffsetMinutes * MS_PER_MINUTE);
 }
 
 /** Returns the day on which the workout started in its own time zone, as `YYYY-MM-DD`. */

@@ -7,7 +7,7 @@ export const REST_RANGE_SEC = { min: 0, max: 595 };
 /** Warm-up and cool-down each count as one step; rests do not count. */
 export const MAX_STEP_COUNT = 50;
 
-export type LimitViolation =
+type LimitViolation =
   | 'distanceTooShort'
   | 'distanceTooLong'
   | 'timeTooShort'
@@ -24,7 +24,7 @@ export function findGoalViolation({ type, value }: Goal): LimitViolation | null 
   return value >= range.min ? null : `${type}TooShort`;
 }
 
-export function findIntervalViolation(interval: Interval): LimitViolation | null {
+function findIntervalViolation(interval: Interval): LimitViolation | null {
   const isRestValid =
     interval.restSec >= REST_RANGE_SEC.min && interval.restSec <= REST_RANGE_SEC.max;
   return findGoalViolation(interval) ?? (isRestValid ? null : 'restOutOfRange');

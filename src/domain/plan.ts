@@ -1,4 +1,6 @@
-import type { Exercise, ExerciseStep, Goal, Interval } from './exercise';
+import { sum } from 'd3-array';
+import { clampValue } from './arithmetic';
+import { isSameGoal, type Exercise, type ExerciseStep, type Goal, type Interval } from './exercise';
 import { STEP_DISTANCE_RANGE_M, STEP_TIME_RANGE_SEC } from './monitorLimits';
 import type { GhostTarget } from './workout';
 
@@ -61,18 +63,14 @@ export function estimateStepSec(step: ExerciseStep): number {
 }
 
 export function estimatePlanSec(plan: IntervalPlanContent): number {
-  return buildSteps(plan).reduce((total, step) => total + estimateStepSec(step) + step.restSec, 0);
+  return sum(buildSteps(plan), step => estimateStepSec(step) + step.restSec);
 }
 
 /** Sums the distance intervals and the time intervals separately. */
 export function sumWork(intervals: Interval[]): { distanceM: number; timeSec: number } {
   const sumValues = (type: Goal['type']): number =>
-    intervals.reduce((total, interval) => total + (interval.type === type ? interval.value : 0), 0);
+    sum(intervals, interval => (interval.type === type ? interval.value : 0));
   return { distanceM: sumValues('distance'), timeSec: sumValues('time') };
-}
-
-export function isSameGoal(first: Goal, second: Goal): boolean {
-  return first.type === second.type && first.value === second.value;
 }
 
 /** Returns true if one interval and a repeat count describe `intervals`. */
@@ -111,7 +109,7 @@ export function convertGoal(goal: Goal, type: Goal['type']): Goal {
   const value =
     type === 'time' ? Math.round(goal.value / 125) * 30 : Math.round(goal.value / 12) * 50;
   const { min, max } = type === 'time' ? STEP_TIME_RANGE_SEC : STEP_DISTANCE_RANGE_M;
-  return { type, value: Math.min(Math.max(value, min), max) };
+  return { type, value: clampValue(value, min, max) };
 }
 
 export function repeatInterval(interval: Interval, repeatCount: number): Interval[] {

@@ -8,7 +8,7 @@ import {
 import type { GhostPlanContent, IntervalPlanContent, PlanContent } from './plan';
 import { MAX_NAME_LENGTH } from './workout';
 
-export interface Range {
+interface Range {
   min: number;
   max: number;
 }
@@ -35,7 +35,7 @@ export interface PlanViolation {
   step: 'warmup' | 'cooldown' | number | null;
 }
 
-export function isWithinLimit(limit: PlanLimit, value: number): boolean {
+function isWithinLimit(limit: PlanLimit, value: number): boolean {
   return value >= PLAN_LIMITS[limit].min && value <= PLAN_LIMITS[limit].max;
 }
 

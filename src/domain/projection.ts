@@ -1,4 +1,5 @@
 import type { Goal } from './exercise';
+import { TENTHS_PER_MINUTE } from './units';
 
 export type Projection =
   | { type: 'finishTime'; timeTenths: number }
@@ -9,7 +10,7 @@ export interface Progress {
   distanceM: number;
 }
 
-const OPEN_PROJECTION_TENTHS = 30 * 60 * 10;
+const OPEN_PROJECTION_TENTHS = 30 * TENTHS_PER_MINUTE;
 
 /**
  * Returns the result of holding `pace500Tenths` from `progress` on. Without a goal it is the

@@ -10,8 +10,7 @@ import {
 export const THEME_NAMES = ['dark', 'night', 'slate', 'light'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
-export const HR_MODES = ['bpm', 'pct', 'both'] as const;
-export type HrMode = (typeof HR_MODES)[number];
+const HR_MODES = ['bpm', 'pct', 'both'] as const;
 
 export const MAX_HR_RANGE = { min: 100, max: 240 };
 export const ZONE_THRESHOLD_RANGE_PCT = { min: 20, max: 100 };

@@ -11,11 +11,11 @@ export interface SplitRow {
 export function createSplitRows(splits: readonly Split[]): SplitRow[] {
   const rows: SplitRow[] = [];
   let workCount = 0;
-  splits.forEach((split, position) => {
+  splits.forEach((split, index) => {
     if (split.isRest) {
       return;
     }
-    const next: Split | undefined = splits[position + 1];
+    const next: Split | undefined = splits[index + 1];
     workCount += split.role === 'work' ? 1 : 0;
     rows.push({
       split,

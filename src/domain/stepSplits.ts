@@ -1,11 +1,11 @@
 import type { Goal } from './exercise';
+import { computePaceTenths, computeWatts } from './pace';
 import {
   addReading,
   EMPTY_WEIGHTED_SUM,
   getWeightedAverage,
   type WeightedSum,
-} from './heartRateTotals';
-import { computePaceTenths, computeWatts } from './pace';
+} from './weightedSum';
 import type { MachineType, Sample, Split } from './workout';
 
 type Point = Pick<Sample, 'elapsedTenths' | 'distanceDm'>;

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { Dayjs } from 'dayjs';
 import { DATE_FORMAT, parseLocalDate } from './localTime';
 import { ZONE_COUNT } from './zones';
@@ -24,7 +25,7 @@ export interface DayVolume extends DatedVolume {
   zoneSeconds: number[];
 }
 
-export interface Bucket<Item> {
+interface Bucket<Item> {
   startDate: string;
   items: Item[];
 }
@@ -74,14 +75,11 @@ export function groupIntoBuckets<Item extends { startDate: string }>(
 }
 
 export function sumVolumes(volumes: Volume[]): Volume {
-  return volumes.reduce(
-    (total, volume) => ({
-      workoutCount: total.workoutCount + volume.workoutCount,
-      distanceM: total.distanceM + volume.distanceM,
-      timeTenths: total.timeTenths + volume.timeTenths,
-    }),
-    { workoutCount: 0, distanceM: 0, timeTenths: 0 },
-  );
+  return {
+    workoutCount: sum(volumes, volume => volume.workoutCount),
+    distanceM: sum(volumes, volume => volume.distanceM),
+    timeTenths: sum(volumes, volume => volume.timeTenths),
+  };
 }
 
 export function sumVolumesByBucket(volumes: DatedVolume[], range: BucketRange): DatedVolume[] {
@@ -93,7 +91,7 @@ export function sumVolumesByBucket(volumes: DatedVolume[], range: BucketRange): 
 
 export function sumZoneSeconds(days: DayVolume[]): number[] {
   return Array.from({ length: ZONE_COUNT }, (_, zoneIndex) =>
-    days.reduce((total, day) => total + day.zoneSeconds[zoneIndex], 0),
+    sum(days, day => day.zoneSeconds[zoneIndex]),
   );
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TENTHS_PER_HOUR } from './units';
 import {
   MACHINE_TYPES,
   MAX_NAME_LENGTH,
@@ -20,7 +21,7 @@ import { ZONE_COUNT } from './zones';
 // can be uploaded, and whatever the server returns can be stored.
 export const MAX_SPLIT_COUNT = 5000;
 export const MAX_SAMPLE_COUNT = 300_000;
-export const MAX_TIME_TENTHS = 7 * 24 * 36_000;
+export const MAX_TIME_TENTHS = 7 * 24 * TENTHS_PER_HOUR;
 export const MAX_DISTANCE_M = 10_000_000;
 export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const MAX_SHORT_TEXT_LENGTH = 100;
@@ -81,7 +82,7 @@ export const workoutDataSchema: z.ZodType<WorkoutData> = z.object({
   updatedAt: instant,
 });
 
-export const splitSchema: z.ZodType<Split> = z.object({
+const splitSchema: z.ZodType<Split> = z.object({
   index: count,
   isRest: z.boolean(),
   role: z.enum(SPLIT_ROLES),

@@ -15,7 +15,7 @@ import type { FileAccess } from './platform/FileAccess';
 import type { KeyValueStore } from './platform/KeyValueStore';
 import type { PagerProps } from './platform/Pager';
 
-export interface BuildConfig {
+interface BuildConfig {
   version: string;
   /** The logbook address that a fresh install starts with. */
   defaultServerUrl: string | null;

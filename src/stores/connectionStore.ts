@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { appendConnectionLog, type ConnectionLogType } from '../db/connectionLog';
 import { deleteLastMonitor, getLastMonitor, saveLastMonitor } from '../db/monitors';
+import { MS_PER_MINUTE } from '../domain/units';
 import { formatCapture } from '../services/monitor/capture';
 import { createConnectionMachine, INITIAL_LINK_STATE } from '../services/monitor/connectionMachine';
 import type {
@@ -59,7 +60,7 @@ export async function createConnectionStore({
   }));
   const machine = createConnectionMachine({
     clock,
-    getInactivityTimeoutMs: () => settings.getState().inactivityMin * 60_000,
+    getInactivityTimeoutMs: () => settings.getState().inactivityMin * MS_PER_MINUTE,
     onStateChange: state => store.setState(state),
     onEvent: handleEvent,
     onPacket: packetLog.append,

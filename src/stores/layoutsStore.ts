@@ -11,9 +11,9 @@ import type { KeyValueStore } from '../services/platform/KeyValueStore';
 import { readStoredJson } from '../services/platform/storedJson';
 
 export const LAYOUTS_KEY = 'layouts';
-export const LAST_PAGE_KEY = 'lastLivePage';
+const LAST_PAGE_KEY = 'lastLivePage';
 
-export interface LayoutsState {
+interface LayoutsState {
   layouts: Layouts;
   lastPage: LivePage;
 }

@@ -34,7 +34,7 @@ import { startSyncEngine, type SyncEngine, type SyncStatus } from '../services/l
 import type { Services } from '../services/Services';
 import type { StoreDependencies } from './StoreDependencies';
 
-export const SERVER_URL_KEY = 'logbookServerUrl';
+const SERVER_URL_KEY = 'logbookServerUrl';
 
 export interface LogbookState extends SyncStatus {
   serverUrl: string | null;

@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../domain/setti
 import type { KeyValueStore } from '../services/platform/KeyValueStore';
 import { readStoredJson } from '../services/platform/storedJson';
 
-export const SETTINGS_KEY = 'settings';
+const SETTINGS_KEY = 'settings';
 
 export interface SettingsStore extends StoreApi<Settings> {
   /** Applies `changes` at once; rejects if they could not be written to storage. */

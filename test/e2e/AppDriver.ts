@@ -6,7 +6,7 @@ import type { WorkoutDetail } from '../../src/domain/workout';
 
 export const APP_PATH = '/app.html';
 
-export interface LaunchState {
+interface LaunchState {
   settings?: Partial<Settings>;
   workouts?: WorkoutDetail[];
   sampleWorkoutCount?: number;

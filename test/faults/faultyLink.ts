@@ -3,7 +3,7 @@ import type { MonitorLink } from '../../src/services/monitor/MonitorLink';
 import { getShortId } from '../../src/services/monitor/pm5/characteristics';
 
 export const PACKET_FAULTS = ['truncated', 'repeated', 'reordered', 'random'] as const;
-export type PacketFault = (typeof PACKET_FAULTS)[number];
+type PacketFault = (typeof PACKET_FAULTS)[number];
 
 export interface FaultyLink extends MonitorLink {
   /** From now on, gives each notification one of `faults` with the probability `rate`. */

@@ -2,7 +2,7 @@ import type { CapturePacket } from '../../../src/services/monitor/capture';
 import type { MonitorLink } from '../../../src/services/monitor/MonitorLink';
 import { CHARACTERISTIC, getShortId } from '../../../src/services/monitor/pm5/characteristics';
 
-export interface CaptureLink {
+interface CaptureLink {
   link: MonitorLink;
   /** Delivers `packet` if the app is connected and has subscribed to its characteristic. */
   notify(packet: CapturePacket): void;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { PlotPoint } from './series';
 
-export interface Cursor {
+interface Cursor {
   x: number;
   /** Null where the series has a gap. */
   point: PlotPoint | null;

@@ -1,6 +1,7 @@
 import { quantileSorted } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
+import { clampValue } from '../../domain/arithmetic';
 import type { ChartPoint } from '../../domain/chartSeries';
 import { downsampleIntoSegments, type ChartRange, type PlotPoint } from './series';
 
@@ -93,7 +94,7 @@ export function computeLineGeometry(
     height,
     xScale,
     yScale,
-    yTicks: yScale.ticks(Math.min(Math.max(Math.floor(height / MIN_TICK_SPACING), 2), 4)),
+    yTicks: yScale.ticks(clampValue(Math.floor(height / MIN_TICK_SPACING), 2, 4)),
     linePath: linePaths.join(''),
     areaPath: areaPaths.join(''),
     lastPoint: plotPoints[plotPoints.length - 1],

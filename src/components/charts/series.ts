@@ -12,7 +12,7 @@ export interface ChartRange {
   end: number;
 }
 
-export function hasValue(point: ChartPoint): point is PlotPoint {
+function hasValue(point: ChartPoint): point is PlotPoint {
   return point.y !== null;
 }
 

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { CONTROL_FOREGROUNDS, useControlBackgrounds, type ControlVariant } from './controlVariants';
 import { Touchable } from './Touchable';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ControlVariant;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../../domain/arithmetic';
 import { radii, tintColor, useTheme, type Tone } from '../../theme';
 
 interface ProgressBarProps {
@@ -17,7 +18,7 @@ export function ProgressBar({
   height = 6,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percent = Math.min(Math.max(progress, 0), 1) * 100;
+  const percent = clampValue(progress, 0, 1) * 100;
   return (
     <View
       accessible

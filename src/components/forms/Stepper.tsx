@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clampValue } from '../../domain/arithmetic';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -25,7 +26,7 @@ export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps):
   const flexBasis = getMinTextWidth(label) + spacing.xs;
 
   function changeWithinRange(nextValue: number): void {
-    onChange(Math.min(Math.max(nextValue, min), max));
+    onChange(clampValue(nextValue, min, max));
   }
 
   return (

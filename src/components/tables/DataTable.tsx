@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { sum } from 'd3-array';
 import {
   Fragment,
   useCallback,
@@ -68,7 +69,7 @@ export function DataTable<Row>({
 
   // Digits follow the system font scale only as far as the columns have room for them.
   const markWidth = hasMarks ? MARK_WIDTH : 0;
-  const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
+  const totalWeight = sum(columns, column => column.weight);
   const cellsWidth = (measuredWidth ?? dimensions.width - ESTIMATED_MARGIN) - markWidth;
   const fontSize = Math.min(
     Math.floor(cellsWidth / totalWeight / NUMBER_METRICS.digitWidth),

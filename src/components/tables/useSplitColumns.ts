@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { computePaceTenths } from '../../domain/pace';
 import type { SplitRow } from '../../domain/splitRows';
+import { TENTHS_PER_HOUR } from '../../domain/units';
 import type { MachineType, Split } from '../../domain/workout';
 import { MISSING_VALUE, useFormat } from '../../i18n/format';
 import type { Tone } from '../../theme';
 import type { Column } from './columns';
-
-const TENTHS_PER_HOUR = 36_000;
 
 export function getTargetTone({ isTargetMet }: Split): Tone | undefined {
   if (isTargetMet === null) {

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { getWallClockStart, parseLocalDate, type LocalStart } from '../../domain/localTime';
+import { MS_PER_MINUTE } from '../../domain/units';
 import { convertToLatinDigits } from './latinDigits';
 
 const DATE_STYLES = {
@@ -45,7 +46,7 @@ export function createDateFormatter(intlLocale: string, t: TFunction): DateForma
   }
 
   function formatInstant(epochMs: number, style: DateStyle): string {
-    const offsetMs = new Date(epochMs).getTimezoneOffset() * 60_000;
+    const offsetMs = new Date(epochMs).getTimezoneOffset() * MS_PER_MINUTE;
     return formatUtcFields(new Date(epochMs - offsetMs), style);
   }
 

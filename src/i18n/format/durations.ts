@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { TENTHS_PER_MINUTE } from '../../domain/units';
 import { getSign } from './numbers';
 
 export const MISSING_DURATION = '–:––';
@@ -48,7 +49,8 @@ export function createDurationFormatter(decimalSeparator: string, t: TFunction):
 
   function formatSignedDuration(tenths: number): string {
     const magnitude = Math.floor(Math.abs(tenths));
-    const wholePart = magnitude < 600 ? Math.floor(magnitude / 10) : formatClock(magnitude);
+    const wholePart =
+      magnitude < TENTHS_PER_MINUTE ? Math.floor(magnitude / 10) : formatClock(magnitude);
     return (magnitude === 0 ? '' : getSign(tenths)) + wholePart + formatFraction(magnitude);
   }
 

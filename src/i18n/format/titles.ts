@@ -6,7 +6,7 @@ import type { DurationFormatter } from './durations';
 import type { MeasureFormatter } from './measures';
 import { joinUnit } from './numbers';
 
-export type TitledWorkout = Pick<
+type TitledWorkout = Pick<
   WorkoutData,
   | 'name'
   | 'structure'

@@ -8,7 +8,7 @@ import {
   type PermissionStatus,
 } from 'react-native-permissions';
 
-export type BluetoothPermission = 'granted' | 'denied' | 'blocked' | 'unsupported';
+type BluetoothPermission = 'granted' | 'denied' | 'blocked' | 'unsupported';
 
 const ANDROID_12_API_LEVEL = 31;
 

@@ -9,7 +9,7 @@ import { useStores } from '../../stores/StoresContext';
 /** The last monitor has this long to answer before the others are listed. */
 const LIST_DELAY_MS = 10_000;
 
-export type ConnectView = 'bluetooth' | 'list' | 'searching' | 'connected' | 'disconnected';
+type ConnectView = 'bluetooth' | 'list' | 'searching' | 'connected' | 'disconnected';
 
 interface ConnectViewState {
   view: ConnectView;

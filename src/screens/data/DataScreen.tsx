@@ -15,7 +15,7 @@ import {
   SectionLabel,
   Sheet,
 } from '../../components';
-import { countFinishedWorkouts } from '../../db/knownWorkouts';
+import { countFinishedWorkouts } from '../../db/workouts';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { createBackupFile } from '../../services/files/backup/writeBackup';

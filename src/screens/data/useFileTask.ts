@@ -6,12 +6,12 @@ import {
 } from '../../services/files/checkpoint';
 import { useStores } from '../../stores/StoresContext';
 
-export type TaskOutcome<Result> =
+type TaskOutcome<Result> =
   | { status: 'done'; result: Result }
   | { status: 'cancelled' }
   | { status: 'failed'; error: unknown };
 
-export interface FileTask {
+interface FileTask {
   /** From 0 to 1 while a task runs, and otherwise null. */
   progress: number | null;
   run<Result>(task: (checkpoint: Checkpoint) => Promise<Result>): Promise<TaskOutcome<Result>>;

@@ -9,7 +9,7 @@ import { FileError } from '../../services/files/FileError';
 import { useStores } from '../../stores/StoresContext';
 import { useFileTask } from './useFileTask';
 
-export type RestoreState =
+type RestoreState =
   | { phase: 'idle' | 'checking' | 'restoring' }
   | { phase: 'refused'; error: unknown }
   | { phase: 'preview' | 'incomplete'; backup: InspectedBackup }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, NumberText } from '../../components';
 import type { GhostPoint } from '../../domain/exercise';
 import { computeGhostRace } from '../../domain/ghost';
+import { TENTHS_PER_HOUR } from '../../domain/units';
 import type { GhostTarget } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii, spacing, tintColor } from '../../theme';
@@ -14,7 +15,6 @@ interface GhostTrackProps {
   trace?: GhostPoint[] | null;
 }
 
-const HOUR_TENTHS = 36_000;
 const MARKER_SIZE = 32;
 
 /** The course, with the time at which the ghost passes each checkpoint. */
@@ -22,7 +22,7 @@ export function GhostTrack({ target, trace = null }: GhostTrackProps): ReactElem
   const styles = useStyles();
   const format = useFormat();
   // Four times with hours do not fit a small phone.
-  const shares = target.targetTimeTenths < HOUR_TENTHS ? [0.25, 0.5, 0.75, 1] : [0.5, 1];
+  const shares = target.targetTimeTenths < TENTHS_PER_HOUR ? [0.25, 0.5, 0.75, 1] : [0.5, 1];
   return (
     <View style={styles.track}>
       <View style={styles.ghost}>

@@ -7,7 +7,7 @@ import { getIsoTimestamp } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { usePlanText } from './usePlanText';
 
-export interface PlanActions {
+interface PlanActions {
   /** Both show a failure as a toast, and resolve to whether the write succeeded. */
   storePlan(plan: PlanToSave): Promise<boolean>;
   removePlan(planId: string): Promise<boolean>;

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { Goal, Interval } from '../../domain/exercise';
+import { isSameGoal, type Goal, type Interval } from '../../domain/exercise';
 import { computeWatts } from '../../domain/pace';
-import {
-  estimatePlanSec,
-  isPyramid,
-  isSameGoal,
-  sumWork,
-  type PlanContent,
-} from '../../domain/plan';
+import { estimatePlanSec, isPyramid, sumWork, type PlanContent } from '../../domain/plan';
 import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../domain/planLimits';
 import { computeTarget } from '../../domain/targets';
+import { TENTHS_PER_MINUTE } from '../../domain/units';
 import type { MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
@@ -18,7 +13,7 @@ import { useStores } from '../../stores/StoresContext';
 /** More unequal intervals than this are too many to spell out in a title. */
 const MAX_LISTED_INTERVAL_COUNT = 3;
 
-export interface PlanText {
+interface PlanText {
   /** The plan's name, or else a title from its structure. */
   formatTitle(plan: PlanContent): string;
   /** The duration and work of an interval plan, or the pace and power of a ghost. */
@@ -91,7 +86,9 @@ export function usePlanText(): PlanText {
     const durationMin = Math.max(1, Math.round(estimatePlanSec(plan) / 60));
     return joinFacts([
       structure,
-      t('plans.facts.duration', { duration: format.formatLongDuration(durationMin * 600) }),
+      t('plans.facts.duration', {
+        duration: format.formatLongDuration(durationMin * TENTHS_PER_MINUTE),
+      }),
       structure === false && t('plans.facts.work', { amount }),
     ]);
   }

@@ -6,7 +6,7 @@ import type { OutgoingFile } from '../../services/platform/FileAccess';
 import { useStores } from '../../stores/StoresContext';
 import { useFileTask } from '../data/useFileTask';
 
-export interface FileExport {
+interface FileExport {
   progress: number | null;
   hasFailed: boolean;
   /** Writes the file and opens the share sheet. Resolves to whether the user shared it. */

@@ -1,7 +1,7 @@
 import type { WorkoutWithSplits } from '../../db/history';
 import { getLocalDate } from '../../domain/localTime';
 
-export interface MonthItem {
+interface MonthItem {
   type: 'month';
   /** First day of the month, as `YYYY-MM-DD`. */
   startDate: string;

@@ -9,7 +9,7 @@ import type { MachineType, Workout } from '../../domain/workout';
 import { useStores } from '../../stores/StoresContext';
 import { createHistoryItems, type HistoryItem } from './historyItems';
 
-export const HISTORY_PAGE_SIZE = 40;
+const HISTORY_PAGE_SIZE = 40;
 
 function selectItems(data: InfiniteData<WorkoutWithSplits[]>): HistoryItem[] {
   return createHistoryItems(data.pages.flat());

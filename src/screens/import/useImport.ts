@@ -25,7 +25,7 @@ export interface Selection extends ReadFiles {
   results: FileResult[] | null;
 }
 
-export interface ImportFlow {
+interface ImportFlow {
   selection: Selection | null;
   plans: FilePlan[];
   activity: { name: 'reading' | 'importing'; progress: number } | null;

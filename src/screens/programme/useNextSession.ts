@@ -1,7 +1,7 @@
 import { usePlanText } from '../exercises/usePlanText';
 import { useProgrammeProgress } from './useProgrammeProgress';
 
-export type NextSession =
+type NextSession =
   | { status: 'notStarted' | 'complete' }
   | { status: 'inProgress'; weekNumber: number; title: string };
 

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BarChart } from '../../components';
+import { clampValue } from '../../domain/arithmetic';
 
 interface SelectableBarsProps extends Pick<ComponentProps<typeof BarChart>, 'label' | 'bars'> {
   selectedIndex: number;
@@ -18,7 +19,7 @@ export function SelectableBars({
   function selectBar(event: GestureResponderEvent): void {
     const barCount = chartProps.bars.length;
     const index = Math.floor((event.nativeEvent.locationX / width) * barCount);
-    onSelect(Math.min(Math.max(index, 0), barCount - 1));
+    onSelect(clampValue(index, 0, barCount - 1));
   }
 
   return (

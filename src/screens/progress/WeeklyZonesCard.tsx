@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ export function WeeklyZonesCard({ scope }: WeeklyZonesCardProps): ReactElement |
   const days = useDayVolumes(scope, range).data ?? [];
   const weeks = groupIntoBuckets(days, range).map(({ startDate, items }) => {
     const zoneSeconds = sumZoneSeconds(items);
-    return { startDate, zoneSeconds, seconds: zoneSeconds.reduce((total, value) => total + value) };
+    return { startDate, zoneSeconds, seconds: sum(zoneSeconds) };
   });
   if (weeks.every(week => week.seconds === 0)) {
     return null;

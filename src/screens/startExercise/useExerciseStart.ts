@@ -12,10 +12,9 @@ import {
 import { isActivePhase } from '../../services/monitor/monitorEvents';
 import { useStores } from '../../stores/StoresContext';
 
-export type StartStage =
-  'notConnected' | 'otherMachine' | 'workoutRunning' | 'sending' | CommandFailure;
+type StartStage = 'notConnected' | 'otherMachine' | 'workoutRunning' | 'sending' | CommandFailure;
 
-export interface ExerciseStart {
+interface ExerciseStart {
   stage: StartStage;
   /** From 0 to 1. */
   progress: number;

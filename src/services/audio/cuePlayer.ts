@@ -9,7 +9,7 @@ const HAPTIC_TYPES: Record<WorkoutCue, Parameters<Haptics['trigger']>[0]> = {
   finish: 'success',
 };
 
-export interface CuePlayerOptions {
+interface CuePlayerOptions {
   audioPlayer: AudioPlayer;
   haptics: Haptics;
   clock: Clock;

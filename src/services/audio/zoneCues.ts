@@ -1,12 +1,12 @@
-export const MIN_ZONE_CUE_INTERVAL_MS = 10_000;
+const MIN_ZONE_CUE_INTERVAL_MS = 10_000;
 
-export interface ZoneCueState {
+interface ZoneCueState {
   /** The zone of the last cue, or else of the first reading. */
   announcedZoneIndex: number | null;
   lastCueMs: number;
 }
 
-export interface ZoneCueResult {
+interface ZoneCueResult {
   state: ZoneCueState;
   cue: 'zone_up' | 'zone_down' | null;
 }

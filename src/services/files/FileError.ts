@@ -1,4 +1,4 @@
-export type FileErrorCode =
+type FileErrorCode =
   | 'tooLarge'
   | 'emptyFile'
   | 'unreadable'
@@ -19,7 +19,7 @@ export type FileErrorCode =
   | 'newerBackup'
   | 'damagedBackup';
 
-export interface FileErrorLocation {
+interface FileErrorLocation {
   /** From 1, as a spreadsheet numbers rows. */
   rowNumber?: number;
   column?: string;

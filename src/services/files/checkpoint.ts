@@ -10,7 +10,7 @@ export class CancellationError extends Error {}
  */
 export type Checkpoint = (fraction?: number) => Promise<void>;
 
-export interface CheckpointOptions {
+interface CheckpointOptions {
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
 }

@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import type { Sample, SplitRole } from '../../domain/workout';
 
 /** Identifies the app's own TCX and FIT files. */
@@ -44,17 +43,4 @@ export function createLap(fields: Pick<Lap, 'timeTenths' | 'distanceM'> & Partia
 /** Converts between tenths per 500 m and metres per second; the formula is its own inverse. */
 export function invertPace(paceOrSpeed: number): number {
   return 5000 / paceOrSpeed;
-}
-
-/** Divides `total` in proportion to `weights`, in whole numbers that add up to it. */
-export function apportionTotal(total: number, weights: number[]): number[] {
-  const totalWeight = sum(weights) || 1;
-  let coveredWeight = 0;
-  let assigned = 0;
-  return weights.map(weight => {
-    coveredWeight += weight;
-    const share = Math.round((total * coveredWeight) / totalWeight) - assigned;
-    assigned += share;
-    return share;
-  });
 }

@@ -2,7 +2,7 @@ import type { CancelTimer, Clock } from '../platform/Clock';
 import { RETRY_INTERVAL_MS } from './connectionTypes';
 import type { MonitorSession } from './pm5/session';
 
-export interface ConnectAttemptsOptions {
+interface ConnectAttemptsOptions {
   clock: Clock;
   /** Monotonic time at which the attempts stop. */
   deadlineMs: number;

@@ -16,9 +16,9 @@ import type { MonitorLink } from './MonitorLink';
 import { openSession, type MonitorSession } from './pm5/session';
 
 /** How long the app tries to reach a monitor to which it was not yet connected. */
-export const SEARCH_PERIOD_MS = 40_000;
+const SEARCH_PERIOD_MS = 40_000;
 
-export type LinkState = Pick<
+type LinkState = Pick<
   ConnectionState,
   'status' | 'phase' | 'isStatusOverdue' | 'retryDeadlineMs' | 'disconnectReason'
 >;
@@ -31,7 +31,7 @@ export const INITIAL_LINK_STATE: LinkState = {
   disconnectReason: null,
 };
 
-export interface ConnectionMachineOptions {
+interface ConnectionMachineOptions {
   clock: Clock;
   getInactivityTimeoutMs(): number;
   onStateChange(state: LinkState): void;
@@ -40,7 +40,7 @@ export interface ConnectionMachineOptions {
   log(type: ConnectionLogType, detail?: string): void;
 }
 
-export interface ConnectionMachine {
+interface ConnectionMachine {
   /** Ends the current connection or search, and searches for `monitor`. */
   connect(link: MonitorLink, monitor: MonitorIdentity): void;
   disconnect(reason: ConnectionState['disconnectReason']): void;

@@ -49,7 +49,7 @@ export interface ConnectionState {
 }
 
 /** After `linkLost` comes `linkRestored` or `disconnected`. */
-export type LinkEvent =
+type LinkEvent =
   | { type: 'connected' }
   | { type: 'linkLost' }
   | { type: 'linkRestored' }

@@ -1,10 +1,10 @@
 import type { Clock } from '../platform/Clock';
 import type { MonitorStatus } from './monitorEvents';
 
-export const STATUS_TIMEOUT_MS = 5_000;
+const STATUS_TIMEOUT_MS = 5_000;
 const CHECK_INTERVAL_MS = 1_000;
 
-export interface WatchdogOptions {
+interface WatchdogOptions {
   clock: Clock;
   getInactivityTimeoutMs(): number;
   /** Called once for each silence. */

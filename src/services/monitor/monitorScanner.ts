@@ -3,21 +3,21 @@ import type { ConnectionState, NearbyMonitor } from './connectionTypes';
 import type { Advertisement, MonitorLink } from './MonitorLink';
 import { isMonitorAdvertisement, MONITOR_NAME_PREFIX } from './pm5/advertisement';
 
-export const SCAN_PERIOD_MS = 30_000;
+const SCAN_PERIOD_MS = 30_000;
 /** Signal strength fluctuates; a list that followed each change would reorder under a finger. */
 const RSSI_HYSTERESIS_DB = 8;
 const WEAKEST_RSSI = -127;
 
-export type ScanState = Pick<ConnectionState, 'scanStatus' | 'nearbyMonitors'>;
+type ScanState = Pick<ConnectionState, 'scanStatus' | 'nearbyMonitors'>;
 
-export interface ScannerOptions {
+interface ScannerOptions {
   link: MonitorLink;
   clock: Clock;
   onChange(changes: Partial<ScanState>): void;
   onError(error: Error): void;
 }
 
-export interface MonitorScanner {
+interface MonitorScanner {
   start(): void;
   stop(): void;
 }

@@ -3,7 +3,7 @@ import type { CapturePacket } from './capture';
 /** About 2 MB as a capture: an hour at the status rate of the recordings. */
 export const MAX_PACKET_COUNT = 24_000;
 
-export interface PacketLog {
+interface PacketLog {
   append(packet: CapturePacket): void;
   /** Oldest first. */
   listPackets(): CapturePacket[];

@@ -6,7 +6,7 @@ import type { MachineType, Split, SplitRole, WorkoutStructure } from '../../doma
 import { ZONE_COUNT } from '../../domain/zones';
 
 /** `finished` lasts from the monitor's final state until its result packets have arrived. */
-export type LivePhase = 'idle' | 'work' | 'rest' | 'finished';
+type LivePhase = 'idle' | 'work' | 'rest' | 'finished';
 
 /** What is left of a goal: tenths of a second, metres or kilocalories. */
 export interface Remainder {
@@ -75,7 +75,7 @@ export interface Guidance {
 }
 
 /** Force in newtons at equal steps of time. */
-export interface ForceCurves {
+interface ForceCurves {
   current: number[];
   previous: number[] | null;
 }

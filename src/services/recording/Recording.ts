@@ -14,11 +14,11 @@ export interface RecordingSource {
   isDemo: boolean;
 }
 
-export type RecordingHeader = RecordingSource &
+type RecordingHeader = RecordingSource &
   Pick<WorkoutData, 'id' | 'startedAt' | 'timeZone' | 'utcOffsetMinutes'>;
 
 /** What the database is known to hold of a recording. */
-export interface StoredProgress {
+interface StoredProgress {
   sampleCount: number;
   state: WorkoutState;
   result: WorkoutResult;
@@ -62,7 +62,7 @@ export function applyEvent(recording: Recording, event: WorkoutEvent, clock: Clo
   setRecordingState(recording, state, clock);
 }
 
-export interface RecordingStart {
+interface RecordingStart {
   source: RecordingSource;
   status: MonitorStatus;
   exercise: Exercise | null;

@@ -1,7 +1,7 @@
 import type { BackgroundNotice, BackgroundService } from '../platform/device';
 import type { LiveState } from './LiveState';
 
-export interface BackgroundActivity {
+interface BackgroundActivity {
   update(state: LiveState): void;
   setAwaitingWorkout(isAwaiting: boolean): void;
   stop(): void;

@@ -9,7 +9,7 @@ import { getEffortReadings, NO_EFFORT } from './reducer/sampling';
 import { convertToProgress, sumIntervalField, ZERO_COUNTERS } from './reducer/totals';
 import type { Counters, WorkoutState } from './reducer/WorkoutState';
 
-export interface MetricsContext {
+interface MetricsContext {
   totals: Counters;
   offsetMs: number;
   /** False while the link is down or silent. */

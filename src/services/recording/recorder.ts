@@ -32,7 +32,7 @@ export type RecorderNotice = Partial<
   >
 >;
 
-export interface RecorderOptions {
+interface RecorderOptions {
   database: SqlDatabase;
   clock: Clock;
   getZoneSettings(): ZoneSettings;
@@ -51,7 +51,7 @@ export interface RecorderSnapshot {
   readyExercise: Exercise | null;
 }
 
-export interface Recorder {
+interface Recorder {
   getSnapshot(): RecorderSnapshot;
   handleEvent(event: ConnectionEvent): void;
   armExercise(exercise: Exercise): void;

@@ -27,7 +27,7 @@ import {
 } from './workoutResult';
 import type { Transaction } from './writeQueue';
 
-export interface WriteContext {
+interface WriteContext {
   state: WorkoutData['state'];
   zones: ZoneSettings;
   updatedAt: string;

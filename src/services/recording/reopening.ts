@@ -1,4 +1,5 @@
 import { sum } from 'd3-array';
+import { MS_PER_MINUTE } from '../../domain/units';
 import type { MonitorStatus } from '../monitor/monitorEvents';
 import type { Clock } from '../platform/Clock';
 import { setRecordingState, type Recording } from './Recording';
@@ -7,13 +8,13 @@ import { acceptStatus } from './reducer/reduceStatus';
 import { getWorkTotals } from './reducer/totals';
 import type { WorkoutState } from './reducer/WorkoutState';
 
-const REOPEN_PERIOD_MS = 30 * 60_000;
+const REOPEN_PERIOD_MS = 30 * MS_PER_MINUTE;
 
 /**
  * `samePiece`: the monitor is in the closed workout's piece, and nothing is to be recorded.
  * `otherPiece`: the monitor has left that piece, or too much time has passed to tell.
  */
-export type ReopenOutcome = 'reopened' | 'samePiece' | 'otherPiece';
+type ReopenOutcome = 'reopened' | 'samePiece' | 'otherPiece';
 
 /** Wall-clock time is used because monotonic time stops while the phone sleeps. */
 function getTimeSinceLastStatusMs(recording: Recording, clock: Clock): number {

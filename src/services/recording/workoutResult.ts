@@ -1,10 +1,14 @@
 import { sum } from 'd3-array';
 import type { ExerciseStep } from '../../domain/exercise';
-import { addReading, EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../domain/heartRateTotals';
 import { computePaceTenths, computeWatts } from '../../domain/pace';
 import type { Progress } from '../../domain/projection';
 import { createWorkSplit } from '../../domain/stepSplits';
 import { computeTarget, isTargetMet } from '../../domain/targets';
+import {
+  computeSplitAverage,
+  EMPTY_WEIGHTED_SUM,
+  getWeightedAverage,
+} from '../../domain/weightedSum';
 import type { MachineType, Split, WorkoutData } from '../../domain/workout';
 import type { MonitorSummaryDetail } from '../monitor/monitorEvents';
 import { closeInterval } from './reducer/closeIntervals';
@@ -165,13 +169,9 @@ function buildContinuousWork(state: WorkoutState): Work {
 /** The summary's stroke rate is taken only from a finished workout: a termination can double it. */
 function getAverageSpm({ end, summary, current }: WorkoutState, splits: Split[]): number | null {
   const summarySpm = end?.cause === 'finished' ? filterSpm(summary?.values.avgSpm ?? null) : null;
-  const spmSum = splits.reduce(
-    (total, split) => addReading(total, split.spm, split.timeTenths),
-    EMPTY_WEIGHTED_SUM,
-  );
   return (
     summarySpm ??
-    getWeightedAverage(spmSum) ??
+    computeSplitAverage(splits, 'spm') ??
     getWeightedAverage(current?.spmSum ?? EMPTY_WEIGHTED_SUM)
   );
 }

@@ -9,7 +9,7 @@ export interface Transaction {
 }
 
 /** Called for each attempt, so that it writes what is current then. */
-export type BuildTransaction = () => Transaction;
+type BuildTransaction = () => Transaction;
 
 export interface WriteQueue {
   /** Replaces a waiting write with the same `key`. Resolves once the write has been attempted. */

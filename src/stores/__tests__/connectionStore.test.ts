@@ -4,8 +4,7 @@ import {
   SIMULATED_MONITOR,
 } from '../../../test/monitorHarness';
 import { listConnectionLog } from '../../db/connectionLog';
-
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE } from '../../domain/units';
 
 describe('at launch', () => {
   it('connects to the last monitor without a scan or a prompt', async () => {
@@ -165,7 +164,7 @@ describe('after a link loss', () => {
     const { simulator, clock } = await createConnectedHarness();
 
     simulator.update({ bluetoothState: 'off' });
-    await clock.advance(5 * MINUTE_MS);
+    await clock.advance(5 * MS_PER_MINUTE);
 
     expect(simulator.getLinkActivity().connectAttemptCount).toBe(1 + 60);
   });
@@ -174,7 +173,7 @@ describe('after a link loss', () => {
     const { connection, simulator, clock, listEvents } = await createConnectedHarness();
 
     simulator.update({ isLinkUp: false });
-    clock.setEpochMs(clock.getEpochMs() + 60 * MINUTE_MS);
+    clock.setEpochMs(clock.getEpochMs() + 60 * MS_PER_MINUTE);
     await clock.advance(179_999);
     expect(connection.getState().status).toBe('reconnecting');
     await clock.advance(1);
@@ -198,10 +197,10 @@ describe('the inactivity timer', () => {
   it('disconnects 5 minutes after the distance last advanced', async () => {
     const { connection, simulator, clock } = await createConnectedHarness();
     simulator.startRowing();
-    await clock.advance(MINUTE_MS);
+    await clock.advance(MS_PER_MINUTE);
 
     simulator.stopRowing();
-    await clock.advance(5 * MINUTE_MS - 1_000);
+    await clock.advance(5 * MS_PER_MINUTE - 1_000);
     expect(connection.getState().status).toBe('connected');
     await clock.advance(1_000);
 
@@ -223,7 +222,7 @@ describe('the inactivity timer', () => {
   it('leaves the app disconnected until the athlete asks', async () => {
     const { connection, simulator, clock, settings } = await createConnectedHarness();
     await settings.update({ inactivityMin: 1 });
-    await clock.advance(MINUTE_MS);
+    await clock.advance(MS_PER_MINUTE);
 
     simulator.update({ bluetoothState: 'off' });
     simulator.update({ bluetoothState: 'ready' });

@@ -3,13 +3,13 @@ import type { MachineType } from '../../../domain/workout';
 import type { Formatter } from '../../../i18n/format';
 import type { Guidance, LiveStep } from '../../../services/recording/LiveState';
 
-export interface TextContext {
+interface TextContext {
   t: TFunction;
   format: Formatter;
   machineType: MachineType;
 }
 
-export interface StepText {
+interface StepText {
   title: string;
   subtitle?: string;
   /** The length of the next step, shown instead of the remainder; empty if it is unknown. */

@@ -4,7 +4,7 @@ import type { LiveState } from '../../../services/recording/LiveState';
 import type { QuantityId } from './quantities';
 
 /** What a metric is at one instant. Its quantity defines the unit and the format. */
-export interface Reading {
+interface Reading {
   labelKey: ParseKeys;
   /** For the narrow cells of All data. */
   shortLabelKey?: ParseKeys;

@@ -35,7 +35,7 @@ export interface Quantity {
   labelUnit?: string;
 }
 
-export interface QuantityContext extends Pick<Settings, 'hrMode' | 'maxHr' | 'paceUnit'> {
+interface QuantityContext extends Pick<Settings, 'hrMode' | 'maxHr' | 'paceUnit'> {
   t: TFunction;
   format: Formatter;
   machineType: MachineType;

@@ -12,7 +12,7 @@ export interface Frame extends Size {
   top: number;
 }
 
-export type Axis = 'vertical' | 'horizontal';
+type Axis = 'vertical' | 'horizontal';
 
 export interface GridOptions {
   /** The direction in which runs of equally sized tiles follow one another. */

@@ -7,7 +7,7 @@ import { useLiveSelector } from '../useLiveSelector';
 import { METRIC_CATALOGUE } from './metricCatalogue';
 import { createQuantities, type Quantity, type QuantityId, type ValueText } from './quantities';
 
-export interface DisplayedReading {
+interface DisplayedReading {
   label: string;
   shortLabel: string;
   labelUnit?: string;

@@ -14,7 +14,7 @@ import {
   type Preferences,
 } from './backupFormat';
 
-export interface BackupSource extends Preferences {
+interface BackupSource extends Preferences {
   database: SqlDatabase;
   clock: Clock;
   checkpoint: Checkpoint;

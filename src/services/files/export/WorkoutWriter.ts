@@ -14,7 +14,7 @@ export const SAMPLE_SLICE_LENGTH = 1000;
 
 const BUFFER_CHARACTERS = 256 * 1024;
 
-export interface TextBuffer {
+interface TextBuffer {
   write(text: string): Promise<void>;
   flush(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { FitWriter } from '@markw65/fit-file-writer';
 import { sum } from 'd3-array';
 import { computeWatts } from '../../../domain/pace';
+import { TENTHS_PER_SECOND } from '../../../domain/units';
 import type { WorkoutData, WorkoutDetail } from '../../../domain/workout';
 import { normalizeHeartRate } from '../../../domain/zones';
 import { forEachSlice, type Checkpoint } from '../checkpoint';
@@ -23,10 +24,9 @@ const SPORTS = {
   bike: { sport: 'cycling', sub_sport: 'indoor_cycling' },
 } as const;
 const INTENSITIES = { warmup: 'warmup', work: 'active', cooldown: 'cooldown' } as const;
-const TENTHS_PER_SECOND = 10;
 
 // The writer scales a value and then truncates it; half of the field's unit makes that a rounding.
-const encodeSeconds = (tenths: number): number => tenths / 10 + 0.0005;
+const encodeSeconds = (tenths: number): number => tenths / TENTHS_PER_SECOND + 0.0005;
 const encodeMetres = (metres: number): number => metres + 0.005;
 const encodeSpeed = (speedMps: number): number => speedMps + 0.0005;
 

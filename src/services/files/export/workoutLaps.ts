@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
+import { apportionTotal, clampValue } from '../../../domain/arithmetic';
 import type { Sample, WorkoutDetail } from '../../../domain/workout';
-import { apportionTotal, createLap, type Lap, type Readings } from '../laps';
+import { createLap, type Lap, type Readings } from '../laps';
 
 /** Splits fall short of the totals by up to this much through the monitor's rounding alone. */
 const ROUNDING_TOLERANCE = { timeTenths: 10, distanceM: 5 };
@@ -107,7 +108,7 @@ export function buildExportLaps(detail: WorkoutDetail): ExportLap[] {
         : sample.distanceDm - workDm;
       return {
         offsetTenths,
-        distanceDm: Math.min(Math.max(Math.round(distanceDm), 0), lapDm),
+        distanceDm: clampValue(Math.round(distanceDm), 0, lapDm),
         lapTimeTenths: lap.isRest ? 0 : sample.elapsedTenths - workTenths,
         isStroke: sample.isStroke,
         pace500Tenths: sample.pace500Tenths,

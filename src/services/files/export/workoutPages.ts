@@ -1,6 +1,5 @@
-import { countFinishedWorkouts } from '../../../db/knownWorkouts';
 import type { SqlDatabase } from '../../../db/SqlDatabase';
-import { listWorkouts } from '../../../db/workouts';
+import { countFinishedWorkouts, listWorkouts } from '../../../db/workouts';
 import type { Workout } from '../../../domain/workout';
 import type { Checkpoint } from '../checkpoint';
 

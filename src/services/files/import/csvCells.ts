@@ -1,7 +1,7 @@
 import { createValueError, FileError } from '../FileError';
 import { normalizeKeyword, type CsvRow, type CsvTable } from './csvTable';
+import { MAX_FILE_NUMBER } from './importedWorkout';
 
-const MAX_NUMBER = 1e10;
 const PLAIN_INTEGER = /^\d+$/;
 
 /** How a spreadsheet writes a number; digits may be grouped in threes. */
@@ -76,8 +76,8 @@ export function createCsvCells(table: CsvTable, decimalColumns: string[]): CsvCe
       return null;
     }
     const value = parseNumber(text);
-    if (!(value >= min && value <= MAX_NUMBER)) {
-      throw createError(row, column, `is not a number from ${min} to ${MAX_NUMBER}`);
+    if (!(value >= min && value <= MAX_FILE_NUMBER)) {
+      throw createError(row, column, `is not a number from ${min} to ${MAX_FILE_NUMBER}`);
     }
     return value;
   }
@@ -109,9 +109,4 @@ export function createCsvCells(table: CsvTable, decimalColumns: string[]): CsvCe
     },
     createError,
   };
-}
-
-/** Converts seconds to tenths, or metres to decimetres. */
-export function convertToTenths(value: number): number {
-  return Math.round(value * 10);
 }

@@ -1,13 +1,13 @@
 import { bisector, sum } from 'd3-array';
 import FitParser, { type ParsedFit } from 'fit-file-parser';
+import { convertToTenths, MS_PER_MINUTE } from '../../../domain/units';
 import type { MachineType, SplitRole } from '../../../domain/workout';
 import { MAX_UTC_OFFSET_MINUTES } from '../../../domain/workoutSchema';
 import type { PickedFile } from '../../platform/FileAccess';
 import { FileError } from '../FileError';
 import { readBytes } from '../fileReading';
 import { createLap, invertPace, PRODUCT_NAME, type Lap } from '../laps';
-import { convertToTenths } from './csvCells';
-import { MS_PER_MINUTE, resolveInstant } from './importedWorkout';
+import { resolveInstant } from './importedWorkout';
 import { buildLapWorkout, discardUnconfirmedRestDistances, rebaseDistances } from './lapWorkout';
 import type { ParsedFile, ReadContext } from './ParsedFile';
 

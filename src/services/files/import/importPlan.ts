@@ -46,7 +46,7 @@ export interface AnsweredFile {
   answers: FileAnswers;
 }
 
-export interface PlanContext {
+interface PlanContext {
   clock: Clock;
   checkpoint: Checkpoint;
 }

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import { EFFORT_LENGTHS } from '../../../domain/efforts';
 import { computePaceTenths, computeWatts } from '../../../domain/pace';
+import { MS_PER_MINUTE } from '../../../domain/units';
 import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -28,7 +29,6 @@ const STANDARD_DISTANCES_M: number[] = Object.values(EFFORT_LENGTHS)
   .map(goal => goal.value);
 const ROUND_DISTANCE_M = 250;
 const ROUND_TIME_TENTHS = 300;
-export const MS_PER_MINUTE = 60_000;
 
 export type Start = Pick<WorkoutData, 'startedAt' | 'timeZone' | 'utcOffsetMinutes'>;
 type Totals = Pick<WorkoutData, 'totalTimeTenths' | 'distanceM'>;
@@ -91,6 +91,9 @@ export function normalizeReading(value: number | null | undefined, max: number):
   const rounded = Math.round(value ?? 0);
   return rounded > 0 && rounded <= max ? rounded : null;
 }
+
+/** A number in a file above this magnitude makes the file invalid. */
+export const MAX_FILE_NUMBER = 1e10;
 
 export const READING_LIMITS = {
   pace500Tenths: 36_000,

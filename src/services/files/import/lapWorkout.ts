@@ -14,7 +14,7 @@ import type { ReadContext } from './ParsedFile';
 import { buildSeries, computeMeanSpm, MAX_IMPORT_GAP_TENTHS } from './series';
 
 /** Totals that are left out are the sums of the laps. */
-export type LapWorkoutFields = Omit<ImportedFields, 'totalTimeTenths' | 'distanceM' | 'structure'> &
+type LapWorkoutFields = Omit<ImportedFields, 'totalTimeTenths' | 'distanceM' | 'structure'> &
   Partial<ImportedFields>;
 
 /** How far the first point of a lap may lie before the lap's start in a cumulative track. */

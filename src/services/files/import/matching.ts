@@ -1,9 +1,8 @@
 import type { KnownWorkout } from '../../../db/knownWorkouts';
 import { getLocalDate } from '../../../domain/localTime';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../../domain/units';
 import type { WorkoutDetail } from '../../../domain/workout';
-import { MS_PER_MINUTE } from './importedWorkout';
 
-const MS_PER_DAY = 86_400_000;
 const TOTALS_TOLERANCE = { distanceM: 1, timeTenths: 10 };
 const SAME_START_MS = 1000;
 const NEAR_START_MS = 2 * MS_PER_MINUTE;
@@ -72,7 +71,7 @@ export function hasStrokeTotals(
   return workout.source === 'strokeCsv' && (workout.structure === 'open' || workout.includesRest);
 }
 
-export function haveEqualTotals(first: KnownWorkout, second: KnownWorkout): boolean {
+function haveEqualTotals(first: KnownWorkout, second: KnownWorkout): boolean {
   return (
     Math.abs(first.distanceM - second.distanceM) <= TOTALS_TOLERANCE.distanceM &&
     Math.abs(first.totalTimeTenths - second.totalTimeTenths) <= TOTALS_TOLERANCE.timeTenths

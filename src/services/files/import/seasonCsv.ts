@@ -1,16 +1,16 @@
 import { validate as isUuid } from 'uuid';
+import { convertToTenths, MS_PER_DAY } from '../../../domain/units';
 import {
   WORKOUT_KINDS,
   WORKOUT_STRUCTURES,
-  type MachineType,
   type WorkoutData,
   type WorkoutDetail,
 } from '../../../domain/workout';
 import { mapInSlices } from '../checkpoint';
 import { HISTORY_COLUMNS, SEASON_COLUMNS } from '../csvColumns';
-import { convertToTenths, createCsvCells, type CsvCells } from './csvCells';
+import { createCsvCells, type CsvCells } from './csvCells';
 import { readDateColumn, resolveExportedStart, type WallClockTime } from './csvDates';
-import { normalizeKeyword, type CsvRow, type CsvTable } from './csvTable';
+import type { CsvRow, CsvTable } from './csvTable';
 import {
   createImportedWorkout,
   createImportId,
@@ -19,24 +19,8 @@ import {
   resolveWallClock,
   type ImportedFields,
 } from './importedWorkout';
+import { findMachineType } from './machineLabels';
 import type { ParsedFile, ReadContext, SkippedRow } from './ParsedFile';
-
-const MS_PER_DAY = 86_400_000;
-
-/** Keys are as `normalizeKeyword` returns them. */
-const MACHINES_BY_LABEL = new Map<string, MachineType>([
-  ['rowerg', 'rower'],
-  ['indoorrower', 'rower'],
-  ['rower', 'rower'],
-  ['dynamic', 'rower'],
-  ['dynamicrowerg', 'rower'],
-  ['dynamicindoorrower', 'rower'],
-  ['slides', 'rower'],
-  ['rowergonslides', 'rower'],
-  ['indoorroweronslides', 'rower'],
-  ['skierg', 'ski'],
-  ['bikeerg', 'bike'],
-]);
 
 /** `8x500m/0:30r row` or `v500m/2:00r...5 row`. */
 const INTERVALS_DESCRIPTION = /^(\d+x|v)\d\S*/i;
@@ -45,10 +29,6 @@ const CALORIES_DESCRIPTION = /^[\d,]+c(al)?\b/i;
 
 type RowTotals = Pick<WorkoutData, 'totalTimeTenths' | 'distanceM' | 'restTimeTenths'>;
 type RowIdentity = Omit<ImportedFields, 'totalTimeTenths' | 'distanceM' | 'machineType' | 'source'>;
-
-export function findMachineType(label: string): MachineType | undefined {
-  return MACHINES_BY_LABEL.get(normalizeKeyword(label));
-}
 
 function getLogIdColumn(cells: CsvCells): string {
   return cells.hasColumn(SEASON_COLUMNS.logId) ? SEASON_COLUMNS.logId : SEASON_COLUMNS.legacyLogId;

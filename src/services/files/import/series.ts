@@ -1,12 +1,10 @@
 import { median } from 'd3-array';
-import {
-  addReading,
-  EMPTY_WEIGHTED_SUM,
-  fillSplitHeartRates,
-  getWeightedAverage,
-} from '../../../domain/heartRateTotals';
+import { clampValue } from '../../../domain/arithmetic';
+import { fillSplitHeartRates } from '../../../domain/heartRateTotals';
 import { computePaceTenths, computeWatts, convertWattsToPace500Tenths } from '../../../domain/pace';
 import { getMaxSampleGapTenths } from '../../../domain/samples';
+import { TENTHS_PER_MINUTE } from '../../../domain/units';
+import { addReading, EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/weightedSum';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../../domain/workout';
 import { MAX_TIME_TENTHS } from '../../../domain/workoutSchema';
 import type { Lap, Readings, TrackPoint } from '../laps';
@@ -17,13 +15,8 @@ export const MAX_IMPORT_GAP_TENTHS = getMaxSampleGapTenths('tcx');
 const MAX_OVERSHOOT_DM = 500;
 /** Timestamps are whole seconds. */
 const TIMESTAMP_TOLERANCE_TENTHS = 10;
-const TENTHS_PER_MINUTE = 600;
 
 export type Series = Pick<WorkoutDetail, 'splits' | 'samples'>;
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Removes impossible readings, and derives pace from power or power from pace. */
 function normalizeReadings(point: Readings, machineType: MachineType): Readings {

@@ -1,5 +1,6 @@
+import { apportionTotal } from '../../../domain/arithmetic';
 import type { TargetType, WorkoutData } from '../../../domain/workout';
-import { apportionTotal, createLap, type Lap, type TrackPoint } from '../laps';
+import { createLap, type Lap, type TrackPoint } from '../laps';
 import { buildSeries, type Series } from './series';
 
 /** The name of a season row with equal intervals: `8x500m/0:30r` or `10x0:30/1:00r`. */

@@ -1,5 +1,6 @@
 import { groups, sum } from 'd3-array';
 import { getPaceDistanceM } from '../../../domain/pace';
+import { convertToTenths } from '../../../domain/units';
 import {
   SPLIT_ROLES,
   WORKOUT_STRUCTURES,
@@ -10,13 +11,13 @@ import { mapInSlices } from '../checkpoint';
 import { REST_PHASE, STROKE_COLUMNS, STROKE_DETAIL_COLUMNS } from '../csvColumns';
 import { FileError } from '../FileError';
 import { createLap, type Lap, type TrackPoint } from '../laps';
-import { convertToTenths, createCsvCells, type CsvCells } from './csvCells';
+import { createCsvCells, type CsvCells } from './csvCells';
 import { readDateColumn, resolveExportedStart } from './csvDates';
 import type { CsvRow, CsvTable } from './csvTable';
 import { createImportId, resolveInstant } from './importedWorkout';
 import { buildLapWorkout } from './lapWorkout';
+import { findMachineType } from './machineLabels';
 import type { ParsedFile, ReadContext } from './ParsedFile';
-import { findMachineType } from './seasonCsv';
 
 const ERGDATA_COLUMNS = { number: 'Stroke Number', pace: 'Pace (seconds per 500m' };
 

@@ -1,17 +1,16 @@
 import { sum } from 'd3-array';
+import { convertToTenths } from '../../../domain/units';
 import { MACHINE_TYPES, type MachineType, type WorkoutDetail } from '../../../domain/workout';
 import type { PickedFile } from '../../platform/FileAccess';
 import { mapInSlices } from '../checkpoint';
 import { FileError } from '../FileError';
 import { createLap, invertPace, type Lap, type TrackPoint } from '../laps';
-import { convertToTenths } from './csvCells';
-import { resolveInstant } from './importedWorkout';
+import { MAX_FILE_NUMBER, resolveInstant } from './importedWorkout';
 import { buildLapWorkout, discardUnconfirmedRestDistances, rebaseDistances } from './lapWorkout';
 import type { ParsedFile, ReadContext } from './ParsedFile';
 import { readTcxActivities, type TcxActivity, type TcxLap, type TcxValues } from './tcxDocument';
 
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT/;
-const MAX_NUMBER = 1e10;
 
 function createElementError(name: string, values: TcxValues): FileError {
   return new FileError('damaged', `${name} is missing or invalid: "${values[name] ?? ''}"`);
@@ -23,7 +22,7 @@ function readNumber(values: TcxValues, name: string): number | null {
     return null;
   }
   const value = Number(text);
-  if (!(Math.abs(value) <= MAX_NUMBER)) {
+  if (!(Math.abs(value) <= MAX_FILE_NUMBER)) {
     throw createElementError(name, values);
   }
   return value;

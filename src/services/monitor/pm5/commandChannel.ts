@@ -5,7 +5,7 @@ import type { MonitorStatus } from '../monitorEvents';
 import { createFrameAssembler, RESPONSE_ERROR_MASK, splitIntoWrites } from './csafe';
 
 /** The first response after connecting can take 1.9 s. */
-export const RESPONSE_TIMEOUT_MS = 5_000;
+const RESPONSE_TIMEOUT_MS = 5_000;
 const FRAME_GAP_MS = 50;
 
 /** The caller awaits each frame before it sends the next. Closing rejects every pending call. */

@@ -25,9 +25,9 @@ import {
 /** The packets of one status update carry the same elapsed time, within this tolerance. */
 const STATUS_TOLERANCE_TENTHS = 1;
 
-export type SkipReason = 'unknownCharacteristic' | 'tooShort' | 'invalidValue';
+type SkipReason = 'unknownCharacteristic' | 'tooShort' | 'invalidValue';
 
-export interface SkippedPacket {
+interface SkippedPacket {
   characteristic: string;
   byteCount: number;
   reason: SkipReason;
@@ -41,7 +41,7 @@ interface PacketHandler {
 }
 
 /** Takes the short id of a characteristic and its value; returns the events that it completes. */
-export type PacketDecoder = (characteristic: string, bytes: Uint8Array) => MonitorEvent[];
+type PacketDecoder = (characteristic: string, bytes: Uint8Array) => MonitorEvent[];
 
 /** Creates the decoder for one connection. It does no I/O and never throws. */
 export function createPacketDecoder(onSkip: (packet: SkippedPacket) => void): PacketDecoder {

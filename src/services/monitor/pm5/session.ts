@@ -30,7 +30,7 @@ const NOTIFYING_CHARACTERISTICS = [
   CHARACTERISTIC.forceCurve,
 ];
 
-export interface SessionOptions {
+interface SessionOptions {
   link: MonitorLink;
   monitorId: string;
   clock: Clock;
@@ -38,7 +38,7 @@ export interface SessionOptions {
   log(type: ConnectionLogType, detail: string): void;
 }
 
-export interface SessionListener {
+interface SessionListener {
   onEvent(event: MonitorEvent): void;
   onLinkLost(): void;
 }

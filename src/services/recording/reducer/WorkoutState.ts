@@ -1,6 +1,6 @@
 import type { Exercise } from '../../../domain/exercise';
-import type { WeightedSum } from '../../../domain/heartRateTotals';
 import type { Progress } from '../../../domain/projection';
+import type { WeightedSum } from '../../../domain/weightedSum';
 import type { Sample, WorkoutStructure } from '../../../domain/workout';
 import type {
   Machine,

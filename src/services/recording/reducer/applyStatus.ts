@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/shallow';
-import { addReading } from '../../../domain/heartRateTotals';
+import { addReading } from '../../../domain/weightedSum';
 import { closeCountedIntervals, createOpenInterval, type Boundary } from './closeIntervals';
 import { matchesExercise } from './exerciseMatch';
 import { filterCalories, filterReadings, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';

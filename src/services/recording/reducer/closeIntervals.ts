@@ -1,19 +1,14 @@
 import { range } from 'd3-array';
-import { EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/heartRateTotals';
+import { isSameGoal } from '../../../domain/exercise';
 import { STEP_TIME_RANGE_SEC } from '../../../domain/monitorLimits';
 import { computePaceTenths } from '../../../domain/pace';
 import type { Progress } from '../../../domain/projection';
+import { EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/weightedSum';
 import type { MonitorGoal, MonitorStatus, StatusProgress } from '../../monitor/monitorEvents';
 import { fitEstimatesToPace, hasUnknownGoal } from './estimates';
 import { getExerciseStep } from './exerciseMatch';
 import { isReachable, isSpeedPossible, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';
-import {
-  convertToCounters,
-  convertToProgress,
-  getWorkTotals,
-  isSameGoal,
-  ZERO_COUNTERS,
-} from './totals';
+import { convertToCounters, convertToProgress, getWorkTotals, ZERO_COUNTERS } from './totals';
 import type { ClosedInterval, OpenInterval, Position, WorkoutState } from './WorkoutState';
 
 /** Used only if neither the monitor nor the workout so far gives a pace. */

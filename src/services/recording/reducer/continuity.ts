@@ -1,3 +1,4 @@
+import { isSameGoal } from '../../../domain/exercise';
 import { STEP_TIME_RANGE_SEC } from '../../../domain/monitorLimits';
 import type { MonitorStatus } from '../../monitor/monitorEvents';
 import {
@@ -6,7 +7,7 @@ import {
   isSpeedPossible,
   MAX_CONTINUOUS_GAP_TENTHS,
 } from './plausibility';
-import { convertToProgress, isGoalReached, isSameGoal, ZERO_COUNTERS } from './totals';
+import { convertToProgress, isGoalReached, ZERO_COUNTERS } from './totals';
 import type { Position, WorkoutState } from './WorkoutState';
 
 /**
@@ -15,7 +16,7 @@ import type { Position, WorkoutState } from './WorkoutState';
  * `differs`: another workout, or none.
  * `undecided`: the status lacks the interval count that would tell.
  */
-export type Continuity = 'continues' | 'jumps' | 'differs' | 'undecided';
+type Continuity = 'continues' | 'jumps' | 'differs' | 'undecided';
 
 /** The monitor's clock steps back by up to 6 s when the flywheel stops. */
 const MAX_CLOCK_STEP_BACK_TENTHS = 100;

@@ -1,22 +1,9 @@
-import { sum } from 'd3-array';
+import { apportionTotal } from '../../../domain/arithmetic';
 import type { Progress } from '../../../domain/projection';
 import { sumProgress } from './totals';
 import type { ClosedInterval } from './WorkoutState';
 
 type Dimension = keyof Progress;
-
-/** Divides `total` in proportion to `weights` into whole numbers that add up to it. */
-export function apportionTotal(total: number, weights: readonly number[]): number[] {
-  const weightSum = sum(weights);
-  let cumulativeShare = 0;
-  let assignedTotal = 0;
-  return weights.map(weight => {
-    cumulativeShare += weightSum > 0 ? weight / weightSum : 1 / weights.length;
-    const part = Math.round(total * cumulativeShare) - assignedTotal;
-    assignedTotal += part;
-    return part;
-  });
-}
 
 /** Returns true if an interval was missed of which not even the length is known. */
 export function hasUnknownGoal(intervals: ClosedInterval[]): boolean {

@@ -1,6 +1,5 @@
-import type { Exercise, ExerciseStep, Goal } from '../../../domain/exercise';
+import { isSameGoal, type Exercise, type ExerciseStep, type Goal } from '../../../domain/exercise';
 import type { MonitorStatus } from '../../monitor/monitorEvents';
-import { isSameGoal } from './totals';
 
 export function getExerciseStep(exercise: Exercise | null, index: number): ExerciseStep | null {
   return exercise?.type === 'intervals' ? (exercise.steps[index] ?? null) : null;

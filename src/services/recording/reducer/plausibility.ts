@@ -1,4 +1,5 @@
 import type { Progress } from '../../../domain/projection';
+import { TENTHS_PER_MINUTE } from '../../../domain/units';
 import type { MachineType } from '../../../domain/workout';
 import type { StatusReadings } from '../../monitor/monitorEvents';
 import type { Counters, WorkoutState } from './WorkoutState';
@@ -38,7 +39,7 @@ export function filterCalories(calories: number | null, timeTenths: number): num
 }
 
 export function isStrokeCountPossible(strokeCount: number, timeTenths: number): boolean {
-  return strokeCount <= (MAX_SPM * (timeTenths + DELIVERY_JITTER_TENTHS)) / 600;
+  return strokeCount <= (MAX_SPM * (timeTenths + DELIVERY_JITTER_TENTHS)) / TENTHS_PER_MINUTE;
 }
 
 export function isSpeedPossible({ timeTenths, distanceM }: Progress, type: MachineType): boolean {

@@ -8,7 +8,7 @@ const ACTIVITY_TIMEOUT_MS = 4000;
 /** One stroke at 10 strokes a minute. */
 const STROKE_TIMEOUT_MS = 6000;
 
-export type EffortReadings = Pick<Sample, 'pace500Tenths' | 'watts' | 'spm'>;
+type EffortReadings = Pick<Sample, 'pace500Tenths' | 'watts' | 'spm'>;
 
 export const NO_EFFORT: EffortReadings = { pace500Tenths: null, watts: null, spm: null };
 

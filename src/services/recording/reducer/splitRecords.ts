@@ -1,12 +1,12 @@
 import { range } from 'd3-array';
-import { getWeightedAverage } from '../../../domain/heartRateTotals';
+import { apportionTotal } from '../../../domain/arithmetic';
 import type { Progress } from '../../../domain/projection';
-import { apportionTotal } from './estimates';
+import { getWeightedAverage } from '../../../domain/weightedSum';
 import { isSpeedPossible } from './plausibility';
 import { sumProgress } from './totals';
 import type { SplitRecord, SplitValues, WorkoutState } from './WorkoutState';
 
-export interface ContinuousSplit extends SplitValues {
+interface ContinuousSplit extends SplitValues {
   /** True if the split ended during an outage, and has only a share of what the others leave. */
   isEstimate: boolean;
 }
