@@ -16,7 +16,7 @@ class AccountProfile(ApiModel):
 
 @router.get("/me", responses={401: {"model": ErrorResponse}})
 def get_account(session: DatabaseSession, account_id: BearerAccountId) -> AccountProfile:
-    """The account that the access token belongs to. An id is never reused on one server."""
+    """The account that the access token belongs to."""
     account = session.get(Account, account_id)
     if account is None:
         raise InvalidTokenError
