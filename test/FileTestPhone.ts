@@ -1,8 +1,7 @@
 import { createManualClock } from '../dev/node/manualClock';
 import { collectFileContent, createPickedFile } from '../dev/node/memoryFiles';
-import { createMigratedDatabase } from '../dev/node/nodeDatabase';
 import type { SqlDatabase } from '../src/db/SqlDatabase';
-import { buildInsertDetail, getWorkoutDetail } from '../src/db/workoutDetails';
+import { getWorkoutDetail } from '../src/db/workoutDetails';
 import { DEFAULT_LAYOUTS } from '../src/domain/layouts';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import type { WorkoutDetail } from '../src/domain/workout';
@@ -20,6 +19,7 @@ import { importFiles, type FileResult } from '../src/services/files/import/impor
 import type { FileAnswers } from '../src/services/files/import/importPlan';
 import type { ParsedFile } from '../src/services/files/import/ParsedFile';
 import { parseFile } from '../src/services/files/import/parseFile';
+import { createSeededDatabase } from './createSeededDatabase';
 
 type FileContent = string | Uint8Array;
 
@@ -51,9 +51,7 @@ export class FileTestPhone {
   constructor(readonly database: SqlDatabase) {}
 
   static async create(workouts: WorkoutDetail[] = []): Promise<FileTestPhone> {
-    const database = await createMigratedDatabase();
-    await database.executeBatch(workouts.flatMap(buildInsertDetail));
-    return new FileTestPhone(database);
+    return new FileTestPhone(await createSeededDatabase(...workouts));
   }
 
   async importFile(

@@ -1,5 +1,6 @@
 import { createRandom } from '../../dev/simulator/random';
 import { buildDetail } from '../builders';
+import { getFaultRunCount } from '../faults/runCount';
 import { expect, test as appTest } from './fixtures';
 import { LogbookDriver } from './logbook/LogbookDriver';
 import { startLogbookServer, type LogbookServer } from './logbook/LogbookServer';
@@ -11,7 +12,7 @@ import {
 
 const COMPONENT_COUNT = 4;
 /** Each round restarts one component while a new workout is on its way. */
-const ROUND_COUNT = Math.max(COMPONENT_COUNT, Number(process.env.FAULT_RUN_COUNT ?? 0));
+const ROUND_COUNT = Math.max(COMPONENT_COUNT, getFaultRunCount(0));
 const ROUND_TIMEOUT_MS = 120_000;
 const DROP_RATE = 0.25;
 const MAX_BACKOFF_SECONDS = 600;

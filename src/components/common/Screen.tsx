@@ -11,8 +11,6 @@ interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls itself; it then extends under the home bar. */
   isScrollable?: boolean;
-  /** Allows a width for several columns instead of one. */
-  isWide?: boolean;
 }
 
 export function Screen({
@@ -21,7 +19,6 @@ export function Screen({
   actions,
   footer,
   isScrollable = true,
-  isWide = false,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -31,12 +28,11 @@ export function Screen({
     paddingTop: insets.top,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
-  const column = [styles.column, isWide && styles.wideColumn];
   const bottomInset = { paddingBottom: useBottomInset() };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
       {title !== undefined && (
-        <View style={[column, styles.header]}>
+        <View style={[styles.column, styles.header]}>
           <Header title={title} onBack={onBack} actions={actions} />
         </View>
       )}
@@ -44,7 +40,7 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            column,
+            styles.column,
             styles.content,
             footer ? styles.aboveFooter : bottomInset,
           ]}
@@ -52,9 +48,9 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.fixedContent]}>{children}</View>
+        <View style={[styles.column, styles.fixedContent]}>{children}</View>
       )}
-      {footer ? <View style={[column, styles.footer, bottomInset]}>{footer}</View> : null}
+      {footer ? <View style={[styles.column, styles.footer, bottomInset]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -67,7 +63,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
   },
-  wideColumn: { maxWidth: 1.5 * sizes.maxContentWidth },
   header: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
   content: { flexGrow: 1, gap: spacing.gap },
   fixedContent: { flex: 1, gap: spacing.gap },

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
+import { getFaultRunCount } from '../../../test/faults/runCount';
 import { buildInterval, buildIntervalPlan } from '../../../test/planBuilders';
 import { findStepsViolation } from '../monitorLimits';
 import { buildSteps, repeatInterval } from '../plan';
@@ -118,6 +119,6 @@ it('gives a mutated file either a problem or a plan that the monitor accepts', (
         (result.plan.type === 'intervals' && findStepsViolation(buildSteps(result.plan)) === null)
       );
     }),
-    { seed: 4, numRuns: Number(process.env.FAULT_RUN_COUNT ?? 1000) },
+    { seed: 4, numRuns: getFaultRunCount(1000) },
   );
 });

@@ -37,7 +37,7 @@ function addListener(listeners, listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-async function waitFor(delayMs) {
+async function waitForDelay(delayMs) {
   if (delayMs > 0) {
     await new Promise(resolve => setTimeout(resolve, delayMs));
   }
@@ -51,7 +51,7 @@ const characteristic = {
 };
 
 const device = {
-  discoverAllServicesAndCharacteristics: () => waitFor(adapter.discoveryDelayMs),
+  discoverAllServicesAndCharacteristics: () => waitForDelay(adapter.discoveryDelayMs),
   services: async () => [{ characteristics: async () => [characteristic] }],
 };
 
@@ -81,7 +81,7 @@ export class BleManager {
 
   async connectToDevice() {
     adapter.link = 'pending';
-    await waitFor(adapter.connectDelayMs);
+    await waitForDelay(adapter.connectDelayMs);
     if (adapter.link !== 'pending') {
       throw new Error('Operation was cancelled');
     }

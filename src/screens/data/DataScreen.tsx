@@ -23,10 +23,10 @@ import { createHistoryFile } from '../../services/files/export/outgoingFiles';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
-import { ExportFailureBanner } from '../export/ExportFailureBanner';
-import { useFileExport } from '../export/useFileExport';
+import { ExportFailureBanner } from '../shared/export/ExportFailureBanner';
+import { useFileExport } from '../shared/export/useFileExport';
+import { TaskProgress } from '../shared/fileTasks/TaskProgress';
 import { RestoreSheet } from './RestoreSheet';
-import { TaskProgress } from './TaskProgress';
 import { useRestore } from './useRestore';
 
 export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {

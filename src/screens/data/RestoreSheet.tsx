@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, CardHeader, Divider, Sheet, SwitchRow } from '../../components';
 import { useFormat } from '../../i18n/format';
-import { CountFigures } from './CountFigures';
-import { describeFileError } from './describeFileError';
-import { TaskProgress } from './TaskProgress';
+import { CountFigures } from '../shared/fileTasks/CountFigures';
+import { describeFileError } from '../shared/fileTasks/describeFileError';
+import { TaskProgress } from '../shared/fileTasks/TaskProgress';
 import type { Restore } from './useRestore';
 
 interface RestoreSheetProps {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import type { RestoreCounts } from '../../services/files/backup/planRestore';
 import {
   inspectBackup,
   restoreBackup,
   type InspectedBackup,
 } from '../../services/files/backup/restoreBackup';
-import type { RestoreCounts } from '../../services/files/backup/planRestore';
 import { FileError } from '../../services/files/FileError';
 import { useStores } from '../../stores/StoresContext';
-import { useFileTask } from './useFileTask';
+import { useFileTask } from '../shared/fileTasks/useFileTask';
 
 type RestoreState =
   | { phase: 'idle' | 'checking' | 'restoring' }

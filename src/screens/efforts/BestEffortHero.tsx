@@ -5,7 +5,7 @@ import type { StoredEffort } from '../../db/efforts';
 import { computeWatts } from '../../domain/pace';
 import type { MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
-import { useEffortFormat } from '../progress/useEffortFormat';
+import { useEffortFormat } from '../shared/progress/useEffortFormat';
 
 interface BestEffortHeroProps {
   best: StoredEffort;

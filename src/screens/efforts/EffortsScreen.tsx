@@ -15,8 +15,8 @@ import { listEfforts, type EffortListOptions } from '../../db/efforts';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { EffortRow } from '../progress/EffortRow';
-import { useEffortFormat } from '../progress/useEffortFormat';
+import { EffortRow } from '../shared/progress/EffortRow';
+import { useEffortFormat } from '../shared/progress/useEffortFormat';
 import { BestEffortHero } from './BestEffortHero';
 import { EffortTrendChart } from './EffortTrendChart';
 

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, Touchable } from '../../components';
 import { buildSteps, type PlanContent } from '../../domain/plan';
 import { sizes, spacing } from '../../theme';
-import { GhostTrack } from './GhostTrack';
+import { GhostTrack } from '../shared/plans/GhostTrack';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { PlanProfile } from './PlanProfile';
-import { usePlanText } from './usePlanText';
 
 interface PlanCardProps {
   plan: PlanContent;

@@ -8,10 +8,10 @@ import { v4 as createUuid } from 'uuid';
 import { ActionMenu, ConfirmDialog, useToast } from '../../components';
 import type { Plan } from '../../domain/plan';
 import { MAX_NAME_LENGTH } from '../../domain/workout';
+import { SharePlanMenu } from '../shared/plans/SharePlanMenu';
+import { usePlanActions } from '../shared/plans/usePlanActions';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { PlanCard } from './PlanCard';
-import { SharePlanMenu } from './SharePlanMenu';
-import { usePlanActions } from './usePlanActions';
-import { usePlanText } from './usePlanText';
 
 interface SavedPlanCardProps {
   plan: Plan;

@@ -8,7 +8,7 @@ import { STANDARD_PIECES } from '../../data/starterPlans';
 import type { Goal } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { GoalFields } from './editing/GoalFields';
+import { GoalFields } from '../shared/planEditing/GoalFields';
 
 const INITIAL_CUSTOM_GOAL: Goal = { type: 'distance', value: 6000 };
 

@@ -7,8 +7,8 @@ import { EmptyState, SectionLabel } from '../../components';
 import { STARTER_PLANS } from '../../data/starterPlans';
 import type { PlanContent, PlanType } from '../../domain/plan';
 import { spacing } from '../../theme';
+import { usePlanActions } from '../shared/plans/usePlanActions';
 import { PlanCard } from './PlanCard';
-import { usePlanActions } from './usePlanActions';
 
 interface StarterPlansProps {
   type: PlanType;

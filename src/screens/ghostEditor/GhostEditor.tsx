@@ -7,11 +7,11 @@ import type { GhostPlanContent } from '../../domain/plan';
 import { getRaceTimeRange, PLAN_LIMITS } from '../../domain/planLimits';
 import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
-import { getGoalStep } from '../exercises/editing/GoalStepper';
-import { PaceStepper } from '../exercises/editing/PaceStepper';
-import { PlanEditorFrame } from '../exercises/editing/PlanEditorFrame';
-import { usePlanDraft } from '../exercises/editing/usePlanDraft';
-import { usePlanText } from '../exercises/usePlanText';
+import { getGoalStep } from '../shared/planEditing/GoalStepper';
+import { PaceStepper } from '../shared/planEditing/PaceStepper';
+import { PlanEditorFrame } from '../shared/planEditing/PlanEditorFrame';
+import { usePlanDraft } from '../shared/planEditing/usePlanDraft';
+import { usePlanText } from '../shared/plans/usePlanText';
 
 interface GhostEditorProps {
   initialPlan: PlanToSave & { content: GhostPlanContent };

@@ -14,7 +14,7 @@ import { MAX_HR_RANGE } from '../../domain/settings';
 import { DEFAULT_ZONE_THRESHOLDS_PCT, ZONE_COUNT } from '../../domain/zones';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
+import { useUpdateSettings } from '../shared/useUpdateSettings';
 import { ZoneRow } from './ZoneRow';
 
 export function HeartRateSettingsScreen({

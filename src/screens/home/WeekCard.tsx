@@ -9,7 +9,7 @@ import { useStores } from '../../stores/StoresContext';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing, useWindowClass } from '../../theme';
-import { VolumeCaption } from '../progress/VolumeCaption';
+import { VolumeCaption } from '../shared/progress/VolumeCaption';
 
 export function WeekCard(): ReactElement {
   const { t } = useTranslation();

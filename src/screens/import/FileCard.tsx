@@ -13,7 +13,7 @@ import {
   type FilePlan,
 } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
-import { COUNTED_ACTIONS } from '../data/CountFigures';
+import { COUNTED_ACTIONS } from '../shared/fileTasks/CountFigures';
 import { FileHeading } from './FileHeading';
 import { MatchQuestions } from './MatchQuestions';
 import { OriginQuestions } from './OriginQuestions';

@@ -8,8 +8,8 @@ import { Banner, Button, ButtonRow, Card, IconTile, Screen } from '../../compone
 import type { ScreenProps } from '../../navigation/routes';
 import { countActions } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
-import { describeFileError } from '../data/describeFileError';
-import { TaskProgress } from '../data/TaskProgress';
+import { describeFileError } from '../shared/fileTasks/describeFileError';
+import { TaskProgress } from '../shared/fileTasks/TaskProgress';
 import { FileList } from './FileList';
 import { ImportGuide } from './ImportGuide';
 import { useImport } from './useImport';

@@ -15,7 +15,7 @@ import {
   type FilePlan,
 } from '../../services/files/import/importPlan';
 import { useStores } from '../../stores/StoresContext';
-import { useFileTask } from '../data/useFileTask';
+import { useFileTask } from '../shared/fileTasks/useFileTask';
 
 /** `answers`, `plans` and `results` have an element for each of `readable`. */
 export interface Selection extends ReadFiles {

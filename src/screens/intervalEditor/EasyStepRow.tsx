@@ -6,7 +6,7 @@ import { DEFAULT_EASY_STEP } from '../../data/starterPlans';
 import type { Goal } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
 import { sizes, spacing } from '../../theme';
-import { GoalFields } from '../exercises/editing/GoalFields';
+import { GoalFields } from '../shared/planEditing/GoalFields';
 
 interface EasyStepRowProps {
   label: string;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, Stepper } from '../../components';
 import type { Interval } from '../../domain/exercise';
 import { repeatInterval } from '../../domain/plan';
-import { GoalTypeControl } from '../exercises/editing/GoalTypeControl';
-import { usePlanText } from '../exercises/usePlanText';
+import { GoalTypeControl } from '../shared/planEditing/GoalTypeControl';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { IntervalFields } from './IntervalFields';
 
 export interface IntervalsEditorProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DEFAULT_INTERVAL_PLAN } from '../../data/starterPlans';
 import type { ScreenProps } from '../../navigation/routes';
-import { PlanLoader } from '../exercises/editing/PlanLoader';
+import { PlanLoader } from '../shared/planEditing/PlanLoader';
 import { IntervalEditor } from './IntervalEditor';
 
 export function IntervalEditorScreen({ route }: ScreenProps<'IntervalEditor'>): ReactElement {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Divider, Stepper, SwitchRow } from '../../components';
 import type { Interval } from '../../domain/exercise';
 import { PLAN_LIMITS } from '../../domain/planLimits';
-import { GoalStepper } from '../exercises/editing/GoalStepper';
-import { PaceStepper } from '../exercises/editing/PaceStepper';
-import { usePlanMachineType, usePlanText } from '../exercises/usePlanText';
+import { GoalStepper } from '../shared/planEditing/GoalStepper';
+import { PaceStepper } from '../shared/planEditing/PaceStepper';
+import { usePlanMachineType, usePlanText } from '../shared/plans/usePlanText';
 
 interface IntervalFieldsProps {
   interval: Interval;

@@ -11,9 +11,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Divider, FieldMessage, Icon, IconButton, ListCard } from '../../components';
 import type { Interval } from '../../domain/exercise';
 import { spacing } from '../../theme';
-import { GoalTypeControl } from '../exercises/editing/GoalTypeControl';
-import { IntervalRow } from '../exercises/IntervalRow';
-import { usePlanText } from '../exercises/usePlanText';
+import { GoalTypeControl } from '../shared/planEditing/GoalTypeControl';
+import { IntervalRow } from '../shared/plans/IntervalRow';
+import { usePlanText } from '../shared/plans/usePlanText';
 import type { IntervalsEditorProps } from './EqualRepeatsFields';
 import { IntervalFields } from './IntervalFields';
 

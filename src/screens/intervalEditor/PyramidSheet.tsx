@@ -5,9 +5,9 @@ import type { Goal, Interval } from '../../domain/exercise';
 import { buildPyramid, buildSteps, convertGoal, type IntervalPlanContent } from '../../domain/plan';
 import { findPlanViolation, getMaxIntervalCount } from '../../domain/planLimits';
 import { useFormat } from '../../i18n/format';
-import { GoalFields } from '../exercises/editing/GoalFields';
 import { PlanProfile } from '../exercises/PlanProfile';
-import { usePlanText } from '../exercises/usePlanText';
+import { GoalFields } from '../shared/planEditing/GoalFields';
+import { usePlanText } from '../shared/plans/usePlanText';
 
 interface PyramidSheetProps {
   /** Its first interval gives the pyramid its type, rest and target. */

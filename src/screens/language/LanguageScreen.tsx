@@ -5,7 +5,7 @@ import { Icon, ListCard, ListRow, Screen } from '../../components';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSettings } from '../../stores/StoresContext';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
+import { useUpdateSettings } from '../shared/useUpdateSettings';
 
 export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactElement {
   const { t } = useTranslation();

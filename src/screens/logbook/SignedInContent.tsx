@@ -21,7 +21,7 @@ import type { SyncCounts } from '../../db/syncQueue';
 import { useFormat } from '../../i18n/format';
 import type { LogbookStore } from '../../stores/logbookStore';
 import { useSettings } from '../../stores/StoresContext';
-import { useUpdateSettings } from '../settings/useUpdateSettings';
+import { useUpdateSettings } from '../shared/useUpdateSettings';
 import { RestoreProgressCard } from './RestoreProgressCard';
 import { ServerRow } from './ServerRow';
 import { StatusHero } from './StatusHero';

@@ -15,8 +15,8 @@ import {
 } from '../../domain/planFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
-import { usePlanActions } from '../exercises/usePlanActions';
-import { usePlanText } from '../exercises/usePlanText';
+import { usePlanActions } from '../shared/plans/usePlanActions';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { PlanPreview } from './PlanPreview';
 
 export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): ReactElement {

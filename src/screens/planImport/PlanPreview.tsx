@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components';
 import type { PlanContent } from '../../domain/plan';
 import { useFormat } from '../../i18n/format';
-import { IntervalRow } from '../exercises/IntervalRow';
-import { PlanHero } from '../exercises/PlanHero';
+import { IntervalRow } from '../shared/plans/IntervalRow';
+import { PlanHero } from '../shared/plans/PlanHero';
 
 interface PlanPreviewProps {
   plan: PlanContent;

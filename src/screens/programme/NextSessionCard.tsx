@@ -6,7 +6,7 @@ import { buildSteps } from '../../domain/plan';
 import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { PlanProfile } from '../exercises/PlanProfile';
-import { usePlanMachineType, usePlanText } from '../exercises/usePlanText';
+import { usePlanMachineType, usePlanText } from '../shared/plans/usePlanText';
 import type { SessionCardProps } from './SessionRow';
 
 export function NextSessionCard({

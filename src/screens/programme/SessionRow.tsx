@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components';
 import type { SessionProgress } from '../../db/programmeProgress';
 import { useFormat } from '../../i18n/format';
-import { NumberBadge } from '../exercises/NumberBadge';
-import { joinFacts, usePlanText } from '../exercises/usePlanText';
+import { NumberBadge } from '../shared/plans/NumberBadge';
+import { joinFacts, usePlanText } from '../shared/plans/usePlanText';
 
 export interface SessionCardProps {
   entry: SessionProgress;

@@ -1,4 +1,4 @@
-import { usePlanText } from '../exercises/usePlanText';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { useProgrammeProgress } from './useProgrammeProgress';
 
 type NextSession =

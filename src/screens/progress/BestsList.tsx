@@ -9,8 +9,8 @@ import { useFormat } from '../../i18n/format';
 import { getToday } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { EffortRow } from './EffortRow';
-import { useEffortFormat } from './useEffortFormat';
+import { EffortRow } from '../shared/progress/EffortRow';
+import { useEffortFormat } from '../shared/progress/useEffortFormat';
 
 interface BestsListProps {
   scope: EffortScope;

@@ -10,8 +10,8 @@ import { useFormat } from '../../i18n/format';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing } from '../../theme';
+import { VolumeCaption } from '../shared/progress/VolumeCaption';
 import { CalendarDay } from './CalendarDay';
-import { VolumeCaption } from './VolumeCaption';
 
 interface CalendarCardProps {
   scope: VolumeScope;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HeroCard, Label, NumberText } from '../../components';
 import { sumVolumes, type Volume } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
-import { VolumeCaption } from './VolumeCaption';
+import { VolumeCaption } from '../shared/progress/VolumeCaption';
 
 interface LifetimeCardProps {
   months: Volume[];

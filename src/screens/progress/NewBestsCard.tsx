@@ -7,7 +7,7 @@ import { listWorkoutBests } from '../../db/efforts';
 import type { WorkoutData } from '../../domain/workout';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
-import { useEffortFormat } from './useEffortFormat';
+import { useEffortFormat } from '../shared/progress/useEffortFormat';
 
 const STRETCH_MARK = '*';
 

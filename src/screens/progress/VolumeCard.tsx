@@ -15,7 +15,7 @@ import { useFormat } from '../../i18n/format';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing } from '../../theme';
-import { VolumeCaption } from './VolumeCaption';
+import { VolumeCaption } from '../shared/progress/VolumeCaption';
 import { SelectableBars } from './SelectableBars';
 
 const BAR_COUNTS: Record<VolumePeriod, number> = { week: 12, month: 12, season: 11 };

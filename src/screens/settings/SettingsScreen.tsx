@@ -12,9 +12,9 @@ import { INACTIVITY_RANGE_MIN } from '../../domain/settings';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
+import { useUpdateSettings } from '../shared/useUpdateSettings';
 import { PaceUnitPicker } from './PaceUnitPicker';
 import { ThemePicker } from './ThemePicker';
-import { useUpdateSettings } from './useUpdateSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();

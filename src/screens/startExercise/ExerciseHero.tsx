@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText, HeroCard, Label } from '../../components';
 import type { Exercise } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
-import { GhostTrack } from '../exercises/GhostTrack';
 import { PlanProfile } from '../exercises/PlanProfile';
-import { usePlanText } from '../exercises/usePlanText';
+import { GhostTrack } from '../shared/plans/GhostTrack';
+import { usePlanText } from '../shared/plans/usePlanText';
 
 interface ExerciseHeroProps {
   exercise: Exercise;

@@ -11,7 +11,7 @@ import type { Exercise } from '../../domain/exercise';
 import type { MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
-import { usePlanMachineType } from '../exercises/usePlanText';
+import { usePlanMachineType } from '../shared/plans/usePlanText';
 import { ExerciseHero } from './ExerciseHero';
 import { useExerciseStart } from './useExerciseStart';
 

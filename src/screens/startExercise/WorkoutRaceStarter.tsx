@@ -7,7 +7,7 @@ import type { EffortResult } from '../../domain/efforts';
 import { buildWorkoutRace } from '../../domain/ghostTrace';
 import { findExerciseViolation } from '../../domain/monitorLimits';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { usePlanText } from '../exercises/usePlanText';
+import { usePlanText } from '../shared/plans/usePlanText';
 import { ExerciseStarter } from './ExerciseStarter';
 
 interface WorkoutRaceStarterProps {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { WorkoutNotFound } from '../summary/WorkoutNotFound';
-import { useWorkoutQuery } from '../summary/workoutQueries';
+import { WorkoutNotFound } from '../shared/workout/WorkoutNotFound';
+import { useWorkoutQuery } from '../shared/workout/workoutQueries';
 import { StrokesTable } from './StrokesTable';
 
 export function StrokesScreen({ navigation, route }: ScreenProps<'Strokes'>): ReactElement {

@@ -12,7 +12,7 @@ import {
   type RowDecoration,
 } from '../../components';
 import type { Workout } from '../../domain/workout';
-import { useSamplesQuery } from '../summary/workoutQueries';
+import { useSamplesQuery } from '../shared/workout/workoutQueries';
 import { useStrokeColumns, type Stroke } from './useStrokeColumns';
 
 interface StrokesTableProps {

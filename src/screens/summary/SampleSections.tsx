@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, QueryState } from '../../components';
 import type { Sample, Workout } from '../../domain/workout';
+import { useSamplesQuery } from '../shared/workout/workoutQueries';
 import { GhostGapChart } from './GhostGapChart';
 import { WorkoutCharts } from './WorkoutCharts';
-import { useSamplesQuery } from './workoutQueries';
 
 interface SampleSectionsProps {
   workout: Workout;

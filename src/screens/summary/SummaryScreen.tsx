@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
-import { WorkoutNotFound } from './WorkoutNotFound';
-import { useWorkoutQuery } from './workoutQueries';
+import { WorkoutNotFound } from '../shared/workout/WorkoutNotFound';
+import { useWorkoutQuery } from '../shared/workout/workoutQueries';
 import { WorkoutSummary } from './WorkoutSummary';
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement {

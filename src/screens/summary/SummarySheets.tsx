@@ -8,7 +8,7 @@ import { ActionMenu, ConfirmDialog, TextEditSheet, useToast } from '../../compon
 import { deleteWorkout, updateWorkoutText } from '../../db/workouts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Workout } from '../../domain/workout';
 import { useStores } from '../../stores/StoresContext';
-import { WorkoutExportSheet } from '../export/WorkoutExportSheet';
+import { WorkoutExportSheet } from '../shared/export/WorkoutExportSheet';
 
 export type SummarySheetName = 'menu' | 'name' | 'note' | 'export' | 'delete';
 

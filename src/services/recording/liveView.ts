@@ -13,9 +13,9 @@ import { convertToCounters, getWorkTotals, ZERO_COUNTERS } from './reducer/total
 import type { ClosedInterval, Counters, WorkoutState } from './reducer/WorkoutState';
 import { buildIntervalSplits, buildPartialSplit, buildWorkoutResult } from './workoutResult';
 
-export type LiveView = Omit<LiveState, keyof RecorderNotice | 'forceCurves'>;
+type LiveView = Omit<LiveState, keyof RecorderNotice | 'forceCurves'>;
 
-export interface ViewContext {
+interface ViewContext {
   nowMs: number;
   zones: ZoneSettings;
   splitStep: Goal;

@@ -1,11 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { renderComponent } from '../../../../test/renderComponent';
+import { enterDigits, pressButton } from '../../../../test/userActions';
 import { Stepper } from '../Stepper';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function renderStepper(props: Partial<ComponentProps<typeof Stepper>> = {}) {
   const onChange = jest.fn();
@@ -25,10 +22,7 @@ async function renderStepper(props: Partial<ComponentProps<typeof Stepper>> = {}
 
 async function typeOnKeypad(digits: string) {
   await pressButton(/^Goal:/);
-  for (const digit of digits) {
-    await pressButton(digit);
-  }
-  await pressButton('Done');
+  await enterDigits(digits);
 }
 
 it.each([

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildSplit } from '../../../../test/builders';
 import { renderComponent } from '../../../../test/renderComponent';
+import { pressButton } from '../../../../test/userActions';
 import type { Split } from '../../../domain/workout';
 import { SplitsTable } from '../SplitsTable';
 
@@ -17,20 +18,16 @@ function listRowNumbers() {
   return screen.getAllByRole('row').map(row => /^Number (\S+),/.exec(row.props['aria-label'])?.[1]);
 }
 
-function pressColumn(name: RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 it('sorts by a column when its title is pressed', async () => {
   await renderTable([{ timeTenths: 1210 }, { timeTenths: 1190 }, { timeTenths: 1200 }]);
-  await pressColumn(/Pace/);
+  await pressButton(/Pace/);
   expect(listRowNumbers()).toEqual(['2', '3', '1']);
 });
 
 it('reverses the order on a second press, and keeps missing values last', async () => {
   await renderTable([{ hr: null }, { hr: 150 }, { hr: 170 }]);
-  await pressColumn(/Heart rate/);
-  await pressColumn(/Heart rate/);
+  await pressButton(/Heart rate/);
+  await pressButton(/Heart rate/);
   expect(listRowNumbers()).toEqual(['3', '2', '1']);
 });
 

@@ -3,6 +3,7 @@ import { buildDetail } from '../../../../test/builders';
 import { createFakeFileAccess } from '../../../../test/fakeFileAccess';
 import { FileTestPhone } from '../../../../test/FileTestPhone';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
 import { DEFAULT_LAYOUTS } from '../../../domain/layouts';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 
@@ -10,10 +11,6 @@ const PREFERENCES = {
   settings: { ...DEFAULT_SETTINGS, maxHr: 182 },
   layouts: { ...DEFAULT_LAYOUTS, groupNames: { effort: 'Power' } },
 };
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function previewRestore() {
   const backup = await (await FileTestPhone.create([buildDetail()])).saveBackup(PREFERENCES);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/planActions';
 import { buildIntervalPlan } from '../../../../test/planBuilders';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
 import { savePlan } from '../../../db/plans';
 
 const route = { name: 'Exercises' } as const;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { enterDigits, pressButton } from '../../../../test/planActions';
 import { renderApp } from '../../../../test/renderApp';
+import { enterDigits, pressButton } from '../../../../test/userActions';
 
 const route = { name: 'GhostEditor' } as const;
 

@@ -3,12 +3,9 @@ import { buildDetail } from '../../../../test/builders';
 import { createFakeFileAccess } from '../../../../test/fakeFileAccess';
 import { buildSeasonCsv, buildStrokeCsv } from '../../../../test/fileBuilders';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
 import { listWorkouts } from '../../../db/workouts';
 import type { WorkoutDetail } from '../../../domain/workout';
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(content: string, workouts: WorkoutDetail[] = []) {
   const fileAccess = createFakeFileAccess({ 'file.csv': content });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { enterDigits, pressButton } from '../../../../test/planActions';
 import { renderApp } from '../../../../test/renderApp';
+import { enterDigits, pressButton } from '../../../../test/userActions';
 import { listPlans } from '../../../db/plans';
 import type { IntervalPlanContent } from '../../../domain/plan';
 import type { Stores } from '../../../stores/createStores';

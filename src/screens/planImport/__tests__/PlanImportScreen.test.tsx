@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/planActions';
 import { buildInterval, buildIntervalPlan } from '../../../../test/planBuilders';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
 import { listPlans } from '../../../db/plans';
 import { serializePlan } from '../../../domain/planFile';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildDetail } from '../../../../test/builders';
-import { enterDigits, pressButton } from '../../../../test/planActions';
 import { renderApp } from '../../../../test/renderApp';
+import { enterDigits, pressButton } from '../../../../test/userActions';
 import { listPlans } from '../../../db/plans';
 import type { WorkoutDetail } from '../../../domain/workout';
 

@@ -9,9 +9,9 @@ describe('RenderErrorBoundary', () => {
   it('renders the screens again after Try again', async () => {
     // React reports the caught error on the console.
     console.error.mockImplementation(() => undefined);
-    let isBroken = true;
-    function FragileScreen() {
-      if (isBroken) {
+    let shouldThrow = true;
+    function ThrowingScreen() {
+      if (shouldThrow) {
         throw new Error('Render failed');
       }
       return <Text>Recovered</Text>;
@@ -20,12 +20,12 @@ describe('RenderErrorBoundary', () => {
       <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
         <I18nextProvider i18n={await createI18n('en')}>
           <RenderErrorBoundary>
-            <FragileScreen />
+            <ThrowingScreen />
           </RenderErrorBoundary>
         </I18nextProvider>
       </SafeAreaInsetsContext>,
     );
-    isBroken = false;
+    shouldThrow = false;
     await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
     expect(screen.getByText('Recovered')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor, within } from '@testing-library/react-
 import { createMigratedDatabase } from '../../../../dev/node/nodeDatabase';
 import { buildDetail, buildSplit } from '../../../../test/builders';
 import { renderApp, type RenderAppOptions } from '../../../../test/renderApp';
+import { pressButton } from '../../../../test/userActions';
 import type { SqlDatabase } from '../../../db/SqlDatabase';
 import { buildUpsertWorkouts, getWorkout } from '../../../db/workouts';
 import type { Split, WorkoutData, WorkoutDetail } from '../../../domain/workout';
@@ -23,10 +24,6 @@ function buildIntervals(
 ): WorkoutDetail {
   const detail = buildDetail({ kind: 'intervals', structure: 'intervals', ...overrides });
   return { ...detail, splits: splits.map((split, index) => buildSplit({ index, ...split })) };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function isSampleQuery(sql: string) {

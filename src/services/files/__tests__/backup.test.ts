@@ -180,22 +180,22 @@ describe('restoring onto a phone with workouts', () => {
     expect(await phone.listDetails()).toMatchObject([{ samples: recording.samples }]);
   });
 
-  it('brings back a deleted workout that has an identical twin', async () => {
-    const twins = [buildDetail(), buildDetail()];
-    const phone = await FileTestPhone.create([twins[0]]);
+  it('restores a deleted workout whose data equals that of a stored one', async () => {
+    const equalWorkouts = [buildDetail(), buildDetail()];
+    const phone = await FileTestPhone.create([equalWorkouts[0]]);
 
-    await phone.restoreBackup(await saveBackupOf(twins));
+    await phone.restoreBackup(await saveBackupOf(equalWorkouts));
 
     expect(await phone.listDetails()).toHaveLength(2);
   });
 
-  it('keeps twins apart when hundreds of workouts lie between them in the backup', async () => {
-    const twins = Array.from({ length: 250 }, () =>
+  it('keeps equal workouts distinct when hundreds of workouts lie between them in the backup', async () => {
+    const equalWorkouts = Array.from({ length: 250 }, () =>
       buildDetail({ totalTimeTenths: 240, distanceM: 100 }),
     );
-    const phone = await FileTestPhone.create([twins.at(-1)]);
+    const phone = await FileTestPhone.create([equalWorkouts.at(-1)]);
 
-    const counts = await phone.restoreBackup(await saveBackupOf(twins));
+    const counts = await phone.restoreBackup(await saveBackupOf(equalWorkouts));
 
     expect(counts).toEqual({ add: 249, enrich: 0, skip: 1 });
   });

@@ -13,7 +13,7 @@ import { resolveWallClock, type Start } from './importedWorkout';
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
 
-// Leading zeros are removed before parsing, so that no format needs a padded twin.
+// Leading zeros are removed before parsing, so that no format needs a zero-padded variant.
 const DATE_FORMATS = [
   'YYYY-M-D',
   'YYYY/M/D',

@@ -1,12 +1,13 @@
 import { createRandom } from '../../../../dev/simulator/random';
 import { buildDetail } from '../../../../test/builders';
 import type { Fault } from '../../../../test/fakeApiClient';
+import { getFaultRunCount } from '../../../../test/faults/runCount';
 import { createSignedInHarness, type LogbookHarness } from '../../../../test/logbookHarness';
 import { countSyncStates } from '../../../db/syncQueue';
 import type { WorkoutDetail } from '../../../domain/workout';
 import { ApiError } from '../ApiClient';
 
-const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 8);
+const RUN_COUNT = getFaultRunCount(8);
 const STEP_COUNT = 40;
 const FAULT_RATE = 0.3;
 const FAULTS: Fault[] = ['dropRequest', 'dropReply', new ApiError('server')];

@@ -62,10 +62,6 @@ export function sumIntervalField(
   return sumCounts([getClosedTotals(intervals)[field], current?.[field] ?? null]);
 }
 
-export function isSameGoal(first: MonitorGoal | null, second: MonitorGoal | null): boolean {
-  return first?.type === second?.type && first?.value === second?.value;
-}
-
 export function isGoalReached(goal: MonitorGoal | null, progress: Progress): boolean {
   return (
     (goal?.type === 'distance' && progress.distanceM >= goal.value) ||

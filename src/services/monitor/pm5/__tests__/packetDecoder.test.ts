@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { getFaultRunCount } from '../../../../../test/faults/runCount';
 import type { MonitorEvent } from '../../monitorEvents';
 import { CHARACTERISTIC } from '../characteristics';
 import { createPacketDecoder } from '../packetDecoder';
@@ -201,7 +202,7 @@ describe('an unusable packet', () => {
       fc.property(fc.array(packetArbitrary, { maxLength: 40, size: 'max' }), packets => {
         JSON.stringify(decodeAll(packets), checkValue);
       }),
-      { seed: 1, numRuns: Number(process.env.FAULT_RUN_COUNT ?? 100) },
+      { seed: 1, numRuns: getFaultRunCount(100) },
     );
   });
 });

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getWorkoutWithSplits, type WorkoutWithSplits } from '../../db/history';
-import { getSamples } from '../../db/samples';
-import type { Sample, Workout } from '../../domain/workout';
-import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { getWorkoutWithSplits, type WorkoutWithSplits } from '../../../db/history';
+import { getSamples } from '../../../db/samples';
+import type { Sample, Workout } from '../../../domain/workout';
+import { useDatabaseQuery } from '../../../stores/useDatabaseQuery';
 
 export function useWorkoutQuery(workoutId: string): UseQueryResult<WorkoutWithSplits | null> {
   return useDatabaseQuery(['workoutWithSplits', workoutId], database =>

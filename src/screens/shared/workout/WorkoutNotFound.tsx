@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components';
+import { EmptyState } from '../../../components';
 
 export function WorkoutNotFound(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { EFFORT_LENGTHS, type Effort, type EffortLengthId } from '../../domain/efforts';
-import { useFormat } from '../../i18n/format';
+import { EFFORT_LENGTHS, type Effort, type EffortLengthId } from '../../../domain/efforts';
+import { useFormat } from '../../../i18n/format';
 
 interface EffortFormatter {
   formatLength(lengthId: EffortLengthId): string;

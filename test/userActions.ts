@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { userEvent, screen } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Types `digits` on the open keypad and confirms them. */

@@ -3,11 +3,11 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow, Sheet, useToast } from '../../components';
-import type { PlanContent } from '../../domain/plan';
-import { serializePlan } from '../../domain/planFile';
-import type { ShareResult } from '../../services/platform/FileAccess';
-import { useStores } from '../../stores/StoresContext';
+import { ListRow, Sheet, useToast } from '../../../components';
+import type { PlanContent } from '../../../domain/plan';
+import { serializePlan } from '../../../domain/planFile';
+import type { ShareResult } from '../../../services/platform/FileAccess';
+import { useStores } from '../../../stores/StoresContext';
 
 interface SharePlanMenuProps {
   plan: PlanContent;

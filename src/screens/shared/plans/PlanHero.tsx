@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard } from '../../components';
-import { buildSteps, type PlanContent } from '../../domain/plan';
-import { spacing } from '../../theme';
+import { AppText, HeroCard } from '../../../components';
+import { buildSteps, type PlanContent } from '../../../domain/plan';
+import { spacing } from '../../../theme';
+import { PlanProfile } from '../../exercises/PlanProfile';
 import { GhostTrack } from './GhostTrack';
-import { PlanProfile } from './PlanProfile';
 import { usePlanText } from './usePlanText';
 
 interface PlanHeroProps {

@@ -4,17 +4,17 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { ListRow, Sheet } from '../../components';
-import { getWorkoutDetail } from '../../db/workoutDetails';
-import { getWorkout } from '../../db/workouts';
+import { ListRow, Sheet } from '../../../components';
+import { getWorkoutDetail } from '../../../db/workoutDetails';
+import { getWorkout } from '../../../db/workouts';
 import {
   createWorkoutFile,
   EXPORT_FORMATS,
   type ExportFormat,
-} from '../../services/files/export/outgoingFiles';
-import { useStores } from '../../stores/StoresContext';
-import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { useTheme } from '../../theme';
+} from '../../../services/files/export/outgoingFiles';
+import { useStores } from '../../../stores/StoresContext';
+import { useDatabaseQuery } from '../../../stores/useDatabaseQuery';
+import { useTheme } from '../../../theme';
 import { ExportFailureBanner } from './ExportFailureBanner';
 import { useFileExport } from './useFileExport';
 

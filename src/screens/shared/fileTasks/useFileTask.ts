@@ -3,8 +3,8 @@ import {
   CancellationError,
   createCheckpoint,
   type Checkpoint,
-} from '../../services/files/checkpoint';
-import { useStores } from '../../stores/StoresContext';
+} from '../../../services/files/checkpoint';
+import { useStores } from '../../../stores/StoresContext';
 
 type TaskOutcome<Result> =
   | { status: 'done'; result: Result }

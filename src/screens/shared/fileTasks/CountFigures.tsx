@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FigureStrip } from '../../components';
-import { useFormat } from '../../i18n/format';
-import type { Tone } from '../../theme';
+import { FigureStrip } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import type { Tone } from '../../../theme';
 
 export const COUNTED_ACTIONS = ['add', 'enrich', 'skip'] as const;
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components';
-import { deletePlan, savePlan, type PlanToSave } from '../../db/plans';
-import { buildPlanExercise, type PlanContent } from '../../domain/plan';
-import { getIsoTimestamp } from '../../services/platform/Clock';
-import { useStores } from '../../stores/StoresContext';
+import { useToast } from '../../../components';
+import { deletePlan, savePlan, type PlanToSave } from '../../../db/plans';
+import { buildPlanExercise, type PlanContent } from '../../../domain/plan';
+import { getIsoTimestamp } from '../../../services/platform/Clock';
+import { useStores } from '../../../stores/StoresContext';
 import { usePlanText } from './usePlanText';
 
 interface PlanActions {

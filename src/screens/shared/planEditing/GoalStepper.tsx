@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../../components';
 import type { Goal } from '../../../domain/exercise';
 import { PLAN_LIMITS } from '../../../domain/planLimits';
-import { usePlanText } from '../usePlanText';
+import { usePlanText } from '../plans/usePlanText';
 
 interface GoalStepperProps {
   goal: Goal;

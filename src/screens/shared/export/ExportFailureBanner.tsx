@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components';
+import { Banner } from '../../../components';
 
 export function ExportFailureBanner(): ReactElement {
   const { t } = useTranslation();

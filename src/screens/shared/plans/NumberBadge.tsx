@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, NumberText } from '../../components';
-import { createThemedStyles, radii } from '../../theme';
+import { Icon, NumberText } from '../../../components';
+import { createThemedStyles, radii } from '../../../theme';
 
 interface NumberBadgeProps {
   value: number;

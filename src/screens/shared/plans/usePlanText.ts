@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isSameGoal, type Goal, type Interval } from '../../domain/exercise';
-import { computeWatts } from '../../domain/pace';
-import { estimatePlanSec, isPyramid, sumWork, type PlanContent } from '../../domain/plan';
-import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../domain/planLimits';
-import { computeTarget } from '../../domain/targets';
-import { TENTHS_PER_MINUTE } from '../../domain/units';
-import type { MachineType } from '../../domain/workout';
-import { useFormat } from '../../i18n/format';
-import { useStores } from '../../stores/StoresContext';
+import { isSameGoal, type Goal, type Interval } from '../../../domain/exercise';
+import { computeWatts } from '../../../domain/pace';
+import { estimatePlanSec, isPyramid, sumWork, type PlanContent } from '../../../domain/plan';
+import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../../domain/planLimits';
+import { computeTarget } from '../../../domain/targets';
+import { TENTHS_PER_MINUTE } from '../../../domain/units';
+import type { MachineType } from '../../../domain/workout';
+import { useFormat } from '../../../i18n/format';
+import { useStores } from '../../../stores/StoresContext';
 
 /** More unequal intervals than this are too many to spell out in a title. */
 const MAX_LISTED_INTERVAL_COUNT = 3;

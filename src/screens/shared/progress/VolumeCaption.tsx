@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components';
-import type { Volume } from '../../domain/volume';
-import { useFormat } from '../../i18n/format';
-import type { Tone } from '../../theme';
+import { AppText } from '../../../components';
+import type { Volume } from '../../../domain/volume';
+import { useFormat } from '../../../i18n/format';
+import type { Tone } from '../../../theme';
 
 interface VolumeCaptionProps {
   volume: Volume;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, NumberText, Touchable } from '../../components';
-import type { Effort } from '../../domain/efforts';
-import { sizes, spacing, type Tone, useWindowClass } from '../../theme';
+import { AppText, NumberText, Touchable } from '../../../components';
+import type { Effort } from '../../../domain/efforts';
+import { sizes, spacing, type Tone, useWindowClass } from '../../../theme';
 import { useEffortFormat } from './useEffortFormat';
 
 interface EffortRowProps {

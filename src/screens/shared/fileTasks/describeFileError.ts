@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { FileError } from '../../services/files/FileError';
-import { MAX_FILE_MEGABYTES } from '../../services/files/import/parseFile';
+import { FileError } from '../../../services/files/FileError';
+import { MAX_FILE_MEGABYTES } from '../../../services/files/import/parseFile';
 
 /** Returns the cause and the remedy in the user's words. */
 export function describeFileError(error: unknown, t: TFunction): string {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../../components';
 import { PLAN_LIMITS } from '../../../domain/planLimits';
 import { useFormat } from '../../../i18n/format';
-import { usePlanMachineType, usePlanText } from '../usePlanText';
+import { usePlanMachineType, usePlanText } from '../plans/usePlanText';
 
 interface PaceStepperProps {
   pace500Tenths: number;

@@ -16,9 +16,9 @@ import {
 import type { PlanContent } from '../../../domain/plan';
 import { findPlanViolation } from '../../../domain/planLimits';
 import { MAX_NAME_LENGTH } from '../../../domain/workout';
-import { PlanHero } from '../PlanHero';
-import { SharePlanMenu } from '../SharePlanMenu';
-import { usePlanText } from '../usePlanText';
+import { PlanHero } from '../plans/PlanHero';
+import { SharePlanMenu } from '../plans/SharePlanMenu';
+import { usePlanText } from '../plans/usePlanText';
 import type { PlanDraft } from './usePlanDraft';
 
 interface PlanEditorFrameProps {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components';
-import type { Interval } from '../../domain/exercise';
-import { useFormat } from '../../i18n/format';
+import { ListRow } from '../../../components';
+import type { Interval } from '../../../domain/exercise';
+import { useFormat } from '../../../i18n/format';
 import { NumberBadge } from './NumberBadge';
 import { joinFacts, usePlanText } from './usePlanText';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../components';
 import type { PlanToSave } from '../../../db/plans';
 import type { PlanContent } from '../../../domain/plan';
-import { usePlanActions } from '../usePlanActions';
+import { usePlanActions } from '../plans/usePlanActions';
 
 export interface PlanDraft<Content extends PlanContent> {
   content: Content;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, NumberText, ProgressBar } from '../../components';
-import { useFormat } from '../../i18n/format';
-import { spacing } from '../../theme';
+import { AppText, Button, NumberText, ProgressBar } from '../../../components';
+import { useFormat } from '../../../i18n/format';
+import { spacing } from '../../../theme';
 
 interface TaskProgressProps {
   label: string;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../components';
-import type { Checkpoint } from '../../services/files/checkpoint';
-import type { OutgoingFile } from '../../services/platform/FileAccess';
-import { useStores } from '../../stores/StoresContext';
-import { useFileTask } from '../data/useFileTask';
+import { useToast } from '../../../components';
+import type { Checkpoint } from '../../../services/files/checkpoint';
+import type { OutgoingFile } from '../../../services/platform/FileAccess';
+import { useStores } from '../../../stores/StoresContext';
+import { useFileTask } from '../fileTasks/useFileTask';
 
 interface FileExport {
   progress: number | null;

@@ -2,13 +2,13 @@ import Flag from 'lucide-react-native/icons/flag';
 import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, NumberText } from '../../components';
-import type { GhostPoint } from '../../domain/exercise';
-import { computeGhostRace } from '../../domain/ghost';
-import { TENTHS_PER_HOUR } from '../../domain/units';
-import type { GhostTarget } from '../../domain/workout';
-import { useFormat } from '../../i18n/format';
-import { createThemedStyles, radii, spacing, tintColor } from '../../theme';
+import { AppText, Icon, NumberText } from '../../../components';
+import type { GhostPoint } from '../../../domain/exercise';
+import { computeGhostRace } from '../../../domain/ghost';
+import { TENTHS_PER_HOUR } from '../../../domain/units';
+import type { GhostTarget } from '../../../domain/workout';
+import { useFormat } from '../../../i18n/format';
+import { createThemedStyles, radii, spacing, tintColor } from '../../../theme';
 
 interface GhostTrackProps {
   target: GhostTarget;
