@@ -6,7 +6,7 @@ import type { Split, WorkoutData, WorkoutDetail } from '../src/domain/workout';
 
 const NO_TARGET = { targetType: null, targetValue: null, isTargetMet: null };
 
-/** Generates a rowing workout with believable samples; the start time seeds its noise. */
+/** Generates a rowing workout with realistic samples; the start time seeds its noise. */
 export function generateDetail(
   startedAt: string,
   template: Partial<WorkoutTemplate>,

@@ -3,6 +3,7 @@ import type {} from '../../dev/preview/PreviewApi';
 import type { SqlValue } from '../../src/db/SqlDatabase';
 import type { Settings } from '../../src/domain/settings';
 import type { WorkoutDetail } from '../../src/domain/workout';
+import { SimulatorDriver } from './SimulatorDriver';
 
 export const APP_PATH = '/app.html';
 
@@ -12,12 +13,16 @@ interface LaunchState {
   sampleWorkoutCount?: number;
 }
 
-/** Starts the app in `page`, and controls its clock and storage. */
+/** Starts the app in `page`, and controls its clock, storage and monitor. */
 export class AppDriver {
+  readonly simulator: SimulatorDriver;
+
   constructor(
     private readonly page: Page,
     private readonly baseSettings: Partial<Settings> = {},
-  ) {}
+  ) {
+    this.simulator = new SimulatorDriver(page);
+  }
 
   /** Opens the app on Home, with `state` stored on the phone. */
   async launch({

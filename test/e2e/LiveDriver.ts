@@ -1,15 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { WorkoutSetup } from '../../dev/simulator/program';
 import type { SimulatorSettings } from '../../dev/simulator/settings';
 import type { LivePage } from '../../src/domain/layouts';
 import type { AppDriver } from './AppDriver';
-import { updateSimulator } from './simulator';
 
 const MONITOR_NAME = 'PM5 430000001';
 const LONG_PRESS_MS = 900;
 
-/** Operates Live and the simulated monitor. Time passes only through `AppDriver.advance`. */
+/** Operates Live. Time passes only through `AppDriver.advance`. */
 export class LiveDriver {
   constructor(
     private readonly page: Page,
@@ -20,7 +18,7 @@ export class LiveDriver {
   /** From Home: pauses the clock, picks the monitor from the list and waits for Live. */
   async connect(settings: Partial<SimulatorSettings> = {}): Promise<void> {
     await this.app.setTimeScale(0);
-    await this.updateSimulator(settings);
+    await this.app.simulator.update(settings);
     await this.openWorkout();
     await this.page.getByText(this.t('connect.scanning')).waitFor();
     await this.app.advance(1);
@@ -37,16 +35,8 @@ export class LiveDriver {
   }
 
   async row(seconds: number): Promise<void> {
-    await this.page.evaluate(() => window.preview.simulator.startRowing());
+    await this.app.simulator.startRowing();
     await this.app.advance(seconds);
-  }
-
-  updateSimulator(changes: Partial<SimulatorSettings>): Promise<void> {
-    return updateSimulator(this.page, changes);
-  }
-
-  setUpWorkout(setup: WorkoutSetup): Promise<void> {
-    return this.page.evaluate(value => window.preview.simulator.setUpWorkout(value), setup);
   }
 
   /** Presses the last match, which is the one in an open sheet. */

@@ -1,5 +1,5 @@
 import { buildDetail, buildSample } from '../builders';
-import { expect, test } from './plansFixtures';
+import { expect, test } from './fixtures';
 
 /** 800 m in 4:00, whose fastest 500 m are 300 m in the second minute and 200 m in the third. */
 function buildWorkoutWithStretch() {
@@ -19,20 +19,24 @@ test.beforeEach(async ({ app, page }) => {
 });
 
 test('the ghost of a stretch starts where that stretch started', async ({ app, page, plans }) => {
-  await plans.updateSimulator({ isPaceExact: true, paceSec: 112.5, statusIntervalMs: 100 });
+  await app.simulator.update({ isPaceExact: true, paceSec: 112.5, statusIntervalMs: 100 });
   await plans.chooseMonitor();
   await plans.waitForLive();
   await expect(page.getByText(/^500\sm in 2:00.0/)).toBeVisible();
   await app.setTimeScale(0);
-  await plans.startRowing();
+  await app.simulator.startRowing();
   await app.advance(60);
 
   // The athlete is at 267 m and the ghost at 300 m.
   await expect(page.getByRole('group', { name: 'Ghost race' })).toContainText('−33');
 });
 
-test('a ghost from another machine is raced only after a confirmation', async ({ page, plans }) => {
-  await plans.updateSimulator({ model: 'bike' });
+test('a ghost from another machine is raced only after a confirmation', async ({
+  app,
+  page,
+  plans,
+}) => {
+  await app.simulator.update({ model: 'bike' });
   await plans.chooseMonitor();
   await expect(page.getByText('Ghost: Rower. Connected: Bike.')).toBeVisible();
 

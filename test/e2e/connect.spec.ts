@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
-import { updateSimulator } from './simulator';
 
 async function connectFromHome(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Workout/ }).click();
@@ -10,10 +9,10 @@ async function connectFromHome(page: Page): Promise<void> {
   await expect(page.getByRole('tab', { name: 'Essentials' })).toBeVisible();
 }
 
-async function rowFor(page: Page, app: AppDriver, seconds: number): Promise<void> {
+async function rowFor(app: AppDriver, seconds: number): Promise<void> {
   await app.setTimeScale(0);
-  await updateSimulator(page, { paceSec: 125, isPaceExact: true });
-  await page.evaluate(() => window.preview.simulator.startRowing());
+  await app.simulator.update({ paceSec: 125, isPaceExact: true });
+  await app.simulator.startRowing();
   await app.advance(seconds);
 }
 
@@ -36,17 +35,17 @@ test('an old monitor without a name suffix is listed, and its tiles update', asy
   app,
   page,
 }) => {
-  await updateSimulator(page, { isOldFirmware: true, model: 'bike' });
+  await app.simulator.update({ isOldFirmware: true, model: 'bike' });
   await connectFromHome(page);
 
-  await rowFor(page, app, 20);
+  await rowFor(app, 20);
 
   await expect(page.getByText('2:05.0').first()).toBeAttached();
   await expect(page.getByText('rpm').first()).toBeAttached();
 });
 
 test('Live says that no status arrives, and shows no zeros', async ({ app, page }) => {
-  await updateSimulator(page, { statusIntervalMs: null });
+  await app.simulator.update({ statusIntervalMs: null });
   await connectFromHome(page);
 
   await app.advance(6);
@@ -57,7 +56,7 @@ test('Live says that no status arrives, and shows no zeros', async ({ app, page 
 });
 
 test('demo mode opens Live and starts rowing without the permission', async ({ app, page }) => {
-  await updateSimulator(page, { bluetoothState: 'blocked', paceSec: 130, isPaceExact: true });
+  await app.simulator.update({ bluetoothState: 'blocked', paceSec: 130, isPaceExact: true });
   await page.getByRole('button', { name: /^Workout/ }).click();
 
   await page.getByRole('button', { name: 'Demo mode' }).click();
@@ -70,7 +69,7 @@ test('demo mode opens Live and starts rowing without the permission', async ({ a
 
 test('connection events are kept across a restart', async ({ app, page }) => {
   await connectFromHome(page);
-  await updateSimulator(page, { isLinkUp: false });
+  await app.simulator.update({ isLinkUp: false });
   await expect
     .poll(() => app.queryDatabase("SELECT id FROM connection_log WHERE type = 'linkLost'"))
     .toHaveLength(1);
@@ -83,13 +82,11 @@ test('connection events are kept across a restart', async ({ app, page }) => {
 
 test('the shared diagnostics replay to the same workout', async ({ app, page }) => {
   await connectFromHome(page);
-  await page.evaluate(() =>
-    window.preview.simulator.setUpWorkout({
-      type: 'piece',
-      goal: { type: 'distance', value: 100 },
-    }),
-  );
-  await rowFor(page, app, 35);
+  await app.simulator.setUpWorkout({
+    type: 'piece',
+    goal: { type: 'distance', value: 100 },
+  });
+  await rowFor(app, 35);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Help/ }).click();
 

@@ -89,7 +89,7 @@ test('a file with a question is listed before the others', async ({ app, page, t
   await expect(page.getByText(/\.csv$/)).toHaveText(['ride.csv', 'season.csv']);
 });
 
-test('a doubtful match is kept as its own workout when the user says so', async ({
+test('an ambiguous match is kept as its own workout when the user says so', async ({
   app,
   page,
   t,

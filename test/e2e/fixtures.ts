@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { ThemeName } from '../../src/domain/settings';
 import { AppDriver } from './AppDriver';
+import { LiveDriver } from './LiveDriver';
+import { PlansDriver } from './PlansDriver';
 import { findAccessibilityViolations, findLayoutProblems } from './screenChecks';
 import { applyViewport, VIEWPORT_NAMES, waitForStableLayout, type ViewportName } from './viewports';
 
@@ -17,6 +19,8 @@ export interface AppOptions {
 
 interface AppFixtures {
   app: AppDriver;
+  live: LiveDriver;
+  plans: PlansDriver;
   /** Translates into the language in which the app runs. */
   t: TFunction;
   /** Checks the current screen in each viewport, and writes its screenshots. */
@@ -51,6 +55,10 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     );
     expect(uncaughtErrors).toEqual([]);
   },
+
+  live: ({ page, app, t }, provide) => provide(new LiveDriver(page, app, t)),
+
+  plans: ({ page, t }, provide) => provide(new PlansDriver(page, t)),
 
   t: async ({ language }, provide) => provide(await createTranslator(language)),
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import type { LiveDriver } from './LiveDriver';
-import { expect, test } from './liveFixtures';
+import { expect, test } from './fixtures';
 
 /** Exactly 250 m a minute. */
 const EVEN_PACE = { paceSec: 120, isPaceExact: true };
@@ -83,11 +83,11 @@ test('acceptance check 4: the banner counts down, then distance continues from t
   await live.connect(EVEN_PACE);
   await live.row(60);
 
-  await live.updateSimulator({ isLinkUp: false });
+  await app.simulator.update({ isLinkUp: false });
   await expect(page.getByRole('timer')).toHaveText('3:00');
   await app.advance(60);
   await expect(page.getByRole('timer')).toHaveText('2:00');
-  await live.updateSimulator({ isLinkUp: true });
+  await app.simulator.update({ isLinkUp: true });
   await app.advance(12);
 
   await expect(page.getByRole('timer')).toBeHidden();
@@ -105,7 +105,7 @@ test('acceptance check 5: after 200 s without the link the workout is saved as i
   await live.row(60);
   const distanceM = await readDistanceM(live);
 
-  await live.updateSimulator({ isLinkUp: false });
+  await app.simulator.update({ isLinkUp: false });
   await app.advance(200);
 
   await expect(page.getByText('Interrupted', { exact: true })).toBeVisible();
@@ -167,7 +167,7 @@ test('acceptance check 7: at 161 of 200 bpm the tile has the colour of zone 5, w
   await expect(live.getTile('Heart rate')).toHaveCSS('background-color', ZONE_4_FILL);
   expect(await listPlayedSounds(page)).toEqual([]);
 
-  await live.updateSimulator({ heartRate: 161 });
+  await app.simulator.update({ heartRate: 161 });
   await app.advance(1);
 
   await expect(live.getTile('Heart rate')).toHaveCSS('background-color', ZONE_5_FILL);
@@ -213,7 +213,7 @@ test('a piece that finishes on the monitor leads to Summary, with Home beneath i
 }) => {
   await app.launch();
   await live.connect(EVEN_PACE);
-  await live.setUpWorkout({ type: 'piece', goal: { type: 'distance', value: 100 } });
+  await app.simulator.setUpWorkout({ type: 'piece', goal: { type: 'distance', value: 100 } });
 
   await live.row(40);
   await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();

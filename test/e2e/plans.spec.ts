@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { THEMES } from '../../src/theme/themes';
 import { buildDetail, buildSample } from '../builders';
 import type { PlansDriver } from './PlansDriver';
-import { expect, test } from './plansFixtures';
+import { expect, test } from './fixtures';
 
 function convertHexToRgb(hex: string) {
   const channels = [1, 3, 5].map(index => parseInt(hex.slice(index, index + 2), 16));
@@ -34,13 +34,13 @@ test('acceptance check 8: each 500 m is green or red against 2:00, live and in t
   plans,
 }) => {
   await app.launch();
-  await plans.updateSimulator({ isPaceExact: true, intervalPacesSec: [118, 122, 120, 125] });
+  await app.simulator.update({ isPaceExact: true, intervalPacesSec: [118, 122, 120, 125] });
   await plans.openNewPlan('intervals');
   await removeEasySteps(plans);
   await plans.toggleSwitch('Target');
   await startOnMonitor(plans);
   await app.setTimeScale(0);
-  await plans.startRowing();
+  await app.simulator.startRowing();
 
   await app.advance(60);
   await expect(page.getByRole('img', { name: 'Target 2:00.0, On target' }).first()).toBeVisible();
@@ -67,13 +67,13 @@ test('acceptance check 9: at 120 s of 1000 m in 4:00 the ghost is at 500 m, with
   plans,
 }) => {
   await app.launch();
-  await plans.updateSimulator({ isPaceExact: true, paceSec: 100, statusIntervalMs: 100 });
+  await app.simulator.update({ isPaceExact: true, paceSec: 100, statusIntervalMs: 100 });
   await plans.openNewPlan('ghost');
   await plans.enterValue('Distance', '1000');
   await plans.enterValue('Target time', '4000');
   await startOnMonitor(plans);
   await app.setTimeScale(0);
-  await plans.startRowing();
+  await app.simulator.startRowing();
   await app.advance(120);
 
   // At 5 m/s the athlete is at 600 m, which the ghost reaches at 144 s.
@@ -96,13 +96,13 @@ test('a pyramid takes two taps and the monitor runs its seven intervals', async 
   plans,
 }) => {
   await app.launch();
-  await plans.updateSimulator({ isPaceExact: true, paceSec: 90, statusIntervalMs: 1000 });
+  await app.simulator.update({ isPaceExact: true, paceSec: 90, statusIntervalMs: 1000 });
   await plans.openNewPlan('intervals');
   await removeEasySteps(plans);
   await plans.press('Build a pyramid');
   await plans.press('Use this pyramid');
   await startOnMonitor(plans);
-  await plans.startRowing();
+  await app.simulator.startRowing();
   await app.advance(720 + 6 * 60 + 20);
 
   await expect(page.getByRole('heading', { name: 'Pyramid to 1,000 m' })).toBeVisible();
@@ -122,14 +122,14 @@ test('the ghost of a past workout follows its fast start', async ({ app, page, p
   });
   const past = buildDetail({ name: 'Fast start', distanceM: 500, totalTimeTenths: 1200 });
   await app.launch({ workouts: [{ ...past, samples }] });
-  await plans.updateSimulator({ isPaceExact: true, paceSec: 112.5, statusIntervalMs: 100 });
+  await app.simulator.update({ isPaceExact: true, paceSec: 112.5, statusIntervalMs: 100 });
   await plans.openTile('history');
   await page.getByRole('button', { name: /^Fast start/ }).click();
   await page.getByRole('button', { name: /^Race this workout/ }).click();
   await plans.chooseMonitor();
   await plans.waitForLive();
   await app.setTimeScale(0);
-  await plans.startRowing();
+  await app.simulator.startRowing();
 
   // An even-paced ghost would be 17 m behind.
   await app.advance(60);
@@ -183,7 +183,7 @@ test.describe('a programme session', () => {
 
   test.beforeEach(async ({ app, plans }) => {
     await app.launch();
-    await plans.updateSimulator({ statusIntervalMs: 1000 });
+    await app.simulator.update({ statusIntervalMs: 1000 });
     await plans.openTile('programme');
     await plans.chooseProgramme('beginner');
   });
@@ -191,7 +191,7 @@ test.describe('a programme session', () => {
   test('is done once rowed, links its workout and moves Home on', async ({ app, page, plans }) => {
     await plans.press('Open');
     await startOnMonitor(plans);
-    await plans.startRowing();
+    await app.simulator.startRowing();
     await app.advance(FIRST_SESSION_SEC);
     await expect(page.getByRole('heading', { name: '3 × 4 min' })).toBeVisible();
     await plans.press('Back');
@@ -246,12 +246,12 @@ test.describe('starting a piece', () => {
       plans,
     }) => {
       await app.setTimeScale(4);
-      await plans.updateSimulator({ commandMode });
+      await app.simulator.update({ commandMode });
       await plans.press('Start 2,000 m');
       await plans.chooseMonitor();
       await expect(page.getByText(message)).toBeVisible();
 
-      await plans.updateSimulator({ commandMode: 'accept' });
+      await app.simulator.update({ commandMode: 'accept' });
       await plans.press('Try again');
       await expect(page.getByText('Ready when you are')).toBeVisible();
     });
@@ -262,18 +262,18 @@ test.describe('starting a piece', () => {
     page,
     plans,
   }) => {
-    await plans.updateSimulator({ commandMode: 'ignore' });
+    await app.simulator.update({ commandMode: 'ignore' });
     await plans.press('Start 2,000 m');
     await plans.chooseMonitor();
     await page.getByText('The monitor did not answer').waitFor();
     await app.setTimeScale(0);
     await plans.press('Try again');
     await page.getByRole('progressbar').waitFor();
-    await plans.updateSimulator({ isLinkUp: false });
+    await app.simulator.update({ isLinkUp: false });
     await app.setTimeScale(1);
     await expect(page.getByText('The connection was lost')).toBeVisible();
 
-    await plans.updateSimulator({ isLinkUp: true, commandMode: 'accept' });
+    await app.simulator.update({ isLinkUp: true, commandMode: 'accept' });
     await plans.press('Try again');
     await expect(page.getByText('Ready when you are')).toBeVisible();
   });
@@ -283,7 +283,7 @@ test.describe('starting a piece', () => {
     page,
     plans,
   }) => {
-    await plans.startRowing();
+    await app.simulator.startRowing();
     await app.advance(20);
     await plans.press('Start 2,000 m');
     await plans.chooseMonitor();

@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
+import { pressButton } from '../../../test/e2e/fileActions';
 import { expect, test } from '../../../test/e2e/fixtures';
-import { updateSimulator } from '../../../test/e2e/simulator';
 
 const MONITOR_NAME = 'PM5 430000001 Row';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 test('Connect on first use', async ({ app, page, t, captureScreen }) => {
   await app.launch();
   await app.setTimeScale(0);
-  await updateSimulator(page, { nearbyMonitorCount: 0 });
+  await app.simulator.update({ nearbyMonitorCount: 0 });
   await page
     .getByRole('button', { name: t('home.workout') })
     .first()
@@ -22,18 +17,18 @@ test('Connect on first use', async ({ app, page, t, captureScreen }) => {
   await app.advance(31);
   await captureScreen('connect-none-found');
 
-  await updateSimulator(page, { isScanFailing: true });
+  await app.simulator.update({ isScanFailing: true });
   await pressButton(page, t('connect.searchAgain'));
   await app.advance(1);
   await captureScreen('connect-scan-failed');
 
-  await updateSimulator(page, { isScanFailing: false, nearbyMonitorCount: 3 });
+  await app.simulator.update({ isScanFailing: false, nearbyMonitorCount: 3 });
   await pressButton(page, t('connect.searchAgain'));
   await app.advance(1);
   await captureScreen('connect-list');
 
   for (const bluetoothState of ['off', 'denied', 'blocked', 'unsupported'] as const) {
-    await updateSimulator(page, { bluetoothState });
+    await app.simulator.update({ bluetoothState });
     await captureScreen(`connect-bluetooth-${bluetoothState}`);
   }
 
@@ -55,14 +50,14 @@ test('Connect with a known monitor, and Help', async ({ app, page, t, captureScr
   await app.advance(1);
   await captureScreen('connect-connected');
 
-  await updateSimulator(page, { statusIntervalMs: null });
+  await app.simulator.update({ statusIntervalMs: null });
   await app.advance(6);
   await captureScreen('connect-no-data');
 
-  await updateSimulator(page, { statusIntervalMs: 500, isLinkUp: false });
+  await app.simulator.update({ statusIntervalMs: 500, isLinkUp: false });
   await captureScreen('connect-searching');
 
-  await updateSimulator(page, { isLinkUp: true });
+  await app.simulator.update({ isLinkUp: true });
   await app.advance(4);
   await pressButton(page, t('connect.disconnect'));
   await captureScreen('connect-disconnected');
@@ -81,7 +76,7 @@ test('Connect with a known monitor, and Help', async ({ app, page, t, captureScr
   await captureScreen('help-events');
 
   await pressButton(page, t('common.actions.back'));
-  await page.evaluate(() => window.preview.simulator.startRowing());
+  await app.simulator.startRowing();
   await app.advance(5);
   await captureScreen('connect-workout-running');
 });

@@ -1,5 +1,5 @@
 import { LIVE_PAGES } from '../../../src/domain/layouts';
-import { test } from '../../../test/e2e/liveFixtures';
+import { test } from '../../../test/e2e/fixtures';
 
 test('Live pages', async ({ app, live, captureScreen }) => {
   await app.launch({ settings: { hrMode: 'both' } });
@@ -16,11 +16,11 @@ test('Live pages', async ({ app, live, captureScreen }) => {
 test('Live without a link', async ({ app, live, captureScreen }) => {
   await app.launch({ settings: { inactivityMin: 1 } });
   await live.connect({ model: 'bike' });
-  await live.updateSimulator({ statusIntervalMs: null });
+  await app.simulator.update({ statusIntervalMs: null });
   await app.advance(6);
   await captureScreen('live-no-data');
 
-  await live.updateSimulator({ statusIntervalMs: 500 });
+  await app.simulator.update({ statusIntervalMs: 500 });
   await app.advance(70);
   await live.showPage('charts');
   await captureScreen('live-disconnected');
@@ -29,16 +29,16 @@ test('Live without a link', async ({ app, live, captureScreen }) => {
 test('Live in a piece', async ({ app, live, t, captureScreen }) => {
   await app.launch();
   await live.connect();
-  await live.setUpWorkout({ type: 'piece', goal: { type: 'distance', value: 2000 } });
+  await app.simulator.setUpWorkout({ type: 'piece', goal: { type: 'distance', value: 2000 } });
   await live.row(290);
   await captureScreen('live-piece');
 
   await live.showPage('intervals');
-  await live.updateSimulator({ isLinkUp: false });
+  await app.simulator.update({ isLinkUp: false });
   await app.advance(19);
   await captureScreen('live-reconnecting');
 
-  await live.updateSimulator({ isLinkUp: true });
+  await app.simulator.update({ isLinkUp: true });
   await app.advance(5);
   await live.pressButton(t('live.end'));
   await captureScreen('live-end');
@@ -53,7 +53,7 @@ test('Live while finishing, and while saving fails', async ({
 }) => {
   await app.launch();
   await live.connect({ paceSec: 120, isPaceExact: true });
-  await live.setUpWorkout({ type: 'piece', goal: { type: 'time', value: 30 } });
+  await app.simulator.setUpWorkout({ type: 'piece', goal: { type: 'time', value: 30 } });
   await live.row(10);
   await app.queryDatabase(
     "CREATE TRIGGER fail_writes BEFORE INSERT ON samples BEGIN SELECT RAISE(FAIL, 'disk full'); END",

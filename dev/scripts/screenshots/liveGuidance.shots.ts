@@ -1,10 +1,8 @@
-import { test } from '../../../test/e2e/liveFixtures';
-import { PlansDriver } from '../../../test/e2e/PlansDriver';
+import { test } from '../../../test/e2e/fixtures';
 
-test('Live in a planned interval workout', async ({ app, live, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('Live in a planned interval workout', async ({ app, live, plans, t, captureScreen }) => {
   await app.launch();
-  await live.updateSimulator({ intervalPacesSec: [135, 117, 123, 118], statusIntervalMs: 1000 });
+  await app.simulator.update({ intervalPacesSec: [135, 117, 123, 118], statusIntervalMs: 1000 });
   await plans.openNewPlan('intervals');
   await plans.toggleSwitch(t('plans.editor.target'));
   await plans.press(t('common.actions.start'));
@@ -27,10 +25,9 @@ test('Live in a planned interval workout', async ({ app, live, page, t, captureS
   await captureScreen('live-plan-intervals');
 });
 
-test('Live in a ghost race', async ({ app, live, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('Live in a ghost race', async ({ app, live, plans, t, captureScreen }) => {
   await app.launch();
-  await live.updateSimulator({ paceSec: 116 });
+  await app.simulator.update({ paceSec: 116 });
   await plans.openNewPlan('ghost');
   await plans.press(t('common.actions.start'));
   await plans.chooseMonitor();
@@ -40,7 +37,7 @@ test('Live in a ghost race', async ({ app, live, page, t, captureScreen }) => {
   await live.showPage('charts');
   await captureScreen('live-ghost-ahead');
 
-  await live.updateSimulator({ paceSec: 135 });
+  await app.simulator.update({ paceSec: 135 });
   await app.advance(120);
   await live.showPage('essentials');
   await captureScreen('live-ghost-behind');
@@ -49,7 +46,7 @@ test('Live in a ghost race', async ({ app, live, page, t, captureScreen }) => {
 test('Live in intervals that were set up on the monitor', async ({ app, live, captureScreen }) => {
   await app.launch();
   await live.connect();
-  await live.setUpWorkout({
+  await app.simulator.setUpWorkout({
     type: 'fixedIntervals',
     interval: { type: 'time', value: 60, restSec: 30 },
   });

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { buildDetail } from '../../../test/builders';
 import { test } from '../../../test/e2e/fixtures';
-import { PlansDriver } from '../../../test/e2e/PlansDriver';
 
 const PLAN_TEXT = readFileSync('test/fixtures/plan-v1.json', 'utf8');
 
-test('Exercises and the import of a plan', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('Exercises and the import of a plan', async ({ app, page, plans, t, captureScreen }) => {
   await app.launch();
   await plans.openTile('exercises');
   await captureScreen('exercises-empty');
@@ -35,8 +33,7 @@ test('Exercises and the import of a plan', async ({ app, page, t, captureScreen 
   await captureScreen('exercises-delete');
 });
 
-test('the interval editor', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('the interval editor', async ({ app, page, plans, t, captureScreen }) => {
   await app.launch();
   await plans.openNewPlan('intervals');
   await plans.toggleSwitch(t('plans.editor.target'));
@@ -66,8 +63,13 @@ test('the interval editor', async ({ app, page, t, captureScreen }) => {
   await captureScreen('interval-editor-discard');
 });
 
-test('the ghost editor and starting an exercise', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('the ghost editor and starting an exercise', async ({
+  app,
+  page,
+  plans,
+  t,
+  captureScreen,
+}) => {
   await app.launch();
   await plans.openNewPlan('ghost');
   await captureScreen('ghost-editor');
@@ -78,35 +80,34 @@ test('the ghost editor and starting an exercise', async ({ app, page, t, capture
   await plans.press(t('common.actions.back'));
   await captureScreen('start-not-connected');
 
-  await plans.updateSimulator({ commandMode: 'reject' });
+  await app.simulator.update({ commandMode: 'reject' });
   await plans.press(t('plans.start.connect'));
   await plans.chooseMonitor();
   await page.getByText(t('plans.start.failures.rejected.title')).waitFor();
   await captureScreen('start-rejected');
 
   await app.setTimeScale(0);
-  await plans.updateSimulator({ commandMode: 'ignore' });
+  await app.simulator.update({ commandMode: 'ignore' });
   await plans.press(t('common.actions.retry'));
   await captureScreen('start-sending');
   await app.advance(30);
   await captureScreen('start-timeout');
 
   await plans.press(t('common.actions.retry'));
-  await plans.updateSimulator({ isLinkUp: false });
+  await app.simulator.update({ isLinkUp: false });
   await app.advance(2);
   await page.getByText(t('plans.start.failures.linkLost.title')).waitFor();
   await captureScreen('start-link-lost');
 
-  await plans.updateSimulator({ isLinkUp: true, commandMode: 'accept' });
-  await plans.startRowing();
+  await app.simulator.update({ isLinkUp: true, commandMode: 'accept' });
+  await app.simulator.startRowing();
   await app.advance(15);
   await plans.press(t('common.actions.retry'));
   await page.getByText(t('plans.start.running')).waitFor();
   await captureScreen('start-workout-running');
 });
 
-test('the programme', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('the programme', async ({ app, plans, t, captureScreen }) => {
   await app.launch({ workouts: [buildDetail({ totalTimeTenths: 4324 })] });
   await plans.openTile('programme');
   await captureScreen('programme-choice');
@@ -133,8 +134,13 @@ test('the programme', async ({ app, page, t, captureScreen }) => {
   await captureScreen('programme-complete');
 });
 
-test('the programme in demo mode, and its restart', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('the programme in demo mode, and its restart', async ({
+  app,
+  page,
+  plans,
+  t,
+  captureScreen,
+}) => {
   await app.launch();
   await plans.openTile('programme');
   await plans.chooseProgramme('beginner');
@@ -157,8 +163,7 @@ test('the programme in demo mode, and its restart', async ({ app, page, t, captu
   await captureScreen('programme-demo');
 });
 
-test('a plan of 51 steps', async ({ app, page, t, captureScreen }) => {
-  const plans = new PlansDriver(page, t);
+test('a plan of 51 steps', async ({ app, plans, t, captureScreen }) => {
   await app.launch();
   await plans.openNewPlan('intervals');
   await plans.toggleSwitch(t('common.roles.warmup'));

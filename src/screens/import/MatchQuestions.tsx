@@ -20,7 +20,7 @@ interface MatchQuestionsProps {
   onAnswer(changes: FileAnswers): void;
 }
 
-/** Asks, for each doubtful workout of a file, which stored workout it is, if any. */
+/** Asks, for each ambiguous workout of a file, which stored workout it is, if any. */
 export function MatchQuestions({
   plan,
   answers,
@@ -29,13 +29,16 @@ export function MatchQuestions({
   const { t } = useTranslation();
   const formatCaption = useWorkoutCaption();
   const [visibleCount, setVisibleCount] = useState(PAGE_LENGTH);
-  const doubtful = plan.workouts.filter(({ candidates }) => candidates.length > 0);
-  if (doubtful.length === 0) {
+  const ambiguousWorkouts = plan.workouts.filter(({ candidates }) => candidates.length > 0);
+  if (ambiguousWorkouts.length === 0) {
     return null;
   }
 
   function answerAll(getAnswer: (planned: PlannedWorkout) => string | undefined): void {
-    const entries = doubtful.map(planned => [planned.detail.workout.id, getAnswer(planned)]);
+    const entries = ambiguousWorkouts.map(planned => [
+      planned.detail.workout.id,
+      getAnswer(planned),
+    ]);
     onAnswer({ matches: Object.fromEntries(entries.filter(([, answer]) => answer !== undefined)) });
   }
 
@@ -70,7 +73,7 @@ export function MatchQuestions({
     <>
       <Divider />
       <AppText variant="captionStrong">{t('files.questions.match')}</AppText>
-      {doubtful.length > 1 && (
+      {ambiguousWorkouts.length > 1 && (
         <ButtonRow>
           <Button
             isCompact
@@ -91,7 +94,7 @@ export function MatchQuestions({
           />
         </ButtonRow>
       )}
-      {doubtful.slice(0, visibleCount).map(({ detail: { workout }, candidates }) => (
+      {ambiguousWorkouts.slice(0, visibleCount).map(({ detail: { workout }, candidates }) => (
         <View key={workout.id} role="radiogroup" aria-label={t('files.questions.match')}>
           {plan.workouts.length > 1 && (
             <AppText variant="captionStrong" color="warning">
@@ -104,7 +107,7 @@ export function MatchQuestions({
           {renderOption(workout.id, DISTINCT_WORKOUT, t('files.questions.distinct'))}
         </View>
       ))}
-      {doubtful.length > visibleCount && (
+      {ambiguousWorkouts.length > visibleCount && (
         <Button
           variant="text"
           label={t('files.questions.showMore')}

@@ -1,5 +1,5 @@
 import { AppDriver } from '../AppDriver';
-import { test as liveTest } from '../liveFixtures';
+import { test as baseTest } from '../fixtures';
 import { LogbookDriver } from './LogbookDriver';
 import { startLogbookServer, type LogbookServer } from './LogbookServer';
 import { START_TIMEOUT_MS } from './ManagedProcess';
@@ -11,7 +11,7 @@ interface PhoneFixtures {
   otherPhone: LogbookDriver;
 }
 
-export const test = liveTest.extend<PhoneFixtures, { server: LogbookServer }>({
+export const test = baseTest.extend<PhoneFixtures, { server: LogbookServer }>({
   server: [
     async ({}, provide) => {
       const server = await startLogbookServer();

@@ -38,7 +38,7 @@ it('files a stroke file under the chosen day and machine', async () => {
   ]);
 });
 
-it('answers all doubtful matches of a file at once', async () => {
+it('answers all ambiguous matches of a file at once', async () => {
   const dates = ['2024-04-20', '2024-04-30'];
   const workouts = dates.map(date =>
     buildDetail({ startedAt: `${date}T09:00:00.000Z`, distanceM: 5000, totalTimeTenths: 12_483 }),

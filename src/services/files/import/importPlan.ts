@@ -29,7 +29,7 @@ export interface PlannedWorkout {
   /** `enrich` adds to the stored `target`; `skip` means that `target` has it all already. */
   action: 'add' | 'enrich' | 'skip' | 'undecided';
   target: KnownWorkout | null;
-  /** The stored workouts among which the user chooses; empty if there is no doubt. */
+  /** The stored workouts among which the user chooses; empty if the match is unambiguous. */
   candidates: KnownWorkout[];
 }
 
