@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import type { Goal } from '../../domain/exercise';
 import { computeGhostRace } from '../../domain/ghost';
-import { getCurrentStepSplit } from '../../domain/stepSplits';
+import { addStepSample, getCurrentStepSplit } from '../../domain/stepSplits';
 import type { MachineType, Split } from '../../domain/workout';
 import type { ZoneSettings } from '../../domain/zones';
 import { getGuidance, getReadyGuidance } from './guidance';
@@ -58,8 +58,21 @@ function getIntervalRows(state: WorkoutState): Pick<LiveView, 'splits' | 'curren
   return { splits, currentSplit: buildPartialSplit(state, splits.length) };
 }
 
-function getStepRows({ log }: Recording, step: Goal): Pick<LiveView, 'splits' | 'currentSplit'> {
-  const stepSplits = log.getStepSplits(step);
+/** Extends the last sample to `totals`, which can be newer, so that the rows add up to them. */
+function getStepRows(
+  { log }: Recording,
+  step: Goal,
+  totals: Counters,
+): Pick<LiveView, 'splits' | 'currentSplit'> {
+  const sampled = log.getStepSplits(step);
+  const lastSample = log.samples.at(-1);
+  const isSampleBehind =
+    lastSample !== undefined &&
+    totals.elapsedTenths >= lastSample.elapsedTenths &&
+    totals.distanceDm >= lastSample.distanceDm;
+  const stepSplits = isSampleBehind
+    ? addStepSample(sampled, { ...lastSample, ...totals }, false)
+    : sampled;
   return { splits: stepSplits.completed, currentSplit: getCurrentStepSplit(stepSplits) };
 }
 
@@ -82,7 +95,9 @@ function getWorkoutView(
   const { zones } = context;
   const totals = getDisplayedTotals(state);
   const hasIntervals = structure === 'intervals';
-  const rows = hasIntervals ? getIntervalRows(state) : getStepRows(recording, context.splitStep);
+  const rows = hasIntervals
+    ? getIntervalRows(state)
+    : getStepRows(recording, context.splitStep, totals);
   const isReceiving = status !== null && !context.isStatusOverdue && !isClosed;
   const offsetMs = context.nowMs - recording.originMs;
   return {
