@@ -45,7 +45,7 @@ export const DEFAULT_INTERVAL_PLAN = buildIntervalPlan(
 );
 export const DEFAULT_GHOST_PLAN = buildGhostPlan(2000, 8);
 
-/** Offered while the athlete has no plan of that type. */
+/** Offered below the athlete's own plans. */
 export const STARTER_PLANS: PlanContent[] = [
   buildIntervalPlan(repeatInterval(buildInterval(toMetres(500), 120), 6)),
   buildIntervalPlan(repeatInterval(buildInterval(toMinutes(1), 60), 10)),

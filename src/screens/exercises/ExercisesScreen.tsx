@@ -1,11 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import Download from 'lucide-react-native/icons/download';
+import Ghost from 'lucide-react-native/icons/ghost';
 import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, QueryState, Screen, SectionLabel, SegmentedControl } from '../../components';
+import {
+  EmptyState,
+  IconButton,
+  QueryState,
+  Screen,
+  SectionLabel,
+  SegmentedControl,
+} from '../../components';
 import { listPlans } from '../../db/plans';
 import type { PlanType } from '../../domain/plan';
 import type { ScreenProps } from '../../navigation/routes';
@@ -75,6 +84,15 @@ export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): React
             contentContainerStyle={{ paddingBottom: insets.bottom + spacing.sm }}
             ListHeaderComponent={header}
             ListEmptyComponent={
+              <View style={styles.item}>
+                <EmptyState
+                  icon={type === 'intervals' ? Timer : Ghost}
+                  title={t(`plans.empty.${type}.title`)}
+                  message={t(`plans.empty.${type}.message`)}
+                />
+              </View>
+            }
+            ListFooterComponent={
               <StarterPlans
                 type={type}
                 onOpen={template => navigation.navigate(editorRoute, { template })}

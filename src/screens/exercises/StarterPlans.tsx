@@ -1,9 +1,7 @@
-import Ghost from 'lucide-react-native/icons/ghost';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, SectionLabel } from '../../components';
+import { SectionLabel } from '../../components';
 import { STARTER_PLANS } from '../../data/starterPlans';
 import type { PlanContent, PlanType } from '../../domain/plan';
 import { spacing } from '../../theme';
@@ -15,17 +13,11 @@ interface StarterPlansProps {
   onOpen(plan: PlanContent): void;
 }
 
-/** The empty state of a tab. */
 export function StarterPlans({ type, onOpen }: StarterPlansProps): ReactElement {
   const { t } = useTranslation();
   const { startPlan } = usePlanActions();
   return (
     <View style={styles.container}>
-      <EmptyState
-        icon={type === 'intervals' ? Timer : Ghost}
-        title={t(`plans.empty.${type}.title`)}
-        message={t(`plans.empty.${type}.message`)}
-      />
       <SectionLabel title={t('plans.starters')} />
       {STARTER_PLANS.filter(plan => plan.type === type).map((plan, index) => (
         <PlanCard

@@ -6,10 +6,15 @@ import { savePlan } from '../../../db/plans';
 
 const route = { name: 'Exercises' } as const;
 
-async function openPlanMenu() {
+async function renderWithSavedPlan() {
   const app = await renderApp({ route });
   const plan = { id: 'plan-1', content: buildIntervalPlan({ name: 'Tuesday' }) };
   await act(() => savePlan(app.stores.database, plan, '2026-07-15T08:00:00.000Z'));
+  return app;
+}
+
+async function openPlanMenu() {
+  const app = await renderWithSavedPlan();
   await pressButton('More actions for Tuesday');
   return app;
 }
@@ -18,6 +23,12 @@ it('offers starter races on the empty Ghost race tab', async () => {
   await renderApp({ route });
   await fireEvent.press(await screen.findByRole('radio', { name: 'Ghost race' }));
   expect(screen.getByRole('button', { name: 'Start 2,000 m in 8:00.0' })).toBeOnTheScreen();
+});
+
+it('still offers the starter plans once a plan is saved', async () => {
+  await renderWithSavedPlan();
+  await screen.findByText('Tuesday');
+  expect(screen.getByRole('button', { name: 'Start 10 × 1 min' })).toBeOnTheScreen();
 });
 
 it('opens a starter plan in the editor', async () => {
