@@ -1,4 +1,4 @@
-import { createConnectedHarness } from '../../../test/monitorHarness';
+import { createConnectedHarness } from '../../../test/harnesses/monitorHarness';
 import type { WorkoutSetup } from '../program';
 import type { SimulatorSettings } from '../settings';
 

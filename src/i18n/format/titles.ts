@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Goal } from '../../domain/exercise';
 import { getMainSet } from '../../domain/mainSet';
-import type { Split, WorkoutData } from '../../domain/workout';
+import type { GhostTarget, Split, WorkoutData } from '../../domain/workout';
 import type { DurationFormatter } from './durations';
 import type { MeasureFormatter } from './measures';
 import { joinUnit } from './numbers';
@@ -23,6 +23,8 @@ export interface TitleFormatter {
   formatGoal(goal: Goal): string;
   /** `4 × 500 m` for equal repeats, the goal alone for one, and otherwise Intervals. */
   formatIntervalsTitle(goals: readonly Goal[]): string;
+  /** `2,000 m in 8:00.0`. */
+  formatRaceTitle(target: GhostTarget): string;
   /** The workout's name, or a title from its structure. An interval title needs `splits`. */
   formatWorkoutTitle(workout: TitledWorkout, splits?: readonly Split[]): string;
 }
@@ -44,7 +46,7 @@ function inferGoals(mainSet: readonly Split[]): Goal[] {
 }
 
 export function createTitleFormatter(
-  { formatClock, formatDistance }: DurationFormatter & MeasureFormatter,
+  { formatClock, formatDistance, formatDuration }: DurationFormatter & MeasureFormatter,
   t: TFunction,
 ): TitleFormatter {
   function formatGoal({ type, value }: Goal): string {
@@ -62,6 +64,13 @@ export function createTitleFormatter(
       return t('common.titles.intervals');
     }
     return goals.length === 1 ? formatGoal(goals[0]) : `${goals.length} × ${formatGoal(goals[0])}`;
+  }
+
+  function formatRaceTitle({ distanceM, targetTimeTenths }: GhostTarget): string {
+    return t('plans.titles.race', {
+      distance: formatDistance(distanceM),
+      time: formatDuration(targetTimeTenths),
+    });
   }
 
   function formatWorkoutTitle(workout: TitledWorkout, splits: readonly Split[] = []): string {
@@ -93,5 +102,5 @@ export function createTitleFormatter(
     }
   }
 
-  return { formatGoal, formatIntervalsTitle, formatWorkoutTitle };
+  return { formatGoal, formatIntervalsTitle, formatRaceTitle, formatWorkoutTitle };
 }

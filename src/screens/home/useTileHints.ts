@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/format';
 import { getToday } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { useNextSession } from '../programme/useNextSession';
+import { useNextSession } from '../shared/programme/useNextSession';
 
 export function useProgrammeHint(): string | null {
   const { t } = useTranslation();

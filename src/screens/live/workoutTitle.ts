@@ -13,10 +13,7 @@ export function getWorkoutTitle(
     return exercise.name;
   }
   if (exercise?.type === 'ghost') {
-    return t('plans.titles.race', {
-      distance: format.formatDistance(exercise.target.distanceM),
-      time: format.formatDuration(exercise.target.targetTimeTenths),
-    });
+    return format.formatRaceTitle(exercise.target);
   }
   if (structure === 'intervals') {
     const steps = exercise?.type === 'intervals' ? exercise.steps : [];

@@ -10,9 +10,9 @@ import { TIME_2000_RANGE_TENTHS, type ProgrammeId } from '../../domain/programme
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { useProgrammeProgress } from '../shared/programme/useProgrammeProgress';
 import { EnrolledProgramme } from './EnrolledProgramme';
 import { ProgrammeChooser } from './ProgrammeChooser';
-import { useProgrammeProgress } from './useProgrammeProgress';
 
 /** Returns the best 2000 m on the rower, or null if there is none from which paces can derive. */
 async function getBestTime2000Tenths(database: SqlDatabase): Promise<number | null> {

@@ -2,7 +2,7 @@ import {
   createConnectedHarness,
   createMonitorHarness,
   SIMULATED_MONITOR,
-} from '../../../test/monitorHarness';
+} from '../../../test/harnesses/monitorHarness';
 import { listConnectionLog } from '../../db/connectionLog';
 import { MS_PER_MINUTE } from '../../domain/units';
 

@@ -1,4 +1,4 @@
-import { buildPiece, createRecordingHarness } from '../../../../test/recordingHarness';
+import { buildPiece, createRecordingHarness } from '../../../../test/harnesses/recordingHarness';
 import { replayCapture } from '../replayCapture';
 
 async function exportCaptureOf100m(durationSec: number) {

@@ -5,7 +5,7 @@ import { createMigratedDatabase } from '../../../../dev/node/nodeDatabase';
 import { createDemoMonitor } from '../../../../dev/simulator/createDemoMonitor';
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
 import type { SimulatorSettings } from '../../../../dev/simulator/settings';
-import { SIMULATED_MONITOR } from '../../../../test/monitorHarness';
+import { SIMULATED_MONITOR } from '../../../../test/harnesses/monitorHarness';
 import { renderApp } from '../../../../test/renderApp';
 import { saveLastMonitor } from '../../../db/monitors';
 import type { MonitorIdentity } from '../../../services/monitor/connectionTypes';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDetail } from '../../../../test/builders';
-import { createFakeFileAccess } from '../../../../test/fakeFileAccess';
-import { FileTestPhone } from '../../../../test/FileTestPhone';
+import { createFakeFileAccess } from '../../../../test/fakes/fakeFileAccess';
+import { FileTestPhone } from '../../../../test/harnesses/FileTestPhone';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';
 import { DEFAULT_LAYOUTS } from '../../../domain/layouts';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createManualClock } from '../../../../dev/node/manualClock';
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
-import { SIMULATED_MONITOR } from '../../../../test/monitorHarness';
+import { SIMULATED_MONITOR } from '../../../../test/harnesses/monitorHarness';
 import { renderApp } from '../../../../test/renderApp';
 import { parseCapture } from '../../../services/monitor/capture';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDetail } from '../../../../test/builders';
-import { createFakeFileAccess } from '../../../../test/fakeFileAccess';
+import { createFakeFileAccess } from '../../../../test/fakes/fakeFileAccess';
 import { buildSeasonCsv, buildStrokeCsv } from '../../../../test/fileBuilders';
 import { renderApp } from '../../../../test/renderApp';
 import { pressButton } from '../../../../test/userActions';

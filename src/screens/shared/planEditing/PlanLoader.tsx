@@ -8,7 +8,7 @@ import { getPlan, type PlanToSave } from '../../../db/plans';
 import type { SqlDatabase } from '../../../db/SqlDatabase';
 import type { PlanContent } from '../../../domain/plan';
 import { useDatabaseQuery } from '../../../stores/useDatabaseQuery';
-import { getEnrolledProgress } from '../../programme/useProgrammeProgress';
+import { getEnrolledProgress } from '../programme/useProgrammeProgress';
 
 /** A saved plan, a programme session, or a new plan based on `template`. */
 interface PlanSource {

@@ -60,10 +60,7 @@ export function usePlanText(): PlanText {
     }
     return plan.type === 'intervals'
       ? formatIntervalsTitle(plan.intervals)
-      : t('plans.titles.race', {
-          distance: format.formatDistance(plan.distanceM),
-          time: format.formatDuration(plan.targetTimeTenths),
-        });
+      : format.formatRaceTitle(plan);
   }
 
   function formatFacts(plan: PlanContent): string {

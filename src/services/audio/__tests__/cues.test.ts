@@ -2,7 +2,7 @@ import {
   buildPiece,
   buildRepeats,
   createRecordingHarness,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
 
 describe('zone beeps with a maximum heart rate of 200', () => {
   async function rowAtHeartRate159() {

@@ -5,7 +5,7 @@ import {
   IDLE_CHECKPOINT,
   parseContent,
   parseWorkout,
-} from '../../../../test/FileTestPhone';
+} from '../../../../test/harnesses/FileTestPhone';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { parseFile } from '../import/parseFile';
 

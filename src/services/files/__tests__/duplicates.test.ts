@@ -6,7 +6,7 @@ import {
   buildSeasonCsv,
   buildStrokeCsv,
 } from '../../../../test/fileBuilders';
-import { FileTestPhone } from '../../../../test/FileTestPhone';
+import { FileTestPhone } from '../../../../test/harnesses/FileTestPhone';
 import { getBestEffort } from '../../../db/efforts';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { CancellationError } from '../checkpoint';

@@ -1,7 +1,11 @@
 import FitParser from 'fit-file-parser';
 import Papa from 'papaparse';
 import { buildDetail, buildSample, buildSplit, buildWorkout } from '../../../../test/builders';
-import { exportWorkout, FileTestPhone, parseWorkout } from '../../../../test/FileTestPhone';
+import {
+  exportWorkout,
+  FileTestPhone,
+  parseWorkout,
+} from '../../../../test/harnesses/FileTestPhone';
 import { generateDetail, generatePlanWorkout } from '../../../../test/summaryScenarios';
 import type { WorkoutDetail } from '../../../domain/workout';
 import { EXPORT_FORMATS } from '../export/outgoingFiles';

@@ -10,7 +10,11 @@ import {
   buildSeasonCsv,
   buildStrokeCsv,
 } from '../../../../test/fileBuilders';
-import { exportWorkout, FileTestPhone, parseWorkout } from '../../../../test/FileTestPhone';
+import {
+  exportWorkout,
+  FileTestPhone,
+  parseWorkout,
+} from '../../../../test/harnesses/FileTestPhone';
 import type { WorkoutDetail } from '../../../domain/workout';
 import { workoutDetailSchema } from '../../../domain/workoutSchema';
 import { FileError } from '../FileError';

@@ -1,5 +1,9 @@
 import { buildSeasonCsv } from '../../../../test/fileBuilders';
-import { FileTestPhone, parseContent, parseWorkout } from '../../../../test/FileTestPhone';
+import {
+  FileTestPhone,
+  parseContent,
+  parseWorkout,
+} from '../../../../test/harnesses/FileTestPhone';
 
 const INTERVALS_ROW = {
   Description: '8x500m/0:30r row',

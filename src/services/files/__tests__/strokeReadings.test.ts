@@ -1,6 +1,6 @@
 import { range } from 'd3-array';
 import { buildLogbookTcx } from '../../../../test/fileBuilders';
-import { parseContent, parseWorkout } from '../../../../test/FileTestPhone';
+import { parseContent, parseWorkout } from '../../../../test/harnesses/FileTestPhone';
 import { computeEfforts } from '../../../domain/bestEfforts';
 
 const START = '2022-02-19T13:42:00.000Z';

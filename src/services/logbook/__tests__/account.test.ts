@@ -4,7 +4,7 @@ import {
   createLogbookHarness,
   SERVER_URL,
   type LogbookHarness,
-} from '../../../../test/logbookHarness';
+} from '../../../../test/harnesses/logbookHarness';
 import { getLogbookAccount } from '../../../db/logbookAccount';
 import { getWorkout } from '../../../db/workouts';
 import { waitFor } from '../../platform/Clock';

@@ -1,7 +1,10 @@
 import { buildDetail } from '../../../../test/builders';
 import { buildSeasonCsv } from '../../../../test/fileBuilders';
-import { parseWorkout } from '../../../../test/FileTestPhone';
-import { createSignedInHarness, type LogbookHarness } from '../../../../test/logbookHarness';
+import { parseWorkout } from '../../../../test/harnesses/FileTestPhone';
+import {
+  createSignedInHarness,
+  type LogbookHarness,
+} from '../../../../test/harnesses/logbookHarness';
 import { deleteWorkout } from '../../../db/workouts';
 import type { WorkoutData, WorkoutDetail } from '../../../domain/workout';
 

@@ -4,7 +4,7 @@ import {
   createLogbookHarness,
   createSignedInHarness,
   type LogbookHarness,
-} from '../../../../test/logbookHarness';
+} from '../../../../test/harnesses/logbookHarness';
 import { getLogbookAccount } from '../../../db/logbookAccount';
 import { deleteWorkout } from '../../../db/workouts';
 import type { WorkoutDetail } from '../../../domain/workout';

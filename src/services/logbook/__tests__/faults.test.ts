@@ -1,8 +1,11 @@
 import { createRandom } from '../../../../dev/simulator/random';
 import { buildDetail } from '../../../../test/builders';
-import type { Fault } from '../../../../test/fakeApiClient';
+import type { Fault } from '../../../../test/fakes/fakeApiClient';
 import { getFaultRunCount } from '../../../../test/faults/runCount';
-import { createSignedInHarness, type LogbookHarness } from '../../../../test/logbookHarness';
+import {
+  createSignedInHarness,
+  type LogbookHarness,
+} from '../../../../test/harnesses/logbookHarness';
 import { countSyncStates } from '../../../db/syncQueue';
 import type { WorkoutDetail } from '../../../domain/workout';
 import { ApiError } from '../ApiClient';

@@ -3,7 +3,7 @@ import {
   buildDailyDetails,
   createSignedInHarness,
   type LogbookHarness,
-} from '../../../../test/logbookHarness';
+} from '../../../../test/harnesses/logbookHarness';
 import { countSyncStates, getSyncFailure } from '../../../db/syncQueue';
 import { deleteWorkout } from '../../../db/workouts';
 import { ApiError } from '../ApiClient';

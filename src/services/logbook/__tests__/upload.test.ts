@@ -1,5 +1,8 @@
 import { buildDetail } from '../../../../test/builders';
-import { createSignedInHarness, type LogbookHarness } from '../../../../test/logbookHarness';
+import {
+  createSignedInHarness,
+  type LogbookHarness,
+} from '../../../../test/harnesses/logbookHarness';
 import { getWorkout } from '../../../db/workouts';
 import type { WorkoutData } from '../../../domain/workout';
 

@@ -1,6 +1,6 @@
 import { createManualClock } from '../../../../dev/node/manualClock';
 import { createSimulator } from '../../../../dev/simulator/createSimulator';
-import { SIMULATED_MONITOR } from '../../../../test/monitorHarness';
+import { SIMULATED_MONITOR } from '../../../../test/harnesses/monitorHarness';
 import { createConnectionMachine } from '../connectionMachine';
 import type { ConnectionEvent } from '../connectionTypes';
 import type { MonitorLink } from '../MonitorLink';

@@ -3,7 +3,7 @@ import {
   buildPiece,
   createRecordingHarness,
   listWorkSplits,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
 import { getWorkout } from '../../../db/workouts';
 import { getWallClockStart } from '../../../domain/localTime';
 import { computePaceTenths } from '../../../domain/pace';

@@ -1,9 +1,9 @@
-import { buildInterval } from '../../../../test/planBuilders';
 import {
   buildPiece,
   createRecordingHarness,
   listWorkSplits,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
+import { buildInterval } from '../../../../test/planBuilders';
 import type { ExerciseStep, GhostExercise, IntervalExercise } from '../../../domain/exercise';
 
 function buildStep(overrides: Partial<ExerciseStep> = {}): ExerciseStep {

@@ -9,7 +9,7 @@ import {
   createRecordingHarness,
   listWorkSplits,
   type RecordingHarness,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
 import { MIGRATIONS } from '../../../db/migrations';
 import { prepareDatabase } from '../../../db/prepareDatabase';
 

@@ -2,7 +2,7 @@ import {
   buildRepeats,
   createRecordingHarness,
   listWorkSplits,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
 
 test('4 x 5000 m with 246 m rowed in the rests is 20,000 m in 1:21:50.2', async () => {
   const timesSec = [1241.3, 1226.4, 1223.6, 1218.9];

@@ -3,7 +3,7 @@ import {
   buildRepeats,
   createRecordingHarness,
   listWorkSplits,
-} from '../../../../test/recordingHarness';
+} from '../../../../test/harnesses/recordingHarness';
 
 async function rowFor(durationSec: number, setup?: ReturnType<typeof buildPiece>) {
   const harness = await createRecordingHarness({ intervalPacesSec: [125, 100, 150, 110, 130] });

@@ -1,4 +1,4 @@
-import { buildPiece, createRecordingHarness } from '../../../../test/recordingHarness';
+import { buildPiece, createRecordingHarness } from '../../../../test/harnesses/recordingHarness';
 import { deleteWorkout, updateWorkoutText } from '../../../db/workouts';
 import { getIsoTimestamp } from '../../platform/Clock';
 

@@ -1,4 +1,7 @@
-import { createConnectedHarness, type MonitorHarness } from '../../../../../test/monitorHarness';
+import {
+  createConnectedHarness,
+  type MonitorHarness,
+} from '../../../../../test/harnesses/monitorHarness';
 import type { Exercise, ExerciseStep } from '../../../../domain/exercise';
 import { parseCapture } from '../../capture';
 

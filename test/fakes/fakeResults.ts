@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { getLocalDate } from '../src/domain/localTime';
-import type { Sample, WorkoutDetail } from '../src/domain/workout';
+import { getLocalDate } from '../../src/domain/localTime';
+import type { Sample, WorkoutDetail } from '../../src/domain/workout';
 import {
   ApiError,
   type ChangePage,
@@ -11,9 +11,9 @@ import {
   type ResultUpload,
   type StrokesReceipt,
   type StrokesUpload,
-} from '../src/services/logbook/ApiClient';
-import { isUploadable } from '../src/services/logbook/uploadWorkout';
-import { createEmitter, type Unsubscribe } from '../src/utils/emitter';
+} from '../../src/services/logbook/ApiClient';
+import { isUploadable } from '../../src/services/logbook/uploadWorkout';
+import { createEmitter, type Unsubscribe } from '../../src/utils/emitter';
 
 /** Small, so that a few results span several pages. */
 const PAGE_SIZE = 4;

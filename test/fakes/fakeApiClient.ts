@@ -6,9 +6,9 @@ import {
   type ResultDetail,
   type TokenGrant,
   type TokenResponse,
-} from '../src/services/logbook/ApiClient';
-import { waitFor, type Clock } from '../src/services/platform/Clock';
-import type { AuthBrowser } from '../src/services/platform/device';
+} from '../../src/services/logbook/ApiClient';
+import { waitFor, type Clock } from '../../src/services/platform/Clock';
+import type { AuthBrowser } from '../../src/services/platform/device';
 import { createFakeResults, type FakeResults } from './fakeResults';
 
 type ApiMethod = keyof ApiClient;

@@ -1,15 +1,15 @@
-import { createManualClock, type ManualClock } from '../dev/node/manualClock';
-import { observeWrites, type ObservableDatabase } from '../src/db/SqlDatabase';
-import { buildReplaceDetail, getWorkoutDetail } from '../src/db/workoutDetails';
-import { getWorkout, queryWorkouts, updateWorkoutText } from '../src/db/workouts';
-import type { SyncState, WorkoutDetail } from '../src/domain/workout';
-import { getIsoTimestamp } from '../src/services/platform/Clock';
-import { createLogbookStore, type LogbookStore } from '../src/stores/logbookStore';
-import { createSettingsStore, type SettingsStore } from '../src/stores/settingsStore';
-import { createEmitter } from '../src/utils/emitter';
-import { buildDetail } from './builders';
-import { createTestServices, type TestServices } from './createTestServices';
-import { createFakeLogbook, type FakeLogbook } from './fakeApiClient';
+import { createManualClock, type ManualClock } from '../../dev/node/manualClock';
+import { observeWrites, type ObservableDatabase } from '../../src/db/SqlDatabase';
+import { buildReplaceDetail, getWorkoutDetail } from '../../src/db/workoutDetails';
+import { getWorkout, queryWorkouts, updateWorkoutText } from '../../src/db/workouts';
+import type { SyncState, WorkoutDetail } from '../../src/domain/workout';
+import { getIsoTimestamp } from '../../src/services/platform/Clock';
+import { createLogbookStore, type LogbookStore } from '../../src/stores/logbookStore';
+import { createSettingsStore, type SettingsStore } from '../../src/stores/settingsStore';
+import { createEmitter } from '../../src/utils/emitter';
+import { buildDetail } from '../builders';
+import { createTestServices, type TestServices } from '../createTestServices';
+import { createFakeLogbook, type FakeLogbook } from '../fakes/fakeApiClient';
 
 export const SERVER_URL = 'https://logbook.example.org';
 

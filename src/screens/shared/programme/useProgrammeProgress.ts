@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { PROGRAMMES } from '../../data/programmes';
-import { getEnrolment } from '../../db/programme';
-import { getProgrammeProgress, type ProgrammeProgress } from '../../db/programmeProgress';
-import type { SqlDatabase } from '../../db/SqlDatabase';
-import { useStores } from '../../stores/StoresContext';
-import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { PROGRAMMES } from '../../../data/programmes';
+import { getEnrolment } from '../../../db/programme';
+import { getProgrammeProgress, type ProgrammeProgress } from '../../../db/programmeProgress';
+import type { SqlDatabase } from '../../../db/SqlDatabase';
+import { useStores } from '../../../stores/StoresContext';
+import { useDatabaseQuery } from '../../../stores/useDatabaseQuery';
 
 /** Returns null until the athlete has chosen a programme. */
 export async function getEnrolledProgress(

@@ -1,25 +1,25 @@
-import { createManualClock } from '../dev/node/manualClock';
-import { collectFileContent, createPickedFile } from '../dev/node/memoryFiles';
-import type { SqlDatabase } from '../src/db/SqlDatabase';
-import { getWorkoutDetail } from '../src/db/workoutDetails';
-import { DEFAULT_LAYOUTS } from '../src/domain/layouts';
-import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import type { WorkoutDetail } from '../src/domain/workout';
-import type { Preferences } from '../src/services/files/backup/backupFormat';
-import { inspectBackup, restoreBackup } from '../src/services/files/backup/restoreBackup';
-import type { RestoreCounts } from '../src/services/files/backup/planRestore';
-import { createBackupFile } from '../src/services/files/backup/writeBackup';
-import type { Checkpoint } from '../src/services/files/checkpoint';
+import { createManualClock } from '../../dev/node/manualClock';
+import { collectFileContent, createPickedFile } from '../../dev/node/memoryFiles';
+import type { SqlDatabase } from '../../src/db/SqlDatabase';
+import { getWorkoutDetail } from '../../src/db/workoutDetails';
+import { DEFAULT_LAYOUTS } from '../../src/domain/layouts';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import type { WorkoutDetail } from '../../src/domain/workout';
+import type { Preferences } from '../../src/services/files/backup/backupFormat';
+import type { RestoreCounts } from '../../src/services/files/backup/planRestore';
+import { inspectBackup, restoreBackup } from '../../src/services/files/backup/restoreBackup';
+import { createBackupFile } from '../../src/services/files/backup/writeBackup';
+import type { Checkpoint } from '../../src/services/files/checkpoint';
 import {
   createHistoryFile,
   createWorkoutFile,
   type ExportFormat,
-} from '../src/services/files/export/outgoingFiles';
-import { importFiles, type FileResult } from '../src/services/files/import/importFiles';
-import type { FileAnswers } from '../src/services/files/import/importPlan';
-import type { ParsedFile } from '../src/services/files/import/ParsedFile';
-import { parseFile } from '../src/services/files/import/parseFile';
-import { createSeededDatabase } from './createSeededDatabase';
+} from '../../src/services/files/export/outgoingFiles';
+import { importFiles, type FileResult } from '../../src/services/files/import/importFiles';
+import type { FileAnswers } from '../../src/services/files/import/importPlan';
+import type { ParsedFile } from '../../src/services/files/import/ParsedFile';
+import { parseFile } from '../../src/services/files/import/parseFile';
+import { createSeededDatabase } from '../createSeededDatabase';
 
 type FileContent = string | Uint8Array;
 

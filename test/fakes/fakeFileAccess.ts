@@ -1,5 +1,5 @@
-import { collectFileContent, createPickedFile } from '../dev/node/memoryFiles';
-import type { FileAccess } from '../src/services/platform/FileAccess';
+import { collectFileContent, createPickedFile } from '../../dev/node/memoryFiles';
+import type { FileAccess } from '../../src/services/platform/FileAccess';
 
 interface FakeFileAccess extends FileAccess {
   /** The content of each shared file, by name. */

@@ -1,17 +1,17 @@
-import { createManualClock, type ManualClock } from '../dev/node/manualClock';
-import { createMemoryStore } from '../dev/node/memoryStore';
-import { createMigratedDatabase } from '../dev/node/nodeDatabase';
-import { getMonitorId } from '../dev/simulator/advertisements';
-import { createDemoMonitor } from '../dev/simulator/createDemoMonitor';
-import { createSimulator, type Simulator } from '../dev/simulator/createSimulator';
-import type { SimulatorSettings } from '../dev/simulator/settings';
-import { observeWrites } from '../src/db/SqlDatabase';
-import { createI18n } from '../src/i18n/createI18n';
-import type { ConnectionEvent } from '../src/services/monitor/connectionTypes';
-import type { MonitorStatus } from '../src/services/monitor/monitorEvents';
-import { createConnectionStore, type ConnectionStore } from '../src/stores/connectionStore';
-import { createSettingsStore } from '../src/stores/settingsStore';
-import type { StoreDependencies } from '../src/stores/StoreDependencies';
+import { createManualClock, type ManualClock } from '../../dev/node/manualClock';
+import { createMemoryStore } from '../../dev/node/memoryStore';
+import { createMigratedDatabase } from '../../dev/node/nodeDatabase';
+import { getMonitorId } from '../../dev/simulator/advertisements';
+import { createDemoMonitor } from '../../dev/simulator/createDemoMonitor';
+import { createSimulator, type Simulator } from '../../dev/simulator/createSimulator';
+import type { SimulatorSettings } from '../../dev/simulator/settings';
+import { observeWrites } from '../../src/db/SqlDatabase';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { ConnectionEvent } from '../../src/services/monitor/connectionTypes';
+import type { MonitorStatus } from '../../src/services/monitor/monitorEvents';
+import { createConnectionStore, type ConnectionStore } from '../../src/stores/connectionStore';
+import { createSettingsStore } from '../../src/stores/settingsStore';
+import type { StoreDependencies } from '../../src/stores/StoreDependencies';
 
 export const SIMULATED_MONITOR = { id: getMonitorId(0), name: 'PM5 430000001 Row' };
 

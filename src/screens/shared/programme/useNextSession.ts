@@ -1,4 +1,4 @@
-import { usePlanText } from '../shared/plans/usePlanText';
+import { usePlanText } from '../plans/usePlanText';
 import { useProgrammeProgress } from './useProgrammeProgress';
 
 type NextSession =
