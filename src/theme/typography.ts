@@ -47,16 +47,22 @@ export function needsSystemFont(text: string): boolean {
   return SCRIPTS_MISSING_IN_INTER.test(text);
 }
 
-/** The spacing letters and vowel signs of the Indic scripts, which are wider than Latin letters. */
-const WIDE_CHARACTER = /[\u0900-\u0dff]/;
+/** Generous average advance of a Latin character, per unit of font size. */
+const LATIN_CHARACTER_WIDTH = 0.57;
+const INDIC_CHARACTERS = /[\u0900-\u0dff]/g;
+const EAST_ASIAN_CHARACTERS = /[\u2e80-\ud7ff]/g;
 /** White space, hyphens, and the scripts in which a line may end after any character. */
 const WORD_BOUNDARY = /[\s\-\u00ad\u0e00-\u0e7f\u2e80-\ud7ff]/;
-/** Generous average advance of a character, per unit of font size. */
-const CHARACTER_WIDTHS = { regular: 0.56, wide: 0.72 };
+
+/** Returns the number of Latin characters that are about as wide as `text`. */
+export function measureLatinLength(text: string): number {
+  const indicCount = text.match(INDIC_CHARACTERS)?.length ?? 0;
+  const eastAsianCount = text.match(EAST_ASIAN_CHARACTERS)?.length ?? 0;
+  return text.length + 0.25 * indicCount + 0.9 * eastAsianCount;
+}
 
 /** Text cannot be measured before layout, so this counts characters. The result is in dp. */
 export function estimateLongestWordWidth(text: string, fontSize: number): number {
-  const characterCount = Math.max(...text.split(WORD_BOUNDARY).map(word => word.length));
-  const { regular, wide } = CHARACTER_WIDTHS;
-  return characterCount * fontSize * (WIDE_CHARACTER.test(text) ? wide : regular);
+  const longestLength = Math.max(...text.split(WORD_BOUNDARY).map(measureLatinLength));
+  return longestLength * LATIN_CHARACTER_WIDTH * fontSize;
 }

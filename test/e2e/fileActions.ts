@@ -9,8 +9,13 @@ export function pressButton(
   return page.getByRole('button', { name, exact: isExact }).last().click();
 }
 
+/** The full stop ends the tile's title, which another tile's hint may contain. */
+export function openHistory(page: Page, t: TFunction): Promise<void> {
+  return pressButton(page, `${t('home.history')}.`);
+}
+
 export async function openDataScreen(page: Page, t: TFunction): Promise<void> {
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await pressButton(page, t('history.importAndExport'));
 }
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildDetail, buildWorkout } from '../../../test/builders';
 import {
   openDataScreen,
+  openHistory,
   pickFiles,
   pressButton,
   shareFile,
@@ -96,7 +97,7 @@ test('Your data', async ({ app, page, t, captureScreen }) => {
 test('Export', async ({ app, page, t, captureScreen }) => {
   const withoutSamples = { workout: buildWorkout({ name: 'Club test' }), splits: [], samples: [] };
   await app.launch({ workouts: [buildDetail({ name: 'Time trial' }), withoutSamples] });
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await pressButton(page, 'Time trial');
   await pressButton(page, t('summary.export'), true);
   await captureScreen('export');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { buildWorkout } from '../../../test/builders';
+import { openHistory } from '../../../test/e2e/fileActions';
 import { expect, test } from '../../../test/e2e/fixtures';
 import {
   generateDetail,
@@ -13,7 +14,7 @@ function pressButton(page: Page, name: string) {
 }
 
 async function openWorkout(page: Page, t: TFunction, title: string) {
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await pressButton(page, title);
   await expect(page.getByTestId('summary-distance')).toBeVisible();
 }
@@ -30,7 +31,7 @@ function scrollToText(page: Page, text: string) {
 
 test('History without workouts', async ({ app, page, t, captureScreen }) => {
   await app.launch();
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await expect(page.getByText(t('history.empty'))).toBeVisible();
   await captureScreen('history-empty');
 });
@@ -73,7 +74,7 @@ test('History, and the Summary of unusual workouts', async ({ app, page, t, capt
     `UPDATE workouts SET sync_state = iif(name = 'Steady row', 'pending', 'synced') WHERE kind <> 'demo'`,
   );
   await app.restart();
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await expect(page.getByText('Steady row')).toBeVisible();
   await captureScreen('history');
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { openDataScreen, pressButton } from '../../../test/e2e/fileActions';
+import { openDataScreen, openHistory, pressButton } from '../../../test/e2e/fileActions';
 import { test } from '../../../test/e2e/fixtures';
+import { waitForStableLayout } from '../../../test/e2e/viewports';
 
 /** Leaves each later query of the workouts table unanswered. */
 function suspendWorkoutQueries(page: Page): Promise<void> {
@@ -15,7 +16,7 @@ function suspendWorkoutQueries(page: Page): Promise<void> {
 test('loading', async ({ app, page, t, captureScreen }) => {
   await app.launch();
   await suspendWorkoutQueries(page);
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
   await captureScreen('history-loading');
 });
@@ -23,17 +24,19 @@ test('loading', async ({ app, page, t, captureScreen }) => {
 test('load error', async ({ app, page, t, captureScreen }) => {
   await app.launch();
   await app.queryDatabase('ALTER TABLE workouts RENAME TO missing_workouts');
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await page.getByText(t('common.loadError.title')).waitFor();
   await captureScreen('history-load-error');
 });
 
 test('render error', async ({ app, page, t, captureScreen }) => {
   await app.launch({ sampleWorkoutCount: 1 });
+  // Home formats dates too, so it has to finish rendering before the formatter is removed.
+  await waitForStableLayout(page);
   await page.evaluate(() =>
     Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
   );
-  await pressButton(page, t('home.history'));
+  await openHistory(page, t);
   await page.getByRole('button', { name: t('common.actions.retry') }).waitFor();
   await captureScreen('render-error');
 });

@@ -34,7 +34,7 @@ export function Chip({
       style={[styles.pill, { backgroundColor: isSelected ? colors.accent : colors.surfaceRaised }]}
     >
       {icon ? <Icon icon={icon} size={15} color={color} /> : leading}
-      <AppText variant="captionStrong" color={color} numberOfLines={2} style={styles.label}>
+      <AppText variant="captionStrong" color={color} numberOfLines={3} style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useWindowClass, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { NumberText } from './NumberText';
+import { useMinTextWidth } from './useMinTextWidth';
 
 export interface Figure {
   label: string;
@@ -30,10 +31,13 @@ export function FigureStrip({
   const { isNarrow } = useWindowClass();
   // Four figures would wrap into three and one.
   const gridColumnCount = columnCount ?? (isNarrow && figures.length === 4 ? 2 : undefined);
+  const getMinTextWidth = useMinTextWidth('caption');
+  // A grid has fewer columns if a label's longest word needs the room.
+  const minWidth = Math.max(...figures.map(({ label }) => getMinTextWidth(label))) + spacing.sm;
   const cellStyle =
     gridColumnCount === undefined
       ? styles.flexibleCell
-      : { width: `${Math.floor(100 / gridColumnCount)}%` as const };
+      : { width: `${Math.floor(100 / gridColumnCount)}%` as const, minWidth };
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value, unit, tone, caption }) => (

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-na
 import { NUMBER_METRICS, spacing, useTheme, type ForegroundColorName } from '../../theme';
 import { NUMBER_FAMILY } from '../../theme/typography';
 import { AppText } from './AppText';
-import { useDirection } from './direction';
+import { useDirection, useLeftToRightRow } from './direction';
 
 interface NumberTextProps {
   value: string;
@@ -35,16 +35,16 @@ export function NumberText({
   testID,
 }: NumberTextProps): ReactElement {
   const { colors } = useTheme();
-  const isRightToLeft = useDirection() === 'rtl';
+  const unitOrder = useLeftToRightRow();
   // Android ignores `writingDirection`; the mark keeps a leading sign on the left.
-  const text = isRightToLeft ? LEFT_TO_RIGHT_MARK + value : value;
+  const text = useDirection() === 'rtl' ? LEFT_TO_RIGHT_MARK + value : value;
   const font = {
     fontSize: size,
     lineHeight: Math.round(size * NUMBER_METRICS.lineHeight),
     color: colors[color],
   };
   return (
-    <View style={[styles.row, isRightToLeft && styles.reversedRow]}>
+    <View style={[styles.row, unitOrder]}>
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
@@ -70,9 +70,7 @@ export function NumberText({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  // The unit stays on the right of its number, and the pair stays at the start of the line.
-  reversedRow: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
+  row: { alignItems: 'baseline', gap: spacing.xs },
   digits: {
     fontFamily: NUMBER_FAMILY,
     fontVariant: ['tabular-nums'],

@@ -53,7 +53,6 @@ export function SegmentedControl<Value extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? 'onAccent' : 'textSecondary'}
                 align="center"
-                numberOfLines={2}
               >
                 {option.label}
               </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Screen } from '../../components';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 import { APP_NAME } from '../../utils/appName';
 import { HomeTiles } from './HomeTiles';
 import { MonitorChip } from './MonitorChip';
@@ -10,17 +10,24 @@ import { WeekCard } from './WeekCard';
 import { WorkoutHero } from './WorkoutHero';
 
 export function HomeScreen(): ReactElement {
+  const { isLandscape, isTablet } = useWindowClass();
   return (
-    <Screen>
+    <Screen isWide={isLandscape || isTablet}>
       <View style={styles.header}>
         <AppText role="heading" variant="display">
           {APP_NAME}
         </AppText>
         <MonitorChip />
       </View>
-      <WorkoutHero />
-      <SignInExpiredCard />
-      <WeekCard />
+      <View style={[styles.cards, isLandscape && styles.sideBySide]}>
+        <View style={isLandscape ? styles.half : styles.hero}>
+          <WorkoutHero />
+        </View>
+        <View style={[styles.status, isLandscape && styles.half]}>
+          <SignInExpiredCard />
+          <WeekCard />
+        </View>
+      </View>
       <HomeTiles />
     </Screen>
   );
@@ -35,4 +42,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingTop: spacing.xs,
   },
+  cards: { flexGrow: 1, gap: spacing.gap },
+  sideBySide: { flexDirection: 'row' },
+  hero: { flexGrow: 1 },
+  status: { gap: spacing.gap },
+  half: { flex: 1 },
 });

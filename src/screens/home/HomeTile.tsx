@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconTile, type Glyph } from '../../components';
+import { AppText, Card, FittedText, IconTile, type Glyph } from '../../components';
 import { spacing, useWindowClass } from '../../theme';
 
 interface HomeTileProps {
@@ -12,16 +12,16 @@ interface HomeTileProps {
 
 export function HomeTile({ icon, title, hint, onPress }: HomeTileProps): ReactElement {
   const { isLandscape, isTablet } = useWindowClass();
-  const phoneStyle = isLandscape && styles.lowCard;
+  const isLow = isLandscape && !isTablet;
   return (
     <Card
       aria-label={`${title}. ${hint}`}
       onPress={onPress}
-      style={[styles.card, isTablet ? styles.tabletCard : phoneStyle]}
+      style={[styles.card, isTablet && styles.tabletCard, isLow && styles.lowCard]}
     >
       <IconTile icon={icon} size={isTablet ? 56 : 42} />
-      <View style={styles.text}>
-        <AppText variant={isTablet ? 'title' : 'heading'}>{title}</AppText>
+      <View style={isLow && styles.text}>
+        <FittedText variant={isTablet ? 'title' : 'heading'}>{title}</FittedText>
         <AppText variant={isTablet ? 'body' : 'caption'} color="textSecondary">
           {hint}
         </AppText>
@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   card: { flex: 1, gap: spacing.gap, padding: 14, paddingEnd: spacing.sm },
   lowCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   tabletCard: { justifyContent: 'space-between', padding: spacing.xl },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 });

@@ -7,13 +7,14 @@ import { useStore } from 'zustand';
 import { AppText, HeroCard, Icon, IconTile, Label, MACHINE_ICONS } from '../../components';
 import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useWindowClass } from '../../theme';
 
 export function WorkoutHero(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { getMachineName } = useFormat();
+  const { isTablet } = useWindowClass();
   const { connection, live } = useStores();
   const isConnected = useStore(connection, state => state.status === 'connected');
   const machineType = useStore(connection, state => state.machineType);
@@ -41,10 +42,10 @@ export function WorkoutHero(): ReactElement {
     <HeroCard
       aria-label={`${t('home.workout')}. ${hint}`}
       onPress={openWorkout}
-      style={styles.card}
+      style={[styles.card, isTablet && styles.tabletCard]}
     >
       <View style={styles.row}>
-        <IconTile isSolid icon={MACHINE_ICONS[machineType ?? 'rower']} size={54} />
+        <IconTile isSolid icon={MACHINE_ICONS[machineType ?? 'rower']} size={isTablet ? 80 : 54} />
         <Label color="textPrimary" align="end" style={styles.text}>
           {facts.filter(Boolean).join(' · ')}
         </Label>
@@ -52,10 +53,10 @@ export function WorkoutHero(): ReactElement {
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="display">{t('home.workout')}</AppText>
-          <AppText variant="caption">{hint}</AppText>
+          <AppText variant={isTablet ? 'body' : 'caption'}>{hint}</AppText>
         </View>
         <View style={styles.playButton}>
-          <Icon icon={Play} size={22} color="onAccent" />
+          <Icon icon={Play} size={isTablet ? 36 : 22} color="onAccent" />
         </View>
       </View>
     </HeroCard>
@@ -64,6 +65,7 @@ export function WorkoutHero(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg, padding: 18 },
+  tabletCard: { padding: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   playButton: { padding: 14, borderRadius: radii.round, backgroundColor: colors.accent },

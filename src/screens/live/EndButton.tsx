@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog } from '../../components';
+import { Button, ConfirmDialog, IconButton } from '../../components';
 import { useStores } from '../../stores/StoresContext';
 import { useLiveSelector } from './useLiveSelector';
 
@@ -36,14 +37,7 @@ export function EndButton(): ReactElement {
   }
 
   if (!isRecording && step !== 'ending') {
-    return (
-      <Button
-        isCompact
-        variant="surface"
-        label={t('common.actions.close')}
-        onPress={navigation.goBack}
-      />
-    );
+    return <IconButton icon={X} label={t('common.actions.close')} onPress={navigation.goBack} />;
   }
   return (
     <>

@@ -39,7 +39,7 @@ export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
     <Card aria-label={t('common.titles.ghost')} style={[styles.card, isWide && styles.wideCard]}>
       <View style={[styles.gaps, isWide && styles.column]}>
         <GhostGap text={metres} unit={t('common.units.m')} color={color} align="flex-start" />
-        <Label color={color} align="center" style={styles.standing}>
+        <Label color={color} align="center" maxFontSizeMultiplier={1} style={styles.standing}>
           {t(`live.ghost.${standing}`)}
         </Label>
         <GhostGap text={seconds} unit={t('common.units.s')} color={color} align="flex-end" />
@@ -72,7 +72,6 @@ const styles = StyleSheet.create({
   },
   gaps: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
-  standing: { maxWidth: '34%' },
-
+  standing: { maxWidth: '38%' },
   lanes: { gap: spacing.xs },
 });

@@ -47,7 +47,7 @@ export function GroupCell({ tile, ...tileProps }: GroupCellProps): ReactElement 
       <TileText
         variant={fit.variant}
         numberOfLines={fit.lineCount}
-        style={{ minHeight: fit.height }}
+        style={{ minHeight: fit.height, fontSize: fit.fontSize }}
       >
         {label}
       </TileText>

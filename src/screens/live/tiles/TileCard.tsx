@@ -74,7 +74,7 @@ export function TileCard({
           variant={fit.variant}
           numberOfLines={fit.lineCount}
           color={labelColor}
-          style={styles.label}
+          style={[styles.label, { fontSize: fit.fontSize }]}
         >
           {label}
         </TileText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NumberText } from '../../../components';
+import { NumberText, useLeftToRightRow } from '../../../components';
 import { MISSING_VALUE } from '../../../i18n/format';
 import { spacing, type ForegroundColorName } from '../../../theme';
 import { TEXT_VARIANTS } from '../../../theme/typography';
@@ -36,6 +36,7 @@ export function TileValue({
   zoneColor,
 }: TileValueProps): ReactElement {
   const { textScale } = useDisplay();
+  const unitOrder = useLeftToRightRow();
   const isDimmed = useIsDataStale() || value.text.startsWith(MISSING_VALUE);
   const unitVariant = box.width < MIN_WIDTH_FOR_REGULAR_UNIT ? 'small' : 'unit';
   const unitWidth = measureUnitEm(widestValue.unit) * TEXT_VARIANTS[unitVariant].fontSize;
@@ -46,7 +47,7 @@ export function TileValue({
   });
   const trim = { marginTop: -TRIM_EM.top * fontSize, marginBottom: -TRIM_EM.bottom * fontSize };
   return (
-    <View style={[styles.row, trim]}>
+    <View style={[styles.row, unitOrder, trim]}>
       <NumberText
         value={value.text}
         size={fontSize}
@@ -64,5 +65,5 @@ export function TileValue({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  row: { alignItems: 'baseline', gap: spacing.xs },
 });
