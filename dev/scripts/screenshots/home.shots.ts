@@ -19,7 +19,7 @@ test('Home and Progress with a history', async ({ app, page, t, captureScreen })
   await page.getByText(t('progress.calendar')).evaluate(label => label.scrollIntoView());
   await captureScreen('progress-calendar');
   await page
-    .getByRole('button', { name: /^2\D?000/ })
+    .getByRole('button', { name: /^\D?2\D?000/ })
     .first()
     .click();
   await page.getByText(t('progress.raceBest')).waitFor();

@@ -94,7 +94,7 @@ test('sync problems', async ({ app, context, page, phone, server, t, captureScre
 
   await phone.revokeSignIn();
   await phone.pressButton(t('logbook.syncNow'));
-  await expect(page.getByText(t('logbook.status.expired'))).toBeVisible();
+  await expect(page.getByText(t('logbook.status.expired')).filter({ visible: true })).toBeVisible();
   await captureScreen('summary-sign-in-expired');
   await phone.returnToHome();
   await phone.openScreen();

@@ -7,7 +7,7 @@ test.beforeEach(async ({ app, page, t }) => {
 
 test('Settings and heart rate', async ({ page, t, captureScreen }) => {
   await captureScreen('settings');
-  await page.getByRole('button', { name: t('settings.heartRateSummary', { maxHr: 190 }) }).click();
+  await page.getByRole('button', { name: '190' }).click();
   await captureScreen('settings-heart-rate');
   await page
     .getByRole('button', { name: t('settings.heartRate.threshold', { number: 3 }) })

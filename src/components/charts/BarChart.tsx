@@ -22,6 +22,7 @@ interface BarChartProps {
 }
 
 const MIN_BAR_HEIGHT = 3;
+const BAR_GAP = 5;
 
 export function BarChart({
   label,
@@ -54,7 +55,7 @@ export function BarChart({
           />
         ))}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.labels]}>
         {labelledBars.map(bar => (
           <AxisLabel key={bar.key} align="center" style={isEachLabelled && styles.barLabel}>
             {bar.label}
@@ -67,7 +68,14 @@ export function BarChart({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 5 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: BAR_GAP,
+  },
+  // Each label also takes the gaps beside its bar.
+  labels: { gap: 0, marginHorizontal: -BAR_GAP / 2 },
   bar: { flex: 1, borderRadius: 4, backgroundColor: tintColor(colors.accent, 0.5) },
   highlightedBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },

@@ -18,12 +18,18 @@ export interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 1.6;
+/** The scripts that take the system font have no capitals and finer detail than Latin. */
+const MIN_SYSTEM_FONT_SIZE = 12;
 
 /** System fonts keep their own line height, and letter spacing would break joined scripts. */
 function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { fontWeight, ...spec }: TextVariantSpec = TEXT_VARIANTS[variant];
   return needsSystemFont(text)
-    ? { fontSize: spec.fontSize, textTransform: spec.textTransform, fontWeight }
+    ? {
+        fontSize: Math.max(spec.fontSize, MIN_SYSTEM_FONT_SIZE),
+        textTransform: spec.textTransform,
+        fontWeight,
+      }
     : { ...spec, fontFamily: INTER_FAMILIES[fontWeight] };
 }
 

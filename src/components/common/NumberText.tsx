@@ -36,8 +36,8 @@ export function NumberText({
 }: NumberTextProps): ReactElement {
   const { colors } = useTheme();
   const unitOrder = useLeftToRightRow();
-  // Android ignores `writingDirection`; the mark keeps a leading sign on the left.
-  const text = useDirection() === 'rtl' ? LEFT_TO_RIGHT_MARK + value : value;
+  // Android ignores `writingDirection`; the mark keeps a leading sign or unit on the left.
+  const mark = useDirection() === 'rtl' ? LEFT_TO_RIGHT_MARK : '';
   const font = {
     fontSize: size,
     lineHeight: Math.round(size * NUMBER_METRICS.lineHeight),
@@ -52,7 +52,7 @@ export function NumberText({
         style={[styles.digits, font, style]}
         testID={testID}
       >
-        {text}
+        {mark + value}
       </Text>
       {unit !== undefined && (
         <AppText
@@ -62,7 +62,7 @@ export function NumberText({
           maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
           style={styles.unit}
         >
-          {unit}
+          {mark + unit}
         </AppText>
       )}
     </View>
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     writingDirection: 'ltr',
     includeFontPadding: false,
   },
-  unit: { flexShrink: 1 },
+  unit: { flexShrink: 1, writingDirection: 'ltr' },
 });

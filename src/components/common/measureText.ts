@@ -4,11 +4,20 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|min)(?:$|[\s.,]))/g;
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 /** From a sign, digit or Latin letter to the last one before a Hebrew or Arabic letter or a `·`. */
 const LEFT_TO_RIGHT_RUN = /[+−/]?[\dA-Za-z](?:[^\u0590-\u08ff\u200f·\n]*[\dA-Za-z%])?/g;
 
-function isolateMeasure(run: string): string {
-  return /^\/|\d/.test(run) ? LEFT_TO_RIGHT_ISOLATE + run + POP_DIRECTIONAL_ISOLATE : run;
+function isolate(text: string): string {
+  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+}
+
+function isolateLeftToRightParts(text: string): string {
+  if (RIGHT_TO_LEFT_LETTER.test(text)) {
+    return text.replace(LEFT_TO_RIGHT_RUN, run => (/^\/|\d/.test(run) ? isolate(run) : run));
+  }
+  // A name or a note in another script keeps its punctuation in place. An isolate ends with its line.
+  return text.replace(/.+/g, isolate);
 }
 
 /**
@@ -17,5 +26,5 @@ function isolateMeasure(run: string): string {
  */
 export function protectMeasures(text: string, direction: Direction): string {
   const joinedText = text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
-  return direction === 'rtl' ? joinedText.replace(LEFT_TO_RIGHT_RUN, isolateMeasure) : joinedText;
+  return direction === 'rtl' ? isolateLeftToRightParts(joinedText) : joinedText;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DirectionView } from '../../components';
 import type { ExerciseStep } from '../../domain/exercise';
 import { estimateStepSec } from '../../domain/plan';
 import { radii, tintColor, useTheme } from '../../theme';
@@ -64,7 +65,11 @@ export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps):
   const { colors } = useTheme();
   const bars = buildBars(steps);
   return (
-    <View aria-hidden style={[styles.row, { height, gap: getGap(bars.length) }]}>
+    <DirectionView
+      direction="ltr"
+      aria-hidden
+      style={[styles.row, { height, gap: getGap(bars.length) }]}
+    >
       {bars.map((bar, index) => {
         const color = bar.kind === 'work' ? colors.accent : colors.textSecondary;
         const barStyle = {
@@ -82,7 +87,7 @@ export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps):
           </View>
         );
       })}
-    </View>
+    </DirectionView>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components';
+import { AppText, DirectionView } from '../../components';
 import { estimatePlanSec } from '../../domain/plan';
 import {
   buildSessionPlan,
@@ -20,7 +20,7 @@ const DP_PER_MINUTE = 0.42;
 export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.chart}>
+    <DirectionView direction="ltr" aria-hidden style={styles.chart}>
       {listWeeks(programme).map((sessions, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           <AppText variant="small" color="textSecondary" align="center">
@@ -42,7 +42,7 @@ export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactEleme
           })}
         </View>
       ))}
-    </View>
+    </DirectionView>
   );
 }
 

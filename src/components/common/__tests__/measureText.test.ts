@@ -16,5 +16,11 @@ test.each(['4 × 500\u00a0m', '1:58.9 /500\u00a0m', '/km', '−2.9 s', 'PM5 4300
 );
 
 test('facts that a dot separates are isolated singly', () => {
-  expect(protectMeasures('7:42 · 203 W', 'rtl')).toBe('\u20667:42\u2069 · \u2066203 W\u2069');
+  expect(protectMeasures('هدف 7:42 · 203 W', 'rtl')).toBe(
+    'هدف \u20667:42\u2069 · \u2066203 W\u2069',
+  );
+});
+
+test('each line of a text without right-to-left letters is isolated as a whole', () => {
+  expect(protectMeasures('Hard.\nFaded!', 'rtl')).toBe('\u2066Hard.\u2069\n\u2066Faded!\u2069');
 });
