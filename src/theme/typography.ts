@@ -58,7 +58,7 @@ const WORD_BOUNDARY = /[\s\-\u00ad\u0e00-\u0e7f\u2e80-\ud7ff]/;
 export function measureLatinLength(text: string): number {
   const indicCount = text.match(INDIC_CHARACTERS)?.length ?? 0;
   const eastAsianCount = text.match(EAST_ASIAN_CHARACTERS)?.length ?? 0;
-  return text.length + 0.25 * indicCount + 0.9 * eastAsianCount;
+  return text.length + 0.4 * indicCount + 0.9 * eastAsianCount;
 }
 
 /** Text cannot be measured before layout, so this counts characters. The result is in dp. */

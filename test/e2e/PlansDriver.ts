@@ -45,6 +45,8 @@ export class PlansDriver {
   async enterValue(label: string, digits: string): Promise<void> {
     await this.page
       .getByRole('button', { name: `${label}: ` })
+      // In some languages the names of the step buttons start in the same way.
+      .filter({ hasText: /\d/ })
       .last()
       .click();
     await this.enterDigits(digits);

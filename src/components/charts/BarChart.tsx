@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type TextStyle } from 'react-native';
 import { createThemedStyles, spacing, tintColor } from '../../theme';
 import { DirectionView } from '../common/DirectionView';
 import { AxisLabel } from './AxisLabel';
@@ -34,6 +34,11 @@ export function BarChart({
   const maxValue = Math.max(1, ...bars.map(bar => bar.value));
   const labelledBars = bars.filter(bar => bar.label !== undefined);
   const isEachLabelled = labelledBars.length === bars.length;
+
+  function getBarLabelStyle(bar: Bar): StyleProp<TextStyle> {
+    return [styles.barLabel, bar.label?.length !== 1 && styles.longBarLabel];
+  }
+
   return (
     <DirectionView
       direction="ltr"
@@ -57,7 +62,7 @@ export function BarChart({
       </View>
       <View style={[styles.row, styles.labels]}>
         {labelledBars.map(bar => (
-          <AxisLabel key={bar.key} align="center" style={isEachLabelled && styles.barLabel}>
+          <AxisLabel key={bar.key} align="center" style={isEachLabelled && getBarLabelStyle(bar)}>
             {bar.label}
           </AxisLabel>
         ))}
@@ -80,4 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   highlightedBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },
   barLabel: { flex: 1 },
+  // A weekday's initial has several characters in some languages.
+  longBarLabel: { fontSize: 9 },
 }));

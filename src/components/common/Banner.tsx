@@ -4,6 +4,7 @@ import { spacing, type Tone } from '../../theme';
 import { Icon, type Glyph } from '../icons/Icon';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { FittedText } from './FittedText';
 import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
@@ -21,7 +22,7 @@ export function Banner({ tone, title, message, icon, trailing }: BannerProps): R
     <Card tone={tone} style={styles.banner}>
       {icon && <Icon icon={icon} size={22} color={tone} />}
       <View accessible role="alert" style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <FittedText variant="bodyStrong">{title}</FittedText>
         {message !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {message}

@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   pill: {
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
     minHeight: 34,
     flexShrink: 1,
     flexDirection: 'row',

@@ -32,12 +32,10 @@ export function FigureStrip({
   // Four figures would wrap into three and one.
   const gridColumnCount = columnCount ?? (isNarrow && figures.length === 4 ? 2 : undefined);
   const getMinTextWidth = useMinTextWidth('caption');
-  // A grid has fewer columns if a label's longest word needs the room.
-  const minWidth = Math.max(...figures.map(({ label }) => getMinTextWidth(label))) + spacing.sm;
   const cellStyle =
     gridColumnCount === undefined
       ? styles.flexibleCell
-      : { width: `${Math.floor(100 / gridColumnCount)}%` as const, minWidth };
+      : { width: `${Math.floor(100 / gridColumnCount)}%` as const };
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value, unit, tone, caption }) => (
@@ -46,7 +44,11 @@ export function FigureStrip({
           accessible
           role="group"
           aria-label={[label, value, unit, caption].filter(Boolean).join(' ')}
-          style={[styles.cell, cellStyle]}
+          style={[
+            styles.cell,
+            cellStyle,
+            gridColumnCount !== undefined && { minWidth: getMinTextWidth(label) + spacing.sm },
+          ]}
         >
           <AppText variant="caption" color={labelColor}>
             {label}

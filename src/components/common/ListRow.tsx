@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../theme';
 import { Icon, type Glyph } from '../icons/Icon';
 import { AppText } from './AppText';
+import { FittedText } from './FittedText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
@@ -40,9 +41,9 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={tone}>
+        <FittedText variant="bodyStrong" color={tone}>
           {title}
-        </AppText>
+        </FittedText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '60%' },
   empty: { flex: 1, justifyContent: 'center' },
 });
