@@ -60,7 +60,7 @@ export function BarChart({
           />
         ))}
       </View>
-      <View style={[styles.row, styles.labels]}>
+      <View style={[styles.row, isEachLabelled && styles.barLabels]}>
         {labelledBars.map(bar => (
           <AxisLabel key={bar.key} align="center" style={isEachLabelled && getBarLabelStyle(bar)}>
             {bar.label}
@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: BAR_GAP,
   },
   // Each label also takes the gaps beside its bar.
-  labels: { gap: 0, marginHorizontal: -BAR_GAP / 2 },
+  barLabels: { gap: 0, marginHorizontal: -BAR_GAP / 2 },
   bar: { flex: 1, borderRadius: 4, backgroundColor: tintColor(colors.accent, 0.5) },
   highlightedBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },

@@ -68,5 +68,5 @@ export function FigureStrip({
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   cell: { justifyContent: 'space-between', paddingEnd: spacing.sm },
-  flexibleCell: { flexGrow: 1, minWidth: '22%' },
+  flexibleCell: { flexGrow: 1, minWidth: '22%', paddingEnd: spacing.md },
 });

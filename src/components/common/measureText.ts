@@ -3,7 +3,8 @@ import type { Direction } from './direction';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|min)(?:$|[\s.,]))/g;
+/** The space before a unit, or the one that groups thousands in a translated `2 000 m`. */
+const SPACE_IN_MEASURE = /(\d) (?=(?:000|m|km|min)(?:$|[\s.,]))/g;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 /** From a sign, digit or Latin letter to the last one before a Hebrew or Arabic letter or a `·`. */
 const LEFT_TO_RIGHT_RUN = /[+−/]?[\dA-Za-z](?:[^\u0590-\u08ff\u200f·\n]*[\dA-Za-z%])?/g;
@@ -25,6 +26,6 @@ function isolateLeftToRightParts(text: string): string {
  * order of a measure, since the bidirectional algorithm would show `4 × 500 m` as `m 500 × 4`.
  */
 export function protectMeasures(text: string, direction: Direction): string {
-  const joinedText = text.replace(SPACE_BEFORE_UNIT, '$1\u00a0');
+  const joinedText = text.replace(SPACE_IN_MEASURE, '$1\u00a0');
   return direction === 'rtl' ? isolateLeftToRightParts(joinedText) : joinedText;
 }

@@ -32,7 +32,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
 
   const headerBar = (
     <View style={styles.header}>
-      <AppText variant="title" role="heading" numberOfLines={3} style={styles.fill}>
+      <AppText variant="title" role="heading" numberOfLines={4} style={styles.fill}>
         {title}
       </AppText>
       <IconButton

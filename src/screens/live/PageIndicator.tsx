@@ -55,7 +55,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedTab: { width: 'auto', flexShrink: 0, paddingHorizontal: spacing.sm },
+  selectedTab: {
+    width: 'auto',
+    minWidth: sizes.touchTarget,
+    flexShrink: 0,
+    paddingHorizontal: spacing.sm,
+  },
   dot: {
     width: 7,
     height: 7,

@@ -5,7 +5,7 @@ import {
 } from '../../../theme/typography';
 
 /** Generous average advance of a character of each text variant, in dp at a text scale of 1. */
-const CHARACTER_WIDTHS = { label: 8.8, caption: 6.9, small: 6 };
+const CHARACTER_WIDTHS = { label: 8.8, caption: 7.3, small: 6 };
 const MIN_FONT_SIZE = 8;
 
 export interface LabelFit {
