@@ -11,6 +11,8 @@ interface ScreenProps extends Partial<HeaderProps> {
   footer?: ReactNode;
   /** Pass false when the content is a list that scrolls itself; it then extends under the home bar. */
   isScrollable?: boolean;
+  /** Allows a width for several columns instead of one. */
+  isWide?: boolean;
 }
 
 export function Screen({
@@ -19,6 +21,7 @@ export function Screen({
   actions,
   footer,
   isScrollable = true,
+  isWide = false,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -28,11 +31,12 @@ export function Screen({
     paddingTop: insets.top,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
+  const column = [styles.column, isWide && styles.wideColumn];
   const bottomInset = { paddingBottom: useBottomInset() };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
       {title !== undefined && (
-        <View style={[styles.column, styles.header]}>
+        <View style={[column, styles.header]}>
           <Header title={title} onBack={onBack} actions={actions} />
         </View>
       )}
@@ -40,7 +44,7 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            styles.column,
+            column,
             styles.content,
             footer ? styles.aboveFooter : bottomInset,
           ]}
@@ -48,9 +52,9 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.column, styles.fixedContent]}>{children}</View>
+        <View style={[column, styles.fixedContent]}>{children}</View>
       )}
-      {footer ? <View style={[styles.column, styles.footer, bottomInset]}>{footer}</View> : null}
+      {footer ? <View style={[column, styles.footer, bottomInset]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -63,6 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
   },
+  wideColumn: { maxWidth: 1.5 * sizes.maxContentWidth },
   header: { paddingTop: spacing.sm, paddingBottom: spacing.gap },
   content: { flexGrow: 1, gap: spacing.gap },
   fixedContent: { flex: 1, gap: spacing.gap },
