@@ -1,4 +1,4 @@
-export { BarChart, type Bar } from './charts/BarChart';
+export { BarChart } from './charts/BarChart';
 export { LineChart } from './charts/LineChart';
 export { CHART_METRICS, MetricChart, type ChartMetric } from './charts/MetricChart';
 export { type PlotPoint, type ChartRange } from './charts/series';

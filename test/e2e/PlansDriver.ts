@@ -1,14 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
-import type { SimulatorSettings } from '../../dev/simulator/settings';
 import { PROGRAMMES } from '../../src/data/programmes';
 import { buildInsertSessionLink } from '../../src/db/programme';
 import { buildInsertDetail } from '../../src/db/workoutDetails';
 import type { ProgrammeId } from '../../src/domain/programme';
 import { buildDetail } from '../builders';
 
-/** Operates the plan screens and the simulated monitor, in any language. */
+/** Operates the plan screens in any language. */
 export class PlansDriver {
   constructor(
     private readonly page: Page,
@@ -94,13 +93,5 @@ export class PlansDriver {
 
   waitForLive(): Promise<void> {
     return this.page.getByText(this.t('live.status.waiting.title')).waitFor();
-  }
-
-  updateSimulator(changes: Partial<SimulatorSettings>): Promise<void> {
-    return this.page.evaluate(settings => window.preview.simulator.update(settings), changes);
-  }
-
-  startRowing(): Promise<void> {
-    return this.page.evaluate(() => window.preview.simulator.startRowing());
   }
 }

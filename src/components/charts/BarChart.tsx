@@ -4,7 +4,7 @@ import { createThemedStyles, spacing, tintColor } from '../../theme';
 import { DirectionView } from '../common/DirectionView';
 import { AxisLabel } from './AxisLabel';
 
-export interface Bar {
+interface Bar {
   key: string;
   value: number;
   /** Axis label. If only some bars have one, those labels spread evenly along the axis. */

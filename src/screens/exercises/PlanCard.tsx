@@ -7,8 +7,8 @@ import { AppText, Card, IconButton, Touchable } from '../../components';
 import { buildSteps, type PlanContent } from '../../domain/plan';
 import { sizes, spacing } from '../../theme';
 import { GhostTrack } from '../shared/plans/GhostTrack';
+import { PlanProfile } from '../shared/plans/PlanProfile';
 import { usePlanText } from '../shared/plans/usePlanText';
-import { PlanProfile } from './PlanProfile';
 
 interface PlanCardProps {
   plan: PlanContent;

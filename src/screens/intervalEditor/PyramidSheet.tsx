@@ -5,8 +5,8 @@ import type { Goal, Interval } from '../../domain/exercise';
 import { buildPyramid, buildSteps, convertGoal, type IntervalPlanContent } from '../../domain/plan';
 import { findPlanViolation, getMaxIntervalCount } from '../../domain/planLimits';
 import { useFormat } from '../../i18n/format';
-import { PlanProfile } from '../exercises/PlanProfile';
 import { GoalFields } from '../shared/planEditing/GoalFields';
+import { PlanProfile } from '../shared/plans/PlanProfile';
 import { usePlanText } from '../shared/plans/usePlanText';
 
 interface PyramidSheetProps {

@@ -5,7 +5,7 @@ import { AppText, Button, Card, Label, NumberText } from '../../components';
 import { buildSteps } from '../../domain/plan';
 import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
-import { PlanProfile } from '../exercises/PlanProfile';
+import { PlanProfile } from '../shared/plans/PlanProfile';
 import { usePlanMachineType, usePlanText } from '../shared/plans/usePlanText';
 import type { SessionCardProps } from './SessionRow';
 

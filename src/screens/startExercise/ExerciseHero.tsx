@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText, HeroCard, Label } from '../../components';
 import type { Exercise } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
-import { PlanProfile } from '../exercises/PlanProfile';
 import { GhostTrack } from '../shared/plans/GhostTrack';
+import { PlanProfile } from '../shared/plans/PlanProfile';
 import { usePlanText } from '../shared/plans/usePlanText';
 
 interface ExerciseHeroProps {

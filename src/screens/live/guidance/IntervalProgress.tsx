@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../../components';
-import { PlanProfile } from '../../exercises/PlanProfile';
+import { PlanProfile } from '../../shared/plans/PlanProfile';
 import { useLiveSelector } from '../useLiveSelector';
 import { roundProgress } from './roundProgress';
 

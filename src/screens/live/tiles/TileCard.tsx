@@ -27,7 +27,7 @@ interface TileCardProps extends TileProps {
 const BADGE_WIDTH = 22;
 const UNIT_CHARACTER_WIDTH = 6.5;
 const BORDER_WIDTH = 1;
-const MIN_ROOMY_SIZE: Size = { width: 150, height: 110 };
+const MIN_SIZE_FOR_FULL_PADDING: Size = { width: 150, height: 110 };
 const MIN_WIDTH_FOR_LABEL_UNIT = 130;
 const MIN_BOX_HEIGHT_WITH_FOOTER = 64;
 
@@ -46,8 +46,10 @@ export function TileCard({
   const { deviceScale, textScale } = useDisplay();
   const isStale = useIsDataStale();
   const { width, height } = surfaceProps.frame;
-  const paddingHorizontal = width < MIN_ROOMY_SIZE.width ? spacing.gap : spacing.lg * deviceScale;
-  const paddingVertical = height < MIN_ROOMY_SIZE.height ? spacing.sm : spacing.md * deviceScale;
+  const paddingHorizontal =
+    width < MIN_SIZE_FOR_FULL_PADDING.width ? spacing.gap : spacing.lg * deviceScale;
+  const paddingVertical =
+    height < MIN_SIZE_FOR_FULL_PADDING.height ? spacing.sm : spacing.md * deviceScale;
   const boxWidth = width - 2 * (paddingHorizontal + BORDER_WIDTH);
   const unit = width < MIN_WIDTH_FOR_LABEL_UNIT ? '' : labelUnit;
   const reservedWidth = (badge ? BADGE_WIDTH : 0) + unit.length * UNIT_CHARACTER_WIDTH;

@@ -8,7 +8,7 @@ import {
 const CHARACTER_WIDTHS = { label: 8.8, caption: 7.3, small: 6 };
 const MIN_FONT_SIZE = 8;
 
-export interface LabelFit {
+interface LabelFit {
   variant: keyof typeof CHARACTER_WIDTHS;
   lineCount: number;
   /** In dp, with the text scale applied. */

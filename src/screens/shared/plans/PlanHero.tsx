@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, HeroCard } from '../../../components';
 import { buildSteps, type PlanContent } from '../../../domain/plan';
 import { spacing } from '../../../theme';
-import { PlanProfile } from '../../exercises/PlanProfile';
 import { GhostTrack } from './GhostTrack';
+import { PlanProfile } from './PlanProfile';
 import { usePlanText } from './usePlanText';
 
 interface PlanHeroProps {

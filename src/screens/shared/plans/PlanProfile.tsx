@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DirectionView } from '../../components';
-import type { ExerciseStep } from '../../domain/exercise';
-import { estimateStepSec } from '../../domain/plan';
-import { radii, tintColor, useTheme } from '../../theme';
+import { DirectionView } from '../../../components';
+import type { ExerciseStep } from '../../../domain/exercise';
+import { estimateStepSec } from '../../../domain/plan';
+import { radii, tintColor, useTheme } from '../../../theme';
 
-export interface PlanProgress {
+interface PlanProgress {
   /** During a rest, the index of the step before it. */
   stepIndex: number;
   isRest: boolean;
