@@ -8,6 +8,8 @@ export interface ScaledClock extends Clock {
   setTimeScale(scale: number): void;
   /** Runs `durationMs` of simulated time as fast as the page can. */
   advance(durationMs: number): Promise<void>;
+  /** In a timer's callback, the monotonic time at which it was due; otherwise the current time. */
+  getDueMs(): number;
 }
 
 interface Timer {
@@ -16,8 +18,9 @@ interface Timer {
 }
 
 /**
- * A clock that never passes a pending timer, so a slow page delays simulated time and skips none
- * of it. Its lead over real time is stored, so the date does not fall back when the page reloads.
+ * While sped up or advancing, this clock never passes a pending timer, so a slow page delays
+ * simulated time and skips none of it. Otherwise it runs like the phone's. Its lead over real time
+ * is stored, so the date does not fall back when the page reloads.
  */
 export function createScaledClock(): ScaledClock {
   let savedSkewMs = Number(localStorage.getItem(SKEW_KEY));
@@ -25,6 +28,8 @@ export function createScaledClock(): ScaledClock {
   let anchor = { simulatedMs: 0, realMs: performance.now(), scale: 1 };
   let timers: Timer[] = [];
   let runningTimer: Timer | null = null;
+  let isAdvancing = false;
+  let latestMs = 0;
   let wakeUpTimeout: number | undefined;
   // Unlike setTimeout, a message starts a new task without a minimum delay.
   const channel = new MessageChannel();
@@ -39,7 +44,10 @@ export function createScaledClock(): ScaledClock {
   }
 
   function getMonotonicMs(): number {
-    return runningTimer?.dueMs ?? Math.min(getTargetMs(), timers[0]?.dueMs ?? Infinity);
+    const isRealTime = anchor.scale === 1 && !isAdvancing;
+    const limitMs = isRealTime ? Infinity : ((runningTimer ?? timers[0])?.dueMs ?? Infinity);
+    latestMs = Math.max(latestMs, Math.min(getTargetMs(), limitMs));
+    return latestMs;
   }
 
   function getEpochMs(): number {
@@ -100,11 +108,14 @@ export function createScaledClock(): ScaledClock {
     getEpochMs,
     getMonotonicMs,
     startTimer,
+    getDueMs: () => runningTimer?.dueMs ?? getMonotonicMs(),
     setTimeScale: scale => setAnchor(getMonotonicMs(), scale),
     advance: durationMs =>
       new Promise(resolve => {
+        isAdvancing = true;
         startTimer(() => {
           setAnchor(getMonotonicMs(), anchor.scale);
+          isAdvancing = false;
           resolve();
         }, durationMs);
         setAnchor(getMonotonicMs() + durationMs, anchor.scale);
