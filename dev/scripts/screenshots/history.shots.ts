@@ -125,7 +125,7 @@ test('Summary of a ghost race, and its sheets', async ({ app, page, t, captureSc
   await pressButton(page, t('summary.note.add'));
   await page.getByRole('textbox').fill('Went out too hard and faded in the last quarter.');
   await captureScreen('summary-note');
-  await pressButton(page, t('common.actions.save'));
+  await page.getByRole('button', { name: t('common.actions.save'), exact: true }).click();
   await captureScreen('summary-ghost');
   await scrollToText(page, t('summary.ghost.gap'));
   await captureScreen('summary-ghost-gap');

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DirectionView } from '../common/DirectionView';
@@ -35,6 +35,7 @@ const Y_AXIS_WIDTH = 38;
 
 /** A chart in a card. Dragging across the plot shows the value under the finger in the header. */
 export function LineChart(props: LineChartProps): ReactElement {
+  const { isNarrow } = useWindowClass();
   const { title, unit, color, formatX, formatY, formatYTick = formatY, height } = props;
   const { points, xRange, isInverted, minSpanY, baselineY } = props;
   const { isInspectable = true, hasXAxis = true } = props;
@@ -128,7 +129,7 @@ export function LineChart(props: LineChartProps): ReactElement {
         {hasXAxis && (
           <View style={styles.xAxis}>
             {endX > startX &&
-              [startX, (startX + endX) / 2, endX].map(x => (
+              (isNarrow ? [startX, endX] : [startX, (startX + endX) / 2, endX]).map(x => (
                 <AxisLabel key={x}>{formatX(x)}</AxisLabel>
               ))}
           </View>
