@@ -1,17 +1,16 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { sum } from 'd3-array';
 import {
   Fragment,
   useCallback,
   useDeferredValue,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
 import { sortRows, type Column, type TableSort } from './columns';
+import { ScrollingRows } from './ScrollingRows';
 import { TableHeader } from './TableHeader';
 import { TableRow, type RowDecoration } from './TableRow';
 
@@ -27,8 +26,8 @@ export interface DataTableProps<Row> {
   isLarge?: boolean;
   /** Fills the parent and scrolls its rows, which are virtualised, under the header. */
   isScrollable?: boolean;
-  /** Keeps a scrollable table in its initial order at its end as rows are appended. */
-  isFollowingEnd?: boolean;
+  /** The row in progress of a scrollable table. It is last in any order, and is kept in view. */
+  currentRow?: Row | null;
 }
 
 /** More rows than fit on a phone under a screen's header. */
@@ -37,8 +36,6 @@ const MARK_WIDTH = 20;
 const FONT_SIZES = { regular: 19, large: 23 };
 /** The gutters and card padding around a table. */
 const ESTIMATED_MARGIN = 66;
-const FOLLOW_END = { autoscrollToBottomThreshold: 0.2, startRenderingFromBottom: false };
-const KEEP_OFFSET = { disabled: true };
 
 export function DataTable<Row>({
   label,
@@ -49,13 +46,12 @@ export function DataTable<Row>({
   hasMarks = false,
   isLarge = false,
   isScrollable = false,
-  isFollowingEnd = false,
+  currentRow = null,
 }: DataTableProps<Row>): ReactElement {
   const dimensions = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [sort, setSort] = useState<TableSort>({ columnId: columns[0].id, isDescending: false });
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const followsEnd = isFollowingEnd && sort.columnId === columns[0].id && !sort.isDescending;
+  const isInInitialOrder = sort.columnId === columns[0].id && !sort.isDescending;
   const rowLimit = useDeferredValue(Infinity, isScrollable ? Infinity : FIRST_PAINT_ROW_COUNT);
   const sortedRows = useMemo(
     () =>
@@ -79,9 +75,6 @@ export function DataTable<Row>({
   function handleLayout(event: LayoutChangeEvent): void {
     // A hidden screen or pager page measures 0, which would leave no room for the digits.
     setMeasuredWidth(event.nativeEvent.layout.width || undefined);
-    if (followsEnd) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
   }
 
   const renderRow = useCallback(
@@ -97,6 +90,11 @@ export function DataTable<Row>({
     [columns, fontSize, markWidth, getDecoration],
   );
 
+  const header = useMemo(
+    () => <TableHeader columns={columns} sort={sort} markWidth={markWidth} onSort={setSort} />,
+    [columns, sort, markWidth],
+  );
+
   return (
     <View
       role="table"
@@ -104,18 +102,16 @@ export function DataTable<Row>({
       onLayout={handleLayout}
       style={isScrollable && styles.fill}
     >
-      <TableHeader columns={columns} sort={sort} markWidth={markWidth} onSort={setSort} />
+      {header}
       {isScrollable ? (
-        <FlashList
+        <ScrollingRows
           // A new sort order starts at the top.
           key={`${sort.columnId}-${sort.isDescending}`}
-          ref={listRef}
-          role="rowgroup"
-
-          data={sortedRows}
-          keyExtractor={getKey}
-          renderItem={renderRow}
-          maintainVisibleContentPosition={followsEnd ? FOLLOW_END : KEEP_OFFSET}
+          rows={sortedRows}
+          getKey={getKey}
+          renderRow={renderRow}
+          footer={currentRow && renderRow({ item: currentRow })}
+          isFollowingEnd={currentRow !== null && isInInitialOrder}
         />
       ) : (
         sortedRows

@@ -15,8 +15,12 @@ import { getTargetTone, useSplitColumns } from './useSplitColumns';
 interface SplitsTableProps extends Pick<DataTableProps<SplitRow>, 'isLarge' | 'isScrollable'> {
   splits: readonly Split[];
   machineType: MachineType;
-  /** The split in progress, which follows `splits`. */
+  /** The split in progress, which follows `splits` in a scrollable table. */
   currentSplit?: Split | null;
+}
+
+function getSplitKey({ split }: SplitRow): string {
+  return String(split.index);
 }
 
 function listNotes({ split, rest }: SplitRow, format: Formatter, t: TFunction): string[] {
@@ -87,11 +91,11 @@ export function SplitsTable({
       {...tableProps}
       label={t('common.table.splits')}
       columns={columns}
-      rows={rows}
-      getKey={({ split }) => String(split.index)}
+      rows={closedRows}
+      currentRow={currentSplit && rows[rows.length - 1]}
+      getKey={getSplitKey}
       getDecoration={getDecoration}
       hasMarks={rows.some(({ split }) => split.targetValue !== null)}
-      isFollowingEnd={currentSplit !== null}
     />
   );
 }
