@@ -70,9 +70,10 @@ function getStepRows(
     lastSample !== undefined &&
     totals.elapsedTenths >= lastSample.elapsedTenths &&
     totals.distanceDm >= lastSample.distanceDm;
+  // A stroke's sample can be ahead of the last status, from which the totals come.
   const stepSplits = isSampleBehind
     ? addStepSample(sampled, { ...lastSample, ...totals }, false)
-    : sampled;
+    : { ...sampled, last: totals };
   return { splits: stepSplits.completed, currentSplit: getCurrentStepSplit(stepSplits) };
 }
 

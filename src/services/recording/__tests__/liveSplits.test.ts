@@ -30,6 +30,18 @@ test("Live's splits add up to its distance between two samples", async () => {
   }
 });
 
+test("Live's split in progress does not run ahead of its distance after a stroke", async () => {
+  const harness = await createRecordingHarness({ statusIntervalMs: 1000 });
+  await harness.startRowing();
+  await harness.advanceSeconds(10);
+
+  for (let stepIndex = 0; stepIndex < 60; stepIndex++) {
+    await harness.advanceSeconds(0.1);
+    const { currentSplit, metrics } = harness.live.getState();
+    expect(currentSplit.distanceM).toBe(metrics.distanceM);
+  }
+});
+
 test("Live's completed splits keep their identity during the next split", async () => {
   const harness = await createRecordingHarness({ statusIntervalMs: 100 });
   harness.live.setSplitStep({ type: 'distance', value: 100 });
