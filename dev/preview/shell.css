@@ -107,3 +107,7 @@ body {
     gap: 16px;
   }
 }
+
+.controls > div {
+  display: contents;
+}
