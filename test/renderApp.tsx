@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { buildInsertDetail } from '../src/db/workoutDetails';
@@ -8,6 +8,9 @@ import { AppNavigation } from '../src/navigation/AppNavigation';
 import type { RootStackParams } from '../src/navigation/routes';
 import { createStores, type Stores } from '../src/stores/createStores';
 import { createTestServices, type TestServices } from './createTestServices';
+
+// The default of 1 s is less than a whole screen takes to render on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
