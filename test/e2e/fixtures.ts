@@ -71,10 +71,12 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
           await page.screenshot({ path: `${screenshotDirectory}/${viewportName}/${name}.png` });
         }
         expect.soft(await findLayoutProblems(page), `${name} on ${viewportName}`).toEqual([]);
+        if (viewportName === 'phone') {
+          expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
+        }
       }
       await applyViewport(page, 'phone');
       await waitForStableLayout(page);
-      expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
     }),
 });
 
