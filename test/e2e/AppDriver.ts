@@ -51,6 +51,11 @@ export class AppDriver {
     await this.page.getByTestId('app-ready').waitFor({ state: 'attached' });
   }
 
+  /** Of several matches, presses the last: a sheet is rendered after the screen that it covers. */
+  pressButton(name: string | RegExp, { exact = false }: { exact?: boolean } = {}): Promise<void> {
+    return this.page.getByRole('button', { name, exact }).last().click();
+  }
+
   /** Runs `seconds` of simulated time as fast as possible. */
   advance(seconds: number): Promise<void> {
     return this.page.evaluate(
