@@ -17,6 +17,18 @@ export function buildLinkWorkout(workout: WorkoutData, link: RemoteLink): SqlSta
   ];
 }
 
+/**
+ * Fails its transaction, by violating a NOT NULL constraint, unless the stored workout has the
+ * version `updatedAt`. Null requires that no workout has the id.
+ */
+export function buildRequireVersion(workoutId: string, updatedAt: string | null): SqlStatement {
+  return {
+    sql: `INSERT INTO deleted_workouts (workout_id) SELECT NULL
+      WHERE (SELECT updated_at FROM workouts WHERE id = ?) IS NOT ?`,
+    params: [workoutId, updatedAt],
+  };
+}
+
 /** Also true if the deleted workout was a duplicate of the result `remoteId`. */
 export async function wasWorkoutDeleted(
   database: SqlDatabase,

@@ -26,6 +26,8 @@ export interface LogbookHarness {
   /** Waits for `action`, and then for the transfers that need no timer. */
   runAction(action: Promise<unknown>): Promise<void>;
   storeWorkouts(...details: WorkoutDetail[]): Promise<void>;
+  /** Resolves to the remote id, after the transfers that the change causes. */
+  uploadFromOtherPhone(detail: WorkoutDetail): Promise<string>;
   renameWorkout(detail: WorkoutDetail, name: string): Promise<void>;
   getSyncState(detail: WorkoutDetail): Promise<SyncState | undefined>;
   /** Oldest first. */
@@ -84,6 +86,11 @@ export async function createLogbookHarness(): Promise<LogbookHarness> {
     runAction,
     storeWorkouts: (...details) =>
       runAction(database.executeBatch(details.flatMap(buildReplaceDetail))),
+    uploadFromOtherPhone: async detail => {
+      const remoteId = server.getResults().storeDetail(detail);
+      await clock.advance(0);
+      return remoteId;
+    },
     renameWorkout: ({ workout }, name) =>
       runAction(updateWorkoutText(database, workout.id, { name }, getIsoTimestamp(clock))),
     getSyncState: async ({ workout }) => (await getWorkout(database, workout.id))?.syncState,

@@ -1,6 +1,7 @@
-import { buildLinkWorkout } from '../../db/remoteLinks';
+import { buildLinkWorkout, buildRequireVersion } from '../../db/remoteLinks';
 import type { SqlDatabase, SqlStatement } from '../../db/SqlDatabase';
 import { buildReplaceDetail, getWorkoutDetail } from '../../db/workoutDetails';
+import { getWorkout } from '../../db/workouts';
 import type { WorkoutDetail } from '../../domain/workout';
 import { workoutDetailSchema } from '../../domain/workoutSchema';
 import { applyLaterText, hasMoreData } from '../../domain/workoutVersions';
@@ -59,6 +60,32 @@ async function fetchResult(session: Session, remoteId: string): Promise<ResultDe
   }
 }
 
+/** Starts again if the user or a concurrent download changes the workout before the write. */
+async function storeResult(
+  database: SqlDatabase,
+  remote: WorkoutDetail,
+  result: ResultSummary,
+): Promise<DownloadOutcome> {
+  const { id } = remote.workout;
+  const local = await getWorkoutDetail(database, id);
+  if (!(await reconcileResult(database, result))) {
+    return 'skipped';
+  }
+  try {
+    await database.executeBatch([
+      buildRequireVersion(id, local?.workout.updatedAt ?? null),
+      ...buildStoreResult(local, remote, result),
+    ]);
+    return 'stored';
+  } catch (error) {
+    const current = await getWorkout(database, id);
+    if (current?.updatedAt === local?.workout.updatedAt) {
+      throw error;
+    }
+    return storeResult(database, remote, result);
+  }
+}
+
 export async function downloadResult(
   database: SqlDatabase,
   session: Session,
@@ -69,14 +96,5 @@ export async function downloadResult(
     return 'skipped';
   }
   const { data: detail } = workoutDetailSchema.safeParse(result);
-  if (detail === undefined) {
-    return 'invalid';
-  }
-  const local = await getWorkoutDetail(database, detail.workout.id);
-  // Checked last: the user or a concurrent download may have changed the workout until now.
-  if (!(await reconcileResult(database, result))) {
-    return 'skipped';
-  }
-  await database.executeBatch(buildStoreResult(local, detail, result));
-  return 'stored';
+  return detail === undefined ? 'invalid' : storeResult(database, detail, result);
 }

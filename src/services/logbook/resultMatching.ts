@@ -25,8 +25,9 @@ export function hasOutdatedSamples(
   sampleCount: number,
 ): boolean {
   const storedAt = result.samplesUpdatedAt ?? '';
-  return (
-    sampleCount > 0 &&
-    (storedAt < updatedAt || (storedAt === updatedAt && result.sampleCount < sampleCount))
-  );
+  // A recording's series only grows, but a second file can realign the series of an import.
+  if (result.workout.source !== 'monitor' && storedAt < updatedAt) {
+    return sampleCount > 0;
+  }
+  return storedAt <= updatedAt && result.sampleCount < sampleCount;
 }

@@ -5,7 +5,8 @@ import {
   createSignedInHarness,
   type LogbookHarness,
 } from '../../../../test/harnesses/logbookHarness';
-import { deleteWorkout } from '../../../db/workouts';
+import type { SqlDatabase } from '../../../db/SqlDatabase';
+import { deleteWorkout, updateWorkoutText } from '../../../db/workouts';
 import type { WorkoutData, WorkoutDetail } from '../../../domain/workout';
 
 let app: LogbookHarness;
@@ -60,6 +61,61 @@ describe.each([
     await app.setOnline(true);
 
     await expectOnBothSides(expected);
+  });
+});
+
+it('a rename keeps the samples of a reopened recording that arrive after it', async () => {
+  const original = buildDetail();
+  const { id } = original.workout;
+  const updatedAt = '2026-07-15T09:20:00.000Z';
+  const extended = buildDetail({ id, updatedAt, totalTimeTenths: 7200, distanceM: 3000 });
+  await app.storeWorkouts(original);
+  await app.uploadFromOtherPhone({ ...extended, samples: [] });
+  await app.renameWorkout(original, 'Renamed');
+  await app.uploadFromOtherPhone(extended);
+
+  await expectOnBothSides(editWorkout(extended, { name: 'Renamed' }));
+});
+
+describe('in the instant before a download is written', () => {
+  const original = buildDetail();
+  const { id } = original.workout;
+
+  /** Queues `write` between the download's last read and its transaction. */
+  async function downloadRenameDuring(write: (database: SqlDatabase) => Promise<void>) {
+    await app.storeWorkouts(original);
+    const storage = await app.services.openDatabase();
+    const { executeBatch } = storage;
+    storage.executeBatch = async statements => {
+      storage.executeBatch = executeBatch;
+      await write(app.database);
+      return executeBatch(statements);
+    };
+    await app.uploadFromOtherPhone(
+      editWorkout(original, { name: 'Remote', updatedAt: '2026-07-15T10:00:00.000Z' }),
+    );
+  }
+
+  it('a later rename is kept', async () => {
+    await downloadRenameDuring(database =>
+      updateWorkoutText(database, id, { name: 'Local' }, '2026-07-15T11:00:00.000Z'),
+    );
+
+    await expectOnBothSides(editWorkout(original, { name: 'Local' }));
+  });
+
+  it('an earlier rename is replaced', async () => {
+    await downloadRenameDuring(database =>
+      updateWorkoutText(database, id, { name: 'Local' }, '2026-07-15T09:30:00.000Z'),
+    );
+
+    await expectOnBothSides(editWorkout(original, { name: 'Remote' }));
+  });
+
+  it('a deletion is kept', async () => {
+    await downloadRenameDuring(database => deleteWorkout(database, id));
+
+    expect(await app.listDetails()).toEqual([]);
   });
 });
 

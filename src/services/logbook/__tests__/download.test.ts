@@ -7,17 +7,10 @@ import {
 } from '../../../../test/harnesses/logbookHarness';
 import { getLogbookAccount } from '../../../db/logbookAccount';
 import { deleteWorkout } from '../../../db/workouts';
-import type { WorkoutDetail } from '../../../domain/workout';
 import { ApiError } from '../ApiClient';
 
 let app: LogbookHarness;
 const detail = buildDetail();
-
-async function uploadFromOtherPhone(otherDetail: WorkoutDetail) {
-  const remoteId = app.server.getResults().storeDetail(otherDetail);
-  await app.clock.advance(0);
-  return remoteId;
-}
 
 function buildRenamed(name: string, updatedAt = '2026-07-15T10:00:00.000Z') {
   return { ...detail, workout: { ...detail.workout, name, updatedAt } };
@@ -151,22 +144,22 @@ describe('a signed-in phone', () => {
   });
 
   it('receives a workout from another phone', async () => {
-    await uploadFromOtherPhone(detail);
+    await app.uploadFromOtherPhone(detail);
 
     expect(await app.listDetails()).toEqual([detail]);
     expect(await app.getSyncState(detail)).toBe('synced');
   });
 
   it('receives samples that arrive after their workout', async () => {
-    await uploadFromOtherPhone({ ...detail, samples: [] });
-    await uploadFromOtherPhone(detail);
+    await app.uploadFromOtherPhone({ ...detail, samples: [] });
+    await app.uploadFromOtherPhone(detail);
 
     expect(await app.listDetails()).toEqual([detail]);
   });
 
   it('catches up after being offline', async () => {
     await app.setOnline(false);
-    await uploadFromOtherPhone(detail);
+    await app.uploadFromOtherPhone(detail);
     await app.setOnline(true);
 
     expect(await app.listDetails()).toEqual([detail]);
@@ -175,7 +168,7 @@ describe('a signed-in phone', () => {
   it('reconnects a socket that failed', async () => {
     app.server.failNextRequest('watchChanges', 'dropRequest');
     await app.relaunch();
-    await uploadFromOtherPhone(detail);
+    await app.uploadFromOtherPhone(detail);
     await app.clock.advance(1000);
 
     expect(await app.listDetails()).toEqual([detail]);
@@ -183,7 +176,7 @@ describe('a signed-in phone', () => {
 
   it('receives a rename from another phone', async () => {
     await app.storeWorkouts(detail);
-    await uploadFromOtherPhone(buildRenamed('From the tablet'));
+    await app.uploadFromOtherPhone(buildRenamed('From the tablet'));
 
     expect(await app.listDetails()).toEqual([buildRenamed('From the tablet')]);
   });
@@ -191,7 +184,7 @@ describe('a signed-in phone', () => {
   it('keeps the later of two renames', async () => {
     await app.storeWorkouts(detail);
     await app.setOnline(false);
-    await uploadFromOtherPhone(buildRenamed('Earlier'));
+    await app.uploadFromOtherPhone(buildRenamed('Earlier'));
     await app.renameWorkout(detail, 'Later');
     await app.setOnline(true);
 
@@ -202,14 +195,14 @@ describe('a signed-in phone', () => {
   it('keeps and uploads its samples if another phone renamed the workout before they arrived', async () => {
     app.server.failNextRequest('uploadStrokes', 'dropRequest');
     await app.storeWorkouts(detail);
-    await uploadFromOtherPhone({ ...buildRenamed('Renamed'), samples: [] });
+    await app.uploadFromOtherPhone({ ...buildRenamed('Renamed'), samples: [] });
 
     expect(await app.listDetails()).toEqual([buildRenamed('Renamed')]);
     expect(app.server.getResults().listDetails()).toEqual([buildRenamed('Renamed')]);
   });
 
   it('keeps a workout that was deleted on the server', async () => {
-    app.server.getResults().deleteResult(await uploadFromOtherPhone(detail));
+    app.server.getResults().deleteResult(await app.uploadFromOtherPhone(detail));
     await app.runAction(app.logbook.startRestore());
 
     expect(await app.listDetails()).toEqual([detail]);
@@ -226,7 +219,7 @@ describe('a signed-in phone', () => {
     });
 
     it('does not download it when it changes', async () => {
-      await uploadFromOtherPhone(buildRenamed('Renamed'));
+      await app.uploadFromOtherPhone(buildRenamed('Renamed'));
 
       expect(await app.listDetails()).toEqual([]);
     });

@@ -158,6 +158,22 @@ describe('a changed workout', () => {
     expect(await app.getSyncState(detail)).toBe('synced');
   });
 
+  it('does not send its samples again after a rename', async () => {
+    await app.storeWorkouts(detail);
+    await app.renameWorkout(detail, 'Morning row');
+
+    expect(app.server.countRequests('uploadStrokes')).toBe(1);
+  });
+
+  it('is linked without an upload at a sign-in that follows a rename', async () => {
+    await app.storeWorkouts(detail);
+    await app.renameWorkout(detail, 'Morning row');
+    await app.runAction(app.logbook.signOut());
+    await app.runAction(app.logbook.signIn());
+
+    expect(await app.getSyncState(detail)).toBe('synced');
+  });
+
   it('is uploaded again under its UUID after it was reopened', async () => {
     const { id } = detail.workout;
     const updatedAt = '2026-07-15T09:20:00.000Z';
@@ -175,6 +191,16 @@ describe('a changed workout', () => {
     await app.storeWorkouts(detailed);
 
     expect(listRemoteDetails()).toEqual([detailed]);
+  });
+
+  it('is uploaded again after an import changed its samples but not their number', async () => {
+    const imported = buildDetail({ source: 'strokeCsv' });
+    const updatedAt = '2026-07-16T00:00:00.000Z';
+    const realigned = buildDetail({ ...imported.workout, updatedAt, distanceM: 2005 });
+    await app.storeWorkouts(imported);
+    await app.storeWorkouts(realigned);
+
+    expect(listRemoteDetails()).toEqual([realigned]);
   });
 
   it('keeps a rename that was made during its upload', async () => {
