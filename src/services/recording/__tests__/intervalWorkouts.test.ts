@@ -162,3 +162,16 @@ test('a rest of 5:00 does not end the workout by inactivity', async () => {
     [250, 100],
   ]);
 });
+
+test("a stop lowers an interval's rate as on the monitor when its result is lost", async () => {
+  const harness = await createRecordingHarness();
+  harness.link.dropCharacteristics(['0038']);
+  await harness.startRowing(buildRepeats(2, { type: 'time', value: 240, restSec: 30 }));
+  await harness.advanceSeconds(120);
+  harness.simulator.stopRowing();
+  await harness.advanceSeconds(125);
+
+  const [{ strokeCount }] = harness.simulator.getErgState().workout.results;
+  const { lastResult } = harness.live.getState().guidance;
+  expect(Math.abs(lastResult.spm - strokeCount / 4)).toBeLessThanOrEqual(1);
+});

@@ -3,7 +3,7 @@ import { addReading } from '../../../domain/weightedSum';
 import { closeCountedIntervals, createOpenInterval, type Boundary } from './closeIntervals';
 import { matchesExercise } from './exerciseMatch';
 import { filterCalories, filterReadings, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';
-import { getEffortReadings } from './sampling';
+import { isAthleteStopped } from './sampling';
 import { updateSplitRecord } from './splitRecords';
 import type { ClosedInterval, OpenInterval, WorkoutState } from './WorkoutState';
 
@@ -20,13 +20,15 @@ function advanceWork(state: WorkoutState, { status, next, gapTenths }: Boundary)
   );
   const observedTenths =
     gapTenths <= MAX_CONTINUOUS_GAP_TENTHS ? elapsedTenths - open.elapsedTenths : 0;
+  // The monitor's average rate covers all the time that its clock runs, also a stop.
+  const spm = isAthleteStopped(state, next.offsetMs) ? 0 : (state.readings?.spm ?? null);
   const calories = filterCalories(status.progress?.calories ?? null, elapsedTenths);
   return {
     ...open,
     elapsedTenths,
     distanceDm,
     calories: calories === null ? open.calories : Math.max(calories, open.calories ?? 0),
-    spmSum: addReading(open.spmSum, getEffortReadings(state, next.offsetMs).spm, observedTenths),
+    spmSum: addReading(open.spmSum, spm, observedTenths),
     hr: state.readings?.hr ?? open.hr,
     programmedRestTenths: state.readings?.restRemainingTenths ?? open.programmedRestTenths,
   };

@@ -12,10 +12,14 @@ type EffortReadings = Pick<Sample, 'pace500Tenths' | 'watts' | 'spm'>;
 
 export const NO_EFFORT: EffortReadings = { pace500Tenths: null, watts: null, spm: null };
 
+export function isAthleteStopped(state: WorkoutState, offsetMs: number): boolean {
+  return offsetMs - state.activityOffsetMs > ACTIVITY_TIMEOUT_MS;
+}
+
 /** Returns pace, power and rate, or nulls once the distance has stopped advancing. */
 export function getEffortReadings(state: WorkoutState, offsetMs: number): EffortReadings {
   const { readings, lastStroke } = state;
-  if (readings === null || offsetMs - state.activityOffsetMs > ACTIVITY_TIMEOUT_MS) {
+  if (readings === null || isAthleteStopped(state, offsetMs)) {
     return NO_EFFORT;
   }
   const isStrokeRecent = lastStroke !== null && offsetMs - lastStroke.offsetMs <= STROKE_TIMEOUT_MS;
