@@ -18,6 +18,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
 import type {
@@ -102,7 +103,11 @@ async function writeOutgoingFile(file: OutgoingFile, path: string): Promise<void
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   const result = await Share.open({ ...options, failOnCancel: false });
-  return result.success ? 'shared' : 'cancelled';
+  if (result.success) {
+    return 'shared';
+  }
+  // Android reports a completed share like a dismissal, unless the receiving app sets a result.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 }
 
 export function createFileAccess(): FileAccess {

@@ -4,6 +4,7 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { createFileAccess } from '../fileAccess';
 import { CachesDirectoryPath } from './fakeFileSystem';
+import { setPlatform } from './fakePlatform';
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeFileSystem'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
@@ -37,6 +38,7 @@ function getSharedPath() {
 }
 
 beforeEach(() => {
+  setPlatform('ios');
   keepLocalCopy.mockImplementation(async ({ files: [{ uri, fileName }] }) => {
     const path = `${mkdtempSync(`${CachesDirectoryPath}/copy`)}/${fileName}`;
     writeFileSync(path, uri);
@@ -112,6 +114,12 @@ it('reports a dismissed share sheet as cancelled', async () => {
     return { success: false, dismissedAction: true };
   });
   expect(await fileAccess.shareText('2000 m')).toBe('cancelled');
+});
+
+it('reports no cancellation on Android, where most receiving apps set no result', async () => {
+  setPlatform('android');
+  Share.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+  expect(await fileAccess.shareText('2000 m')).toBe('unknown');
 });
 
 it('removes picked and shared files at the next launch', async () => {

@@ -12,7 +12,8 @@ export interface OutgoingFile {
   write(append: (chunk: string | Uint8Array) => Promise<void>): Promise<void>;
 }
 
-export type ShareResult = 'shared' | 'cancelled';
+/** `unknown`: the share sheet has closed, and the system does not say whether anything was shared. */
+export type ShareResult = 'shared' | 'cancelled' | 'unknown';
 
 /** The system's document picker and share sheet. */
 export interface FileAccess {
