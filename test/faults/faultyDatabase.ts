@@ -10,6 +10,8 @@ export interface FaultyDatabase extends SqlDatabase {
    * on no call settles, as in a killed process. Resolves at the stop.
    */
   stopAfter(statementCount: number): Promise<void>;
+  /** Returns the number of statements in the transactions that were committed. */
+  getStatementCount(): number;
 }
 
 /** Wraps `database`, whose own rollback undoes an interrupted transaction. */
@@ -17,6 +19,7 @@ export function createFaultyDatabase(database: SqlDatabase): FaultyDatabase {
   let isDiskFull = false;
   let isStopped = false;
   let remainingCount = Infinity;
+  let committedCount = 0;
   let onStop: (() => void) | null = null;
 
   function suspendForever<Result>(): Promise<Result> {
@@ -47,8 +50,10 @@ export function createFaultyDatabase(database: SqlDatabase): FaultyDatabase {
         await runAndRollBack(statements);
         throw new Error('database or disk is full');
       }
-      return database.executeBatch(statements);
+      await database.executeBatch(statements);
+      committedCount += statements.length;
     },
+    getStatementCount: () => committedCount,
     setDiskFull: isFull => {
       isDiskFull = isFull;
     },
