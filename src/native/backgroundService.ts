@@ -6,6 +6,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import type { BackgroundNotice, BackgroundService } from '../services/platform/device';
 import { checkBluetoothPermission } from './bluetooth/bluetoothPermission';
+import wakeLock from './specs/NativeWakeLock';
 
 const NOTIFICATION_ID = 'recording';
 const CHANNEL_ID = 'recording';
@@ -53,11 +54,14 @@ function createForegroundService(): BackgroundService {
     }
     if (notice === null) {
       displayedNotice = null;
+      wakeLock?.release();
       await notifee.stopForegroundService();
       finishTask?.();
     } else if (await canStartService()) {
       await displayServiceNotification(notice);
       displayedNotice = notice;
+      // The service alone lets the CPU suspend, which stops monotonic time and the retry timers.
+      wakeLock?.acquire();
     }
   }
 

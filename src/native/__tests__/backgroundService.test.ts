@@ -2,6 +2,7 @@ import notifee from 'react-native-notify-kit';
 import validateChannel from 'react-native-notify-kit/src/validators/validateAndroidChannel';
 import validateNotification from 'react-native-notify-kit/src/validators/validateAndroidNotification';
 import { createBackgroundService } from '../backgroundService';
+import wakeLock from '../specs/NativeWakeLock';
 import { resetPermissions } from './fakePermissions';
 import { flushPromises, setAppState, setPlatform } from './fakePlatform';
 
@@ -11,18 +12,25 @@ jest.mock('react-native-notify-kit', () => ({
   ...jest.requireActual('react-native-notify-kit/src/types/NotificationAndroid'),
   default: {},
 }));
+jest.mock('../specs/NativeWakeLock', () => ({ __esModule: true, default: {} }));
 jest.useFakeTimers();
 
 const NOTICE = { channelName: 'Workouts', title: 'Recording', body: 'Tap to return' };
 
 let notification;
 let isTaskPending;
+let isWakeLockHeld;
 
 beforeEach(() => {
   setPlatform('android');
   resetPermissions('granted');
   notification = null;
   isTaskPending = false;
+  isWakeLockHeld = false;
+  Object.assign(wakeLock, {
+    acquire: () => (isWakeLockHeld = true),
+    release: () => (isWakeLockHeld = false),
+  });
   let runTask;
   Object.assign(notifee, {
     registerForegroundService: runner => (runTask = runner),
@@ -54,6 +62,20 @@ it('keeps the headless task pending until it is stopped', async () => {
   await service.stop();
   await flushPromises();
   expect({ isTaskPending, notification }).toEqual({ isTaskPending: false, notification: null });
+});
+
+it('holds the wake lock until it is stopped', async () => {
+  const service = createBackgroundService();
+  await service.start(NOTICE);
+  expect(isWakeLockHeld).toBe(true);
+  await service.stop();
+  expect(isWakeLockHeld).toBe(false);
+});
+
+it('holds no wake lock after a failed start', async () => {
+  notifee.displayNotification.mockRejectedValueOnce(new Error('refused'));
+  await expect(createBackgroundService().start(NOTICE)).rejects.toThrow('refused');
+  expect(isWakeLockHeld).toBe(false);
 });
 
 it('stops a service whose start is still in progress', async () => {
