@@ -11,6 +11,7 @@ export { ButtonRow } from './common/ButtonRow';
 export { Card } from './common/Card';
 export { CardHeader } from './common/CardHeader';
 export { Chip } from './common/Chip';
+export { Digits } from './common/Digits';
 export { useDirection, useLeftToRightRow, type Direction } from './common/direction';
 export { DirectionView } from './common/DirectionView';
 export { Divider } from './common/Divider';

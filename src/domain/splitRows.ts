@@ -6,6 +6,7 @@ export interface SplitRow {
   /** Position among the work splits, from 1; null for a warm-up or a cool-down. */
   number: number | null;
   rest: Split | null;
+  isInProgress: boolean;
 }
 
 export function createSplitRows(splits: readonly Split[]): SplitRow[] {
@@ -21,6 +22,7 @@ export function createSplitRows(splits: readonly Split[]): SplitRow[] {
       split,
       number: split.role === 'work' ? workCount : null,
       rest: next?.isRest ? next : null,
+      isInProgress: false,
     });
   });
   return rows;
@@ -29,5 +31,6 @@ export function createSplitRows(splits: readonly Split[]): SplitRow[] {
 /** Returns `rows` and a row for `split`, which is in progress and so has no rest yet. */
 export function appendSplitRow(rows: SplitRow[], split: Split): SplitRow[] {
   const workCount = rows.filter(row => row.number !== null).length;
-  return [...rows, { split, number: split.role === 'work' ? workCount + 1 : null, rest: null }];
+  const number = split.role === 'work' ? workCount + 1 : null;
+  return [...rows, { split, number, rest: null, isInProgress: true }];
 }

@@ -42,7 +42,10 @@ export function createPreviewSimulator(clock: Clock): PreviewSimulator {
 
   function saveSnapshot(): void {
     const snapshot: Snapshot = { settings: real.getSettings(), ergState: real.getErgState() };
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(snapshot));
+    const json = JSON.stringify(snapshot);
+    if (json !== localStorage.getItem(STORAGE_KEY)) {
+      localStorage.setItem(STORAGE_KEY, json);
+    }
   }
 
   function runAndSave(action: (simulator: Simulator) => void): void {

@@ -1,37 +1,38 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
-import { useStore } from 'zustand';
-import { useTheme } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import type { ChartPoint } from '../../domain/chartSeries';
+import { CursorMarker } from './CursorMarker';
 import type { CursorStore } from './cursorStore';
 import type { LineGeometry } from './lineGeometry';
+import { findNearestPoint } from './series';
 
 interface ChartCursorProps {
   geometry: LineGeometry;
+  points: readonly ChartPoint[];
   cursorStore: CursorStore;
 }
 
-export function ChartCursor({ geometry, cursorStore }: ChartCursorProps): ReactElement | null {
-  const { colors } = useTheme();
-  const cursor = useStore(cursorStore);
-  if (cursor === null) {
-    return null;
+/** Covers the plot, and follows a horizontal drag with the point under the finger. */
+export function ChartCursor({ geometry, points, cursorStore }: ChartCursorProps): ReactElement {
+  function moveCursor(event: { x: number }): void {
+    const x = geometry.xScale.invert(event.x);
+    cursorStore.setState({ x, point: findNearestPoint(points, x) });
   }
-  const { x, point } = cursor;
-  const position = geometry.xScale(point?.x ?? x);
+
+  const drag = usePanGesture({
+    activeOffsetX: [-6, 6],
+    failOffsetY: [-12, 12],
+    onActivate: moveCursor,
+    onUpdate: moveCursor,
+    onDeactivate: () => cursorStore.setState(null),
+  });
+
   return (
-    <Svg width={geometry.width} height={geometry.height} style={StyleSheet.absoluteFill}>
-      <Line x1={position} x2={position} y2={geometry.height} stroke={colors.textSecondary} />
-      {point && (
-        <Circle
-          cx={position}
-          cy={geometry.yScale(point.y)}
-          r={5}
-          fill={colors.textPrimary}
-          stroke={colors.surface}
-          strokeWidth={2}
-        />
-      )}
-    </Svg>
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <CursorMarker geometry={geometry} cursorStore={cursorStore} />
+      </View>
+    </GestureDetector>
   );
 }

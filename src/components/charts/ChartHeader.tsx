@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -14,7 +14,12 @@ export interface ChartHeaderProps {
   unit?: string;
 }
 
-export function ChartHeader({ title, value, valueLabel, unit }: ChartHeaderProps): ReactElement {
+export const ChartHeader = memo(function ChartHeaderContent({
+  title,
+  value,
+  valueLabel,
+  unit,
+}: ChartHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -28,7 +33,7 @@ export function ChartHeader({ title, value, valueLabel, unit }: ChartHeaderProps
       {value !== undefined && <NumberText value={value} unit={unit} size={26} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

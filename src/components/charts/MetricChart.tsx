@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MachineType } from '../../domain/workout';
 import { getZoneLowerBounds, type ZoneSettings } from '../../domain/zones';
@@ -48,6 +48,11 @@ export function MetricChart({
     }));
   }, [colors, maxHr, zoneThresholdsPct]);
 
+  const formatSeconds = useCallback(
+    (seconds: number) => format.formatClock(Math.round(seconds * 10)),
+    [format],
+  );
+
   const displays: Record<ChartMetric, MetricDisplay> = {
     pace: {
       title: t('common.metrics.pace'),
@@ -82,7 +87,7 @@ export function MetricChart({
   return (
     <LineChart
       points={displayPoints}
-      formatX={seconds => format.formatClock(Math.round(seconds * 10))}
+      formatX={formatSeconds}
       formatY={format.formatNumber}
       {...displays[metric]}
       {...chartProps}

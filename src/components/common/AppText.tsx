@@ -1,37 +1,24 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
-import { useTheme, type ForegroundColorName } from '../../theme';
-import {
-  INTER_FAMILIES,
-  needsSystemFont,
-  TEXT_VARIANTS,
-  type TextVariant,
-  type TextVariantSpec,
-} from '../../theme/typography';
+import { Text, type TextProps } from 'react-native';
+import type { ForegroundColorName } from '../../theme';
+import { needsSystemFont, type TextVariant } from '../../theme/typography';
 import { useDirection } from './direction';
 import { protectMeasures } from './measureText';
+import {
+  ALIGN_STYLES,
+  DIRECTION_STYLES,
+  INTER_STYLES,
+  SYSTEM_FONT_STYLES,
+  useColorStyles,
+} from './textStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ForegroundColorName;
-  align?: 'start' | 'center' | 'end';
+  align?: keyof typeof ALIGN_STYLES;
 }
 
 export const MAX_FONT_SCALE = 1.6;
-/** The scripts that take the system font have no capitals and finer detail than Latin. */
-const MIN_SYSTEM_FONT_SIZE = 12;
-
-/** System fonts keep their own line height, and letter spacing would break joined scripts. */
-function getFontStyle(variant: TextVariant, text: string): TextStyle {
-  const { fontWeight, ...spec }: TextVariantSpec = TEXT_VARIANTS[variant];
-  return needsSystemFont(text)
-    ? {
-        fontSize: Math.max(spec.fontSize, MIN_SYSTEM_FONT_SIZE),
-        textTransform: spec.textTransform,
-        fontWeight,
-      }
-    : { ...spec, fontFamily: INTER_FAMILIES[fontWeight] };
-}
 
 export function AppText({
   variant = 'body',
@@ -41,23 +28,24 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
-  const writingDirection = useDirection();
-  const text = [children]
+  const colorStyles = useColorStyles();
+  const direction = useDirection();
+  const hasSystemFont = [children]
     .flat()
-    .filter(child => typeof child === 'string')
-    .join('');
+    .some(child => typeof child === 'string' && needsSystemFont(child));
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        getFontStyle(variant, text),
-        { color: colors[color], textAlign: align, writingDirection },
+        (hasSystemFont ? SYSTEM_FONT_STYLES : INTER_STYLES)[variant],
+        colorStyles[color],
+        ALIGN_STYLES[align],
+        DIRECTION_STYLES[direction],
         style,
       ]}
     >
-      {typeof children === 'string' ? protectMeasures(children, writingDirection) : children}
+      {typeof children === 'string' ? protectMeasures(children, direction) : children}
     </Text>
   );
 }

@@ -80,7 +80,7 @@ export function SplitsTable({
     () => (currentSplit ? appendSplitRow(closedRows, currentSplit) : closedRows),
     [closedRows, currentSplit],
   );
-  const columns = useSplitColumns(rows, machineType, currentSplit?.index);
+  const columns = useSplitColumns(rows, machineType);
   const getDecoration = useCallback(
     (row: SplitRow) => getSplitDecoration(row, format, t),
     [format, t],

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme';
-import { NumberText } from '../common/NumberText';
+import { Digits } from '../common/Digits';
 
 interface TableCellProps {
   text: string;
@@ -21,7 +21,7 @@ export const TableCell = memo(function TableCellContent({
 }: TableCellProps): ReactElement {
   return (
     <View role="cell" style={[isFirst ? styles.firstCell : styles.cell, { flex: weight }]}>
-      <NumberText
+      <Digits
         value={text}
         size={fontSize}
         isScalable={false}

@@ -19,7 +19,6 @@ export function getTargetTone({ isTargetMet }: Split): Tone | undefined {
 export function useSplitColumns(
   rows: readonly SplitRow[],
   machineType: MachineType,
-  currentIndex: number | undefined,
 ): Column<SplitRow>[] {
   const { t } = useTranslation();
   const { formatDuration, formatNumber, formatAveragePace, getRateUnitLabel, getRateName } =
@@ -52,7 +51,7 @@ export function useSplitColumns(
         weight: 2.8,
         getText: ({ number }) => (number === null ? MISSING_VALUE : String(number)),
         getSortValue: ({ split }) => split.index,
-        getTone: ({ split }) => (split.index === currentIndex ? 'accent' : undefined),
+        getTone: ({ isInProgress }) => (isInProgress ? 'accent' : undefined),
       },
       {
         id: 'time',
@@ -88,7 +87,6 @@ export function useSplitColumns(
     getRateUnitLabel,
     getRateName,
     machineType,
-    currentIndex,
     hasHeartRate,
     hasHours,
   ]);

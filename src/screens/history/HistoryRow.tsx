@@ -28,18 +28,18 @@ export const HistoryRow = memo(function HistoryRowContent({
   const isDemo = workout.kind === 'demo';
   const day = format.formatStart(workout, 'weekdayDay');
   const tags = [
-    { label: t('common.demo'), color: 'textPrimary', applies: isDemo },
+    { key: 'common.demo', color: 'textPrimary', applies: isDemo },
     {
-      label: t('summary.notices.interrupted'),
+      key: 'summary.notices.interrupted',
       color: 'textPrimary',
       applies: workout.state === 'interrupted',
     },
     {
-      label: t('summary.notices.endedEarly'),
+      key: 'summary.notices.endedEarly',
       color: 'textPrimary',
       applies: isEndedEarly(workout),
     },
-    { label: t('history.personalBest'), color: 'warning', applies: isPersonalBest },
+    { key: 'history.personalBest', color: 'warning', applies: isPersonalBest },
   ] as const;
 
   return (
@@ -64,12 +64,12 @@ export const HistoryRow = memo(function HistoryRowContent({
             <AppText variant="caption" color="textSecondary">
               {workout.hasTimeOfDay ? `${day} · ${format.formatStart(workout, 'time')}` : day}
             </AppText>
-            <SyncBadge syncState={workout.syncState} />
+            {workout.syncState !== 'never' && <SyncBadge syncState={workout.syncState} />}
             {tags
               .filter(tag => tag.applies)
-              .map(({ label, color }) => (
-                <AppText key={label} variant="captionStrong" color={color}>
-                  {label}
+              .map(({ key, color }) => (
+                <AppText key={key} variant="captionStrong" color={color}>
+                  {t(key)}
                 </AppText>
               ))}
           </View>

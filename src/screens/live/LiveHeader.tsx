@@ -35,7 +35,13 @@ export function LiveHeader({ page, setSheet, children }: LiveHeaderProps): React
   const { connection } = useStores();
   const status = useStore(connection, state => state.status);
   const isDemo = useStore(connection, state => state.isDemo);
-  const title = useLiveSelector(state => getWorkoutTitle(state, format, t));
+  const titleState = useLiveSelector(({ exercise, goal, structure, machineType }) => ({
+    exercise,
+    goal,
+    structure,
+    machineType,
+  }));
+  const title = getWorkoutTitle(titleState, format, t);
   return (
     <View style={styles.header}>
       <View style={styles.title}>

@@ -2,29 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListCard, ListRow, QueryState, SectionLabel } from '../../components';
-import { listBestEfforts, type EffortScope, type StoredEffort } from '../../db/efforts';
+import { IconButton, ListCard, ListRow, SectionLabel } from '../../components';
+import type { EffortScope, StoredEffort } from '../../db/efforts';
 import { getLocalDate } from '../../domain/localTime';
 import { useFormat } from '../../i18n/format';
 import { getToday } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
-import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { EffortRow } from '../shared/progress/EffortRow';
 import { useEffortFormat } from '../shared/progress/useEffortFormat';
 
 interface BestsListProps {
   scope: EffortScope;
+  bests: StoredEffort[];
 }
 
-export function BestsList({ scope }: BestsListProps): ReactElement {
+export function BestsList({ scope, bests }: BestsListProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatAveragePace, formatRelativeDay, getPaceUnitLabel } = useFormat();
   const { formatLength } = useEffortFormat();
   const today = getToday(useStores().services.clock);
-  const query = useDatabaseQuery(['bestEfforts', scope], database =>
-    listBestEfforts(database, scope),
-  );
 
   function renderBest(best: StoredEffort): ReactElement {
     const { lengthId, timeTenths, distanceM } = best;
@@ -54,13 +51,9 @@ export function BestsList({ scope }: BestsListProps): ReactElement {
   return (
     <>
       <SectionLabel title={t('progress.bests')} />
-      <QueryState query={query}>
-        {bests => (
-          <ListCard>
-            {bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}
-          </ListCard>
-        )}
-      </QueryState>
+      <ListCard>
+        {bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}
+      </ListCard>
     </>
   );
 }

@@ -4,10 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, IconButton, SectionLabel, WeekdayHeader } from '../../components';
-import type { VolumeScope } from '../../db/volumes';
-import { listBucketBounds, listCalendarWeeks, sumVolumes } from '../../domain/volume';
+import { listDayVolumes, type VolumeScope } from '../../db/volumes';
+import {
+  listBucketBounds,
+  listCalendarWeeks,
+  sumVolumes,
+  type DatedVolume,
+} from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
-import { useDayVolumes } from '../../stores/useDayVolumes';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing } from '../../theme';
 import { VolumeCaption } from '../shared/progress/VolumeCaption';
@@ -17,15 +22,22 @@ interface CalendarCardProps {
   scope: VolumeScope;
   /** The earliest month with a workout, as `YYYY-MM-01`. */
   firstMonth: string;
+  /** Includes the current month, which therefore needs no query. */
+  recentDays: DatedVolume[];
 }
 
-export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactElement {
+export function CalendarCard({ scope, firstMonth, recentDays }: CalendarCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [monthsBack, setMonthsBack] = useState(0);
   const range = useRecentRange('month', monthsBack + 1);
-  const [month] = listBucketBounds(range);
-  const days = useDayVolumes(scope, { ...range, count: 1, lastDate: month }).data ?? [];
+  const [month, nextMonth] = listBucketBounds(range);
+  const { data: loadedDays = recentDays } = useDatabaseQuery(
+    ['calendarDays', scope, month],
+    database => listDayVolumes(database, scope, { ...range, count: 1, lastDate: month }),
+    { enabled: monthsBack > 0 },
+  );
+  const days = loadedDays.filter(day => day.startDate >= month && day.startDate < nextMonth);
 
   return (
     <>
@@ -56,17 +68,18 @@ export function CalendarCard({ scope, firstMonth }: CalendarCardProps): ReactEle
         <WeekdayHeader range={range} />
         {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
-            {week.map((date, dayIndex) => (
-              <View key={dayIndex} style={styles.fill}>
-                {date && (
-                  <CalendarDay
-                    date={date}
-                    isToday={date === range.lastDate}
-                    distanceM={days.find(day => day.startDate === date)?.distanceM ?? null}
-                  />
-                )}
-              </View>
-            ))}
+            {week.map((date, dayIndex) =>
+              date === null ? (
+                <View key={dayIndex} style={styles.fill} />
+              ) : (
+                <CalendarDay
+                  key={dayIndex}
+                  date={date}
+                  isToday={date === range.lastDate}
+                  distanceM={days.find(day => day.startDate === date)?.distanceM ?? null}
+                />
+              ),
+            )}
           </View>
         ))}
       </Card>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { NumberText } from '../../components';
+import { Digits } from '../../components';
 import { parseLocalDate } from '../../domain/localTime';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii } from '../../theme';
@@ -28,7 +28,7 @@ export const CalendarDay = memo(function CalendarDayContent({
       aria-label={hasWorkout ? `${dateText}: ${formatDistance(distanceM)}` : dateText}
       style={[styles.day, hasWorkout && styles.trainingDay, isToday && styles.today]}
     >
-      <NumberText
+      <Digits
         value={String(parseLocalDate(date).date())}
         size={17}
         color={hasWorkout ? 'onAccent' : 'textSecondary'}
@@ -39,6 +39,7 @@ export const CalendarDay = memo(function CalendarDayContent({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   day: {
+    flex: 1,
     minHeight: 38,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,16 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, Button, EmptyState, QueryState, Screen, SegmentedControl } from '../../components';
-import { listMonthVolumes } from '../../db/volumes';
+import { getProgress } from '../../db/progress';
 import { MACHINE_TYPES } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { useRecentRange } from '../../stores/useRecentRange';
 import { BestsList } from './BestsList';
 import { CalendarCard } from './CalendarCard';
 import { LifetimeCard } from './LifetimeCard';
-import { VolumeCard } from './VolumeCard';
+import { BAR_COUNTS, VolumeCard } from './VolumeCard';
 import { WeeklyZonesCard } from './WeeklyZonesCard';
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
@@ -23,8 +24,9 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   const isDemo = useStore(connection, state => state.isDemo);
   const [machineType, setMachineType] = useState(connection.getState().machineType ?? 'rower');
   const scope = { machineType, isDemo };
-  const monthsQuery = useDatabaseQuery(['progress', 'months', scope], database =>
-    listMonthVolumes(database, scope),
+  const recentWeeks = useRecentRange('week', BAR_COUNTS.week);
+  const query = useDatabaseQuery(['progress', scope, recentWeeks], database =>
+    getProgress(database, scope, recentWeeks),
   );
 
   const emptyState = (
@@ -47,17 +49,21 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
         onChange={setMachineType}
       />
       {isDemo && <Banner tone="warning" icon={Play} title={t('progress.demoNotice')} />}
-      <QueryState query={monthsQuery}>
-        {months =>
+      <QueryState query={query}>
+        {({ months, recentDays, bests }) =>
           months.length === 0 ? (
             emptyState
           ) : (
             <>
-              <VolumeCard scope={scope} months={months} />
+              <VolumeCard months={months} recentDays={recentDays} />
               <LifetimeCard months={months} />
-              <BestsList scope={scope} />
-              <CalendarCard scope={scope} firstMonth={months[0].startDate} />
-              <WeeklyZonesCard scope={scope} />
+              <BestsList scope={scope} bests={bests} />
+              <CalendarCard
+                scope={scope}
+                firstMonth={months[0].startDate}
+                recentDays={recentDays}
+              />
+              <WeeklyZonesCard recentDays={recentDays} />
             </>
           )
         }

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chip, Label, NumberText, SegmentedControl } from '../../components';
-import type { VolumeScope } from '../../db/volumes';
 import { parseLocalDate } from '../../domain/localTime';
 import {
   sumVolumesByBucket,
@@ -12,31 +11,29 @@ import {
   type VolumePeriod,
 } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
-import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing } from '../../theme';
 import { VolumeCaption } from '../shared/progress/VolumeCaption';
 import { SelectableBars } from './SelectableBars';
 
-const BAR_COUNTS: Record<VolumePeriod, number> = { week: 12, month: 12, season: 11 };
+export const BAR_COUNTS: Record<VolumePeriod, number> = { week: 12, month: 12, season: 11 };
 const METRIC_FIELDS = { distance: 'distanceM', time: 'timeTenths' } as const;
 
 interface VolumeCardProps {
-  scope: VolumeScope;
   months: DatedVolume[];
+  /** The days of the last `BAR_COUNTS.week` weeks. */
+  recentDays: DatedVolume[];
 }
 
-export function VolumeCard({ scope, months }: VolumeCardProps): ReactElement {
+export function VolumeCard({ months, recentDays }: VolumeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatLongDuration, formatNumber } = useFormat();
   const [period, setPeriod] = useState<VolumePeriod>('week');
   const [metric, setMetric] = useState<keyof typeof METRIC_FIELDS>('distance');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const range = useRecentRange(period, BAR_COUNTS[period]);
-  const days =
-    useDayVolumes(scope, { ...range, period: 'week', count: BAR_COUNTS.week }).data ?? [];
 
-  const buckets = sumVolumesByBucket(period === 'week' ? days : months, range);
+  const buckets = sumVolumesByBucket(period === 'week' ? recentDays : months, range);
   const lastIndex = buckets.length - 1;
   const shownIndex = selectedIndex ?? lastIndex;
   const shown = buckets[shownIndex];

@@ -3,27 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, SectionLabel, ZoneBar } from '../../components';
-import type { VolumeScope } from '../../db/volumes';
-import { groupIntoBuckets, sumZoneSeconds } from '../../domain/volume';
+import { groupIntoBuckets, sumZoneSeconds, type DayVolume } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
-import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing, useTheme } from '../../theme';
 
 const WEEK_COUNT = 6;
 
 interface WeeklyZonesCardProps {
-  scope: VolumeScope;
+  /** The days of at least the last `WEEK_COUNT` weeks. */
+  recentDays: DayVolume[];
 }
 
 /** Renders nothing if no recent workout has a heart rate. */
-export function WeeklyZonesCard({ scope }: WeeklyZonesCardProps): ReactElement | null {
+export function WeeklyZonesCard({ recentDays }: WeeklyZonesCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate, formatLongDuration, getZoneName } = useFormat();
   const range = useRecentRange('week', WEEK_COUNT);
-  const days = useDayVolumes(scope, range).data ?? [];
-  const weeks = groupIntoBuckets(days, range).map(({ startDate, items }) => {
+  const weeks = groupIntoBuckets(recentDays, range).map(({ startDate, items }) => {
     const zoneSeconds = sumZoneSeconds(items);
     return { startDate, zoneSeconds, seconds: sum(zoneSeconds) };
   });

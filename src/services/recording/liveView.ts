@@ -121,6 +121,14 @@ function keepIfEqual<Value>(previous: Value, next: Value): Value {
   return shallow(previous, next) ? previous : next;
 }
 
+function keepEqualItems<Item>(previous: Item[], next: Item[]): Item[] {
+  if (previous === next) {
+    return previous;
+  }
+  const items = next.map((item, index) => keepIfEqual(previous[index], item));
+  return keepIfEqual(previous, items);
+}
+
 /** Returns what Live displays. A part that equals that of `previous` keeps its identity. */
 export function buildLiveView(
   snapshot: RecorderSnapshot,
@@ -135,6 +143,7 @@ export function buildLiveView(
     ...view,
     goal: keepIfEqual(previous.goal, view.goal),
     zoneSeconds: keepIfEqual(previous.zoneSeconds, view.zoneSeconds),
+    splits: keepEqualItems(previous.splits, view.splits),
     currentSplit: keepIfEqual(previous.currentSplit, view.currentSplit),
   };
 }

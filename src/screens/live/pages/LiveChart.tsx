@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricChart, type ChartMetric } from '../../../components';
 import { useFormat } from '../../../i18n/format';
@@ -22,12 +22,13 @@ export function LiveChart({ metric }: LiveChartProps): ReactElement {
   const maxHr = useSettings(settings => settings.maxHr);
   const zoneThresholdsPct = useSettings(settings => settings.zoneThresholdsPct);
   const field = CHART_FIELDS[metric];
-  const rests = useLiveSelector(state => state.charts.rests);
-  const { series, machineType, value, zoneIndex, zoneTime } = useLiveSelector(state => {
+  // The plot is drawn in a later render, which React can interrupt, so it never delays a value.
+  const series = useDeferredValue(useLiveSelector(state => state.charts[field]));
+  const rests = useDeferredValue(useLiveSelector(state => state.charts.rests));
+  const { machineType, value, zoneIndex, zoneTime } = useLiveSelector(state => {
     const current = state.metrics[field];
     const currentZoneIndex = metric === 'heartRate' ? state.metrics.zoneIndex : null;
     return {
-      series: state.charts[field],
       machineType: state.machineType,
       value:
         metric === 'pace'

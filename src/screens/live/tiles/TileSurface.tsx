@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
@@ -28,14 +28,19 @@ export function TileSurface({
   const { t } = useTranslation();
   const haptics = useHaptics();
   const [isPressed, setIsPressed] = useState(false);
-  const longPress = useLongPressGesture({
-    onBegin: () => setIsPressed(true),
-    onActivate: () => {
-      haptics.trigger('medium');
-      onEdit();
-    },
-    onFinalize: () => setIsPressed(false),
-  });
+  // A new configuration object is sent to the native recogniser, and a tile renders with each value.
+  const longPressConfig = useMemo(
+    () => ({
+      onBegin: () => setIsPressed(true),
+      onActivate: () => {
+        haptics.trigger('medium');
+        onEdit();
+      },
+      onFinalize: () => setIsPressed(false),
+    }),
+    [haptics, onEdit],
+  );
+  const longPress = useLongPressGesture(longPressConfig);
   return (
     <GestureDetector gesture={longPress} touchAction="manipulation">
       <View

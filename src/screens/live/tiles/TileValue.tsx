@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NumberText, useLeftToRightRow } from '../../../components';
+import { Digits, useLeftToRightRow } from '../../../components';
 import { MISSING_VALUE } from '../../../i18n/format';
 import { spacing, type ForegroundColorName } from '../../../theme';
 import { TEXT_VARIANTS } from '../../../theme/typography';
@@ -48,7 +48,7 @@ export function TileValue({
   const trim = { marginTop: -TRIM_EM.top * fontSize, marginBottom: -TRIM_EM.bottom * fontSize };
   return (
     <View style={[styles.row, unitOrder, trim]}>
-      <NumberText
+      <Digits
         value={value.text}
         size={fontSize}
         isScalable={false}
