@@ -1,14 +1,9 @@
 import { sum } from 'd3-array';
-import {
-  Fragment,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { Fragment, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
+import { Button } from '../common/Button';
 import { sortRows, type Column, type TableSort } from './columns';
 import { ScrollingRows } from './ScrollingRows';
 import { TableHeader } from './TableHeader';
@@ -16,7 +11,7 @@ import { TableRow, type RowDecoration } from './TableRow';
 
 export interface DataTableProps<Row> {
   label: string;
-  /** The first column is the initial sort order. */
+  /** The first column numbers the rows, and is the initial sort order. */
   columns: readonly Column<Row>[];
   rows: readonly Row[];
   getKey(row: Row): string;
@@ -30,8 +25,9 @@ export interface DataTableProps<Row> {
   currentRow?: Row | null;
 }
 
-/** More rows than fit on a phone under a screen's header. */
-const FIRST_PAINT_ROW_COUNT = 12;
+/** A longer table that does not scroll starts collapsed, so that what follows it stays in reach. */
+const MAX_EXPANDED_ROW_COUNT = 16;
+const COLLAPSED_ROW_COUNT = 8;
 const MARK_WIDTH = 20;
 const FONT_SIZES = { regular: 19, large: 23 };
 /** The gutters and card padding around a table. */
@@ -48,11 +44,13 @@ export function DataTable<Row>({
   isScrollable = false,
   currentRow = null,
 }: DataTableProps<Row>): ReactElement {
+  const { t } = useTranslation();
   const dimensions = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState<number>();
   const [sort, setSort] = useState<TableSort>({ columnId: columns[0].id, isDescending: false });
   const isInInitialOrder = sort.columnId === columns[0].id && !sort.isDescending;
-  const rowLimit = useDeferredValue(Infinity, isScrollable ? Infinity : FIRST_PAINT_ROW_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isScrollable && !isExpanded && rows.length > MAX_EXPANDED_ROW_COUNT;
   const sortedRows = useMemo(
     () =>
       sortRows(
@@ -96,29 +94,39 @@ export function DataTable<Row>({
   );
 
   return (
-    <View
-      role="table"
-      aria-label={label}
-      onLayout={handleLayout}
-      style={isScrollable && styles.fill}
-    >
-      {header}
-      {isScrollable ? (
-        <ScrollingRows
-          // A new sort order starts at the top.
-          key={`${sort.columnId}-${sort.isDescending}`}
-          rows={sortedRows}
-          getKey={getKey}
-          renderRow={renderRow}
-          footer={currentRow && renderRow({ item: currentRow })}
-          isFollowingEnd={currentRow !== null && isInInitialOrder}
+    <>
+      <View
+        role="table"
+        aria-label={label}
+        onLayout={handleLayout}
+        style={isScrollable && styles.fill}
+      >
+        {header}
+        {isScrollable ? (
+          <ScrollingRows
+            // A new sort order starts at the top.
+            key={`${sort.columnId}-${sort.isDescending}`}
+            rows={sortedRows}
+            getKey={getKey}
+            renderRow={renderRow}
+            footer={currentRow && renderRow({ item: currentRow })}
+            isFollowingEnd={currentRow !== null && isInInitialOrder}
+          />
+        ) : (
+          sortedRows
+            .slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined)
+            .map(row => <Fragment key={getKey(row)}>{renderRow({ item: row })}</Fragment>)
+        )}
+      </View>
+      {isCollapsed && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('common.table.showAll', { total: rows.length })}
+          onPress={() => setIsExpanded(true)}
         />
-      ) : (
-        sortedRows
-          .slice(0, rowLimit)
-          .map(row => <Fragment key={getKey(row)}>{renderRow({ item: row })}</Fragment>)
       )}
-    </View>
+    </>
   );
 }
 

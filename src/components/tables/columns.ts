@@ -17,6 +17,11 @@ export interface TableSort {
   isDescending: boolean;
 }
 
+/** Returns the order after a column is chosen: ascending, or the reverse if it is sorted already. */
+export function getNextSort(sort: TableSort, columnId: string): TableSort {
+  return { columnId, isDescending: columnId === sort.columnId && !sort.isDescending };
+}
+
 /** Returns a sorted copy of `rows`. Missing values come last in both directions; ties keep their order. */
 export function sortRows<Row>(
   rows: readonly Row[],

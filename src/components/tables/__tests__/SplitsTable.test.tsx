@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildSplit } from '../../../../test/builders';
 import { renderComponent } from '../../../../test/renderComponent';
 import { pressButton } from '../../../../test/userActions';
@@ -29,6 +29,30 @@ it('reverses the order on a second press, and keeps missing values last', async 
   await pressButton(/Heart rate/);
   await pressButton(/Heart rate/);
   expect(listRowNumbers()).toEqual(['3', '2', '1']);
+});
+
+it('sorts by a column that is chosen in the sort menu', async () => {
+  await renderTable([{ hr: 170 }, { hr: 150 }, { hr: 160 }]);
+  await pressButton('Sort');
+  await userEvent.press(screen.getByRole('radio', { name: 'Heart rate' }));
+  expect(listRowNumbers()).toEqual(['2', '3', '1']);
+});
+
+it('starts a long table with its first rows', async () => {
+  await renderTable(Array(17).fill({}));
+  expect(listRowNumbers()).toHaveLength(8);
+});
+
+it('shows every row of a long table on request', async () => {
+  await renderTable(Array(17).fill({}));
+  await pressButton('Show all (17)');
+  expect(listRowNumbers()).toHaveLength(17);
+});
+
+it('sorts all rows of a collapsed table', async () => {
+  await renderTable([...Array(16).fill({ hr: 160 }), { hr: 120 }]);
+  await pressButton(/Heart rate/);
+  expect(listRowNumbers()[0]).toBe('17');
 });
 
 it('numbers only the work intervals', async () => {
