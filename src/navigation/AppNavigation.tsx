@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useDirection } from '../components';
+import { refetchOutdatedQueries } from '../stores/queryClient';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -9,6 +11,7 @@ interface AppNavigationProps {
 }
 
 export function AppNavigation({ initialState }: AppNavigationProps): ReactElement {
+  const queryClient = useQueryClient();
   const { isDark, colors } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -16,7 +19,12 @@ export function AppNavigation({ initialState }: AppNavigationProps): ReactElemen
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer initialState={initialState} theme={theme} direction={useDirection()}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={theme}
+      direction={useDirection()}
+      onStateChange={() => refetchOutdatedQueries(queryClient)}
+    >
       <RootNavigator />
     </NavigationContainer>
   );

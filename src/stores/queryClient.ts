@@ -12,3 +12,11 @@ export function createQueryClient(database: ObservableDatabase): QueryClient {
   database.subscribeToWrites(() => queryClient.invalidateQueries());
   return queryClient;
 }
+
+/** Repeats the reads of the screen in focus that a write outdated while the screen was covered. */
+export function refetchOutdatedQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: query => query.state.isInvalidated },
+    { cancelRefetch: false },
+  );
+}

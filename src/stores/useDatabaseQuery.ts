@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   useQuery,
   type QueryKey,
@@ -8,16 +8,39 @@ import {
 import type { SqlDatabase } from '../db/SqlDatabase';
 import { useStores } from './StoresContext';
 
+type IsQueryEnabled = (query: { state: { data: unknown } }) => boolean;
+
 /**
- * Reads from the database, and again after each write. A screen that is covered by another reads
- * nothing until it is back in focus. `queryKey` must contain every value that `read` depends on.
+ * Returns an `enabled` option with which a covered screen does not read its data again. It is a
+ * function, because `useIsFocused` would render that screen while the next one is opening.
+ */
+export function useEnabledInFocus(): IsQueryEnabled {
+  const navigation = useNavigation();
+  return query => query.state.data === undefined || navigation.isFocused();
+}
+
+interface DatabaseQueryOptions<Data> extends Pick<
+  UseQueryOptions<Data>,
+  'staleTime' | 'gcTime' | 'placeholderData'
+> {
+  enabled?: boolean;
+}
+
+/**
+ * Reads from the database, and again after each write, or else when the screen is back in focus.
+ * `queryKey` must contain every value that `read` depends on.
  */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   read: (database: SqlDatabase) => Promise<Data>,
-  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
+  { enabled = true, ...options }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const { database } = useStores();
-  const isFocused = useIsFocused();
-  return useQuery({ queryKey, queryFn: () => read(database), subscribed: isFocused, ...options });
+  const isEnabledInFocus = useEnabledInFocus();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(database),
+    enabled: enabled && isEnabledInFocus,
+    ...options,
+  });
 }

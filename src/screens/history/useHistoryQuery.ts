@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -7,6 +6,7 @@ import {
 import { listHistoryPage, type WorkoutWithSplits } from '../../db/history';
 import type { MachineType, Workout } from '../../domain/workout';
 import { useStores } from '../../stores/StoresContext';
+import { useEnabledInFocus } from '../../stores/useDatabaseQuery';
 import { createHistoryItems, type HistoryItem } from './historyItems';
 
 const HISTORY_PAGE_SIZE = 40;
@@ -28,6 +28,6 @@ export function useHistoryQuery(
     getNextPageParam: page =>
       page.length < HISTORY_PAGE_SIZE ? null : page[page.length - 1].workout,
     select: selectItems,
-    subscribed: useIsFocused(),
+    enabled: useEnabledInFocus(),
   });
 }
