@@ -30,7 +30,8 @@ export function FigureStrip({
 }: FigureStripProps): ReactElement {
   const { isNarrow } = useWindowClass();
   // Four figures would wrap into three and one.
-  const gridColumnCount = columnCount ?? (isNarrow && figures.length === 4 ? 2 : undefined);
+  const isTwoByTwo = figures.length === 4 && (columnCount === 3 || isNarrow);
+  const gridColumnCount = isTwoByTwo ? 2 : columnCount;
   const getMinTextWidth = useMinTextWidth('caption');
   const cellStyle =
     gridColumnCount === undefined

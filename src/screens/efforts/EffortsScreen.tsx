@@ -16,6 +16,7 @@ import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { EffortRow } from '../shared/progress/EffortRow';
+import { StretchNote } from '../shared/progress/StretchNote';
 import { useEffortFormat } from '../shared/progress/useEffortFormat';
 import { BestEffortHero } from './BestEffortHero';
 import { EffortTrendChart } from './EffortTrendChart';
@@ -95,6 +96,7 @@ export function EffortsScreen({
                   />
                 ))}
               </ListCard>
+              <StretchNote efforts={efforts.slice(0, limit)} />
               {efforts.length > limit && (
                 <Button
                   variant="secondary"

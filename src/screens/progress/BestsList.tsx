@@ -6,9 +6,9 @@ import { IconButton, ListCard, ListRow, SectionLabel } from '../../components';
 import type { EffortScope, StoredEffort } from '../../db/efforts';
 import { getLocalDate } from '../../domain/localTime';
 import { useFormat } from '../../i18n/format';
-import { getToday } from '../../services/platform/Clock';
-import { useStores } from '../../stores/StoresContext';
+import { useToday } from '../../stores/useToday';
 import { EffortRow } from '../shared/progress/EffortRow';
+import { StretchNote } from '../shared/progress/StretchNote';
 import { useEffortFormat } from '../shared/progress/useEffortFormat';
 
 interface BestsListProps {
@@ -21,7 +21,7 @@ export function BestsList({ scope, bests }: BestsListProps): ReactElement {
   const { navigate } = useNavigation();
   const { formatAveragePace, formatRelativeDay, getPaceUnitLabel } = useFormat();
   const { formatLength } = useEffortFormat();
-  const today = getToday(useStores().services.clock);
+  const today = useToday();
 
   function renderBest(best: StoredEffort): ReactElement {
     const { lengthId, timeTenths, distanceM } = best;
@@ -54,6 +54,7 @@ export function BestsList({ scope, bests }: BestsListProps): ReactElement {
       <ListCard>
         {bests.length > 0 ? bests.map(renderBest) : <ListRow title={t('progress.noBests')} />}
       </ListCard>
+      <StretchNote efforts={bests} />
     </>
   );
 }

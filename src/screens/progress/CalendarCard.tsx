@@ -68,18 +68,14 @@ export function CalendarCard({ scope, firstMonth, recentDays }: CalendarCardProp
         <WeekdayHeader range={range} />
         {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
           <View key={weekIndex} style={styles.week}>
-            {week.map((date, dayIndex) =>
-              date === null ? (
-                <View key={dayIndex} style={styles.fill} />
-              ) : (
-                <CalendarDay
-                  key={dayIndex}
-                  date={date}
-                  isToday={date === range.lastDate}
-                  distanceM={days.find(day => day.startDate === date)?.distanceM ?? null}
-                />
-              ),
-            )}
+            {week.map((date, dayIndex) => (
+              <CalendarDay
+                key={dayIndex}
+                date={date}
+                isToday={date === range.lastDate}
+                distanceM={days.find(day => day.startDate === date)?.distanceM ?? null}
+              />
+            ))}
           </View>
         ))}
       </Card>

@@ -6,7 +6,8 @@ import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii } from '../../theme';
 
 interface CalendarDayProps {
-  date: string;
+  /** Null for a cell before or after the month. */
+  date: string | null;
   isToday: boolean;
   /** Null on a day without a workout. */
   distanceM: number | null;
@@ -19,6 +20,9 @@ export const CalendarDay = memo(function CalendarDayContent({
 }: CalendarDayProps): ReactElement {
   const styles = useStyles();
   const { formatDate, formatDistance } = useFormat();
+  if (date === null) {
+    return <View style={styles.day} />;
+  }
   const hasWorkout = distanceM !== null;
   const dateText = formatDate(date, 'weekdayDayMonth');
   return (
@@ -44,7 +48,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: colors.surface,
   },
-  trainingDay: { backgroundColor: colors.accent },
-  today: { borderWidth: 2, borderColor: colors.textPrimary },
+  trainingDay: { backgroundColor: colors.accent, borderColor: colors.accent },
+  today: { borderColor: colors.textPrimary },
 }));

@@ -7,9 +7,8 @@ import { listWorkoutBests } from '../../db/efforts';
 import type { WorkoutData } from '../../domain/workout';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
+import { markStretch, StretchNote } from '../shared/progress/StretchNote';
 import { useEffortFormat } from '../shared/progress/useEffortFormat';
-
-const STRETCH_MARK = '*';
 
 interface NewBestsCardProps {
   workout: WorkoutData;
@@ -40,19 +39,14 @@ export function NewBestsCard({ workout }: NewBestsCardProps): ReactElement | nul
         columnCount={3}
         size={22}
         figures={bests.map(({ effort, runnerUp }) => ({
-          label: formatLength(effort.lengthId) + (effort.isStretch ? STRETCH_MARK : ''),
+          label: markStretch(formatLength(effort.lengthId), effort),
           value: formatResult(effort),
           caption: runnerUp
             ? t('summary.comparison.previous', { value: formatResult(runnerUp) })
             : undefined,
         }))}
       />
-      {bests.some(best => best.effort.isStretch) && (
-        <AppText
-          variant="small"
-          color="textSecondary"
-        >{`${STRETCH_MARK} ${t('progress.stretch')}`}</AppText>
-      )}
+      <StretchNote efforts={bests.map(best => best.effort)} />
     </Card>
   );
 }

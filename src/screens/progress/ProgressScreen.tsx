@@ -14,7 +14,7 @@ import { useRecentRange } from '../../stores/useRecentRange';
 import { BestsList } from './BestsList';
 import { CalendarCard } from './CalendarCard';
 import { LifetimeCard } from './LifetimeCard';
-import { BAR_COUNTS, VolumeCard } from './VolumeCard';
+import { BAR_COUNT, VolumeCard } from './VolumeCard';
 import { WeeklyZonesCard } from './WeeklyZonesCard';
 
 export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactElement {
@@ -24,7 +24,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
   const isDemo = useStore(connection, state => state.isDemo);
   const [machineType, setMachineType] = useState(connection.getState().machineType ?? 'rower');
   const scope = { machineType, isDemo };
-  const recentWeeks = useRecentRange('week', BAR_COUNTS.week);
+  const recentWeeks = useRecentRange('week', BAR_COUNT);
   const query = useDatabaseQuery(['progress', scope, recentWeeks], database =>
     getProgress(database, scope, recentWeeks),
   );
@@ -56,7 +56,7 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
           ) : (
             <>
               <VolumeCard months={months} recentDays={recentDays} />
-              <LifetimeCard months={months} />
+              <LifetimeCard months={months} machineType={machineType} />
               <BestsList scope={scope} bests={bests} />
               <CalendarCard
                 scope={scope}

@@ -16,13 +16,22 @@ import { spacing } from '../../theme';
 import { VolumeCaption } from '../shared/progress/VolumeCaption';
 import { SelectableBars } from './SelectableBars';
 
-export const BAR_COUNTS: Record<VolumePeriod, number> = { week: 12, month: 12, season: 11 };
+export const BAR_COUNT = 12;
+const MIN_SEASON_COUNT = 5;
 const METRIC_FIELDS = { distance: 'distanceM', time: 'timeTenths' } as const;
 
 interface VolumeCardProps {
   months: DatedVolume[];
-  /** The days of the last `BAR_COUNTS.week` weeks. */
+  /** The days of the last `BAR_COUNT` weeks. */
   recentDays: DatedVolume[];
+}
+
+/** Drops the seasons before the first workout, as far as `MIN_SEASON_COUNT` allows. */
+function trimEmptySeasons(seasons: DatedVolume[]): DatedVolume[] {
+  const lastStartIndex = seasons.length - MIN_SEASON_COUNT;
+  return seasons.slice(
+    seasons.findIndex((season, index) => season.workoutCount > 0 || index === lastStartIndex),
+  );
 }
 
 export function VolumeCard({ months, recentDays }: VolumeCardProps): ReactElement {
@@ -31,9 +40,10 @@ export function VolumeCard({ months, recentDays }: VolumeCardProps): ReactElemen
   const [period, setPeriod] = useState<VolumePeriod>('week');
   const [metric, setMetric] = useState<keyof typeof METRIC_FIELDS>('distance');
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const range = useRecentRange(period, BAR_COUNTS[period]);
+  const range = useRecentRange(period, BAR_COUNT);
 
-  const buckets = sumVolumesByBucket(period === 'week' ? recentDays : months, range);
+  const allBuckets = sumVolumesByBucket(period === 'week' ? recentDays : months, range);
+  const buckets = period === 'season' ? trimEmptySeasons(allBuckets) : allBuckets;
   const lastIndex = buckets.length - 1;
   const shownIndex = selectedIndex ?? lastIndex;
   const shown = buckets[shownIndex];

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, NumberText, Touchable } from '../../../components';
 import type { Effort } from '../../../domain/efforts';
 import { sizes, spacing, type Tone, useWindowClass } from '../../../theme';
+import { markStretch } from './StretchNote';
 import { useEffortFormat } from './useEffortFormat';
 
 interface EffortRowProps {
@@ -30,20 +31,19 @@ export function EffortRow({
   const result = <NumberText value={formatResult(effort)} size={24} color={resultTone} />;
   return (
     <View style={styles.row}>
-      <Touchable onPress={onPress} style={[styles.row, styles.main]}>
+      <Touchable
+        accessibilityHint={effort.isStretch ? t('progress.stretch') : undefined}
+        onPress={onPress}
+        style={[styles.row, styles.main]}
+      >
         <View style={styles.text}>
           <View style={styles.titleLine}>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="bodyStrong">{markStretch(title, effort)}</AppText>
             {isNarrow && result}
           </View>
           <AppText variant="caption" color="textSecondary">
             {detail}
           </AppText>
-          {effort.isStretch && (
-            <AppText variant="small" color="textSecondary">
-              {t('progress.stretch')}
-            </AppText>
-          )}
         </View>
         {!isNarrow && result}
       </Touchable>
