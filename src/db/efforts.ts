@@ -1,4 +1,4 @@
-import { computeEfforts } from '../domain/bestEfforts';
+import { createEffortFinder } from '../domain/bestEfforts';
 import {
   EFFORT_LENGTH_IDS,
   getEffortScore,
@@ -78,11 +78,20 @@ function encodeEffort(effort: Effort, workoutId: string): SqlValue[] {
   ];
 }
 
-export function buildInsertEfforts(details: WorkoutDetail[]): SqlStatement {
-  const rows = details.flatMap(detail =>
-    computeEfforts(detail).map(effort => encodeEffort(effort, detail.workout.id)),
-  );
-  return { sql: INSERT_EFFORTS, params: [JSON.stringify(rows)] };
+/** Yields a statement for each length at which one of `details` has an effort. */
+export function* generateInsertEfforts(details: WorkoutDetail[]): Generator<SqlStatement> {
+  const finders = details.map(createEffortFinder);
+  for (const lengthId of EFFORT_LENGTH_IDS) {
+    const rows = finders
+      .map((findEffort, index) => {
+        const effort = findEffort(lengthId);
+        return effort && encodeEffort(effort, details[index].workout.id);
+      })
+      .filter(row => row !== null);
+    if (rows.length > 0) {
+      yield { sql: INSERT_EFFORTS, params: [JSON.stringify(rows)] };
+    }
+  }
 }
 
 export function buildDeleteEfforts(workoutId: string): SqlStatement {

@@ -1,36 +1,45 @@
 import type { WorkoutDetail } from '../domain/workout';
-import { buildDeleteEfforts, buildInsertEfforts } from './efforts';
+import { buildDeleteEfforts, generateInsertEfforts } from './efforts';
 import { buildDeleteSamples, buildInsertSamples, getSamples } from './samples';
 import { buildDeleteSplits, buildUpsertSplits, getSplits } from './splits';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { mapWorkoutData, SELECT_WORKOUTS, type WorkoutRow } from './workoutRow';
 import { buildUpsertRecording, buildUpsertWorkouts } from './workouts';
 
-/** Stores workouts whose ids are not in the database yet, with their personal-best efforts. */
-export function buildInsertDetails(details: WorkoutDetail[]): SqlStatement[] {
-  return [
-    buildUpsertWorkouts(details.map(({ workout }) => workout)),
-    ...details.flatMap(({ workout, splits, samples }) => [
-      ...buildUpsertSplits(workout.id, splits),
-      ...(samples.length > 0 ? [buildInsertSamples(workout.id, 0, samples)] : []),
-    ]),
-    buildInsertEfforts(details),
-  ];
+const SAMPLES_PER_STATEMENT = 2000;
+
+/**
+ * Stores workouts whose ids are not in the database yet, with their personal-best efforts. Each
+ * statement is computed on demand, so that the caller can let the UI run between two.
+ */
+export function* generateInsertDetails(details: WorkoutDetail[]): Generator<SqlStatement> {
+  yield buildUpsertWorkouts(details.map(({ workout }) => workout));
+  for (const { workout, splits, samples } of details) {
+    yield* buildUpsertSplits(workout.id, splits);
+    for (let start = 0; start < samples.length; start += SAMPLES_PER_STATEMENT) {
+      yield buildInsertSamples(
+        workout.id,
+        start,
+        samples.slice(start, start + SAMPLES_PER_STATEMENT),
+      );
+    }
+  }
+  yield* generateInsertEfforts(details);
+}
+
+/** Like `generateInsertDetails`, but replaces whatever is stored under the workout's id. */
+export function* generateReplaceDetail(detail: WorkoutDetail): Generator<SqlStatement> {
+  const { id } = detail.workout;
+  yield* [buildDeleteSplits(id), buildDeleteSamples(id), buildDeleteEfforts(id)];
+  yield* generateInsertDetails([detail]);
 }
 
 export function buildInsertDetail(detail: WorkoutDetail): SqlStatement[] {
-  return buildInsertDetails([detail]);
+  return [...generateInsertDetails([detail])];
 }
 
-/** Like `buildInsertDetail`, but replaces whatever is stored under the workout's id. */
 export function buildReplaceDetail(detail: WorkoutDetail): SqlStatement[] {
-  const { id } = detail.workout;
-  return [
-    buildDeleteSplits(id),
-    buildDeleteSamples(id),
-    buildDeleteEfforts(id),
-    ...buildInsertDetail(detail),
-  ];
+  return [...generateReplaceDetail(detail)];
 }
 
 /** Like `buildReplaceDetail`, for a recorded workout whose `samples` are stored already. */
@@ -41,7 +50,7 @@ export function buildCloseRecording(detail: WorkoutDetail): SqlStatement[] {
     buildDeleteEfforts(workout.id),
     buildUpsertRecording(workout),
     ...buildUpsertSplits(workout.id, splits),
-    buildInsertEfforts([detail]),
+    ...generateInsertEfforts([detail]),
   ];
 }
 

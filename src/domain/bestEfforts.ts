@@ -1,5 +1,6 @@
-import { EFFORT_LENGTH_IDS, EFFORT_LENGTHS, type Effort, type EffortResult } from './efforts';
-import type { GhostPoint, Goal } from './exercise';
+import { greatest } from 'd3-array';
+import { EFFORT_LENGTHS, type Effort, type EffortLengthId, type EffortResult } from './efforts';
+import type { Goal } from './exercise';
 import { getMaxSampleGapTenths } from './samples';
 import type { MachineType, Sample, WorkoutDetail } from './workout';
 
@@ -9,7 +10,10 @@ const MAX_EFFORT_SPEED_MPS: Record<MachineType, number> = { rower: 9, ski: 9, bi
 const MAX_CLOCK_STOP_TENTHS = 30;
 
 /** Consecutive positions with no rest, stop or link outage between them. */
-type Run = GhostPoint[];
+interface Run {
+  timesTenths: number[];
+  distancesDm: number[];
+}
 
 function getClockLagTenths(sample: Sample): number {
   return sample.offsetTenths - sample.elapsedTenths;
@@ -17,50 +21,53 @@ function getClockLagTenths(sample: Sample): number {
 
 function splitIntoRuns({ workout, samples }: WorkoutDetail): Run[] {
   const maxGapTenths = getMaxSampleGapTenths(workout.source);
-  const runs: Sample[][] = [];
-  let run: Sample[] = [];
-  for (const sample of samples) {
+  const runs: Run[] = [];
+  let startLagTenths = 0;
+  samples.forEach((sample, index) => {
     if (sample.isRest) {
-      run = [];
-      continue;
+      return;
     }
-    const previous = run.at(-1);
+    const previous = samples[index - 1];
     const isContinuation =
-      previous !== undefined &&
+      index > 0 &&
+      !previous.isRest &&
       sample.intervalIndex === previous.intervalIndex &&
       sample.offsetTenths - previous.offsetTenths <= maxGapTenths &&
-      getClockLagTenths(sample) - getClockLagTenths(run[0]) <= MAX_CLOCK_STOP_TENTHS;
+      getClockLagTenths(sample) - startLagTenths <= MAX_CLOCK_STOP_TENTHS;
     if (!isContinuation) {
-      run = [];
-      runs.push(run);
+      startLagTenths = getClockLagTenths(sample);
+      runs.push({ timesTenths: [], distancesDm: [] });
     }
-    run.push(sample);
-  }
+    const run = runs[runs.length - 1];
+    run.timesTenths.push(sample.elapsedTenths);
+    run.distancesDm.push(sample.distanceDm);
+  });
   return runs;
 }
 
-/** Slides a window of length `goal` along `run`, interpolating its start between two points. */
-function findFastestStretch(run: Run, goal: Goal): EffortResult | null {
-  const axis = goal.type === 'distance' ? 'distanceDm' : 'elapsedTenths';
+function interpolateValue(values: number[], index: number, fraction: number): number {
+  return values[index] + fraction * (values[index + 1] - values[index]);
+}
+
+/** Slides a window of length `goal` along a run, interpolating its start between two points. */
+function findFastestStretch({ timesTenths, distancesDm }: Run, goal: Goal): EffortResult | null {
+  const positions = goal.type === 'distance' ? distancesDm : timesTenths;
   const windowLength = goal.value * 10;
   let best: { startElapsedTenths: number; timeTenths: number; distanceDm: number } | null = null;
   let beforeIndex = 0;
-  for (const end of run) {
-    const windowStart = end[axis] - windowLength;
-    if (windowStart < run[0][axis]) {
+  for (let endIndex = 0; endIndex < positions.length; endIndex++) {
+    const windowStart = positions[endIndex] - windowLength;
+    if (windowStart < positions[0]) {
       continue;
     }
-    while (run[beforeIndex + 1][axis] <= windowStart) {
+    while (positions[beforeIndex + 1] <= windowStart) {
       beforeIndex++;
     }
-    const before = run[beforeIndex];
-    const after = run[beforeIndex + 1];
-    const fraction = (windowStart - before[axis]) / (after[axis] - before[axis]);
-    const startElapsedTenths =
-      before.elapsedTenths + fraction * (after.elapsedTenths - before.elapsedTenths);
-    const startDistanceDm = before.distanceDm + fraction * (after.distanceDm - before.distanceDm);
-    const timeTenths = end.elapsedTenths - startElapsedTenths;
-    const distanceDm = end.distanceDm - startDistanceDm;
+    const before = positions[beforeIndex];
+    const fraction = (windowStart - before) / (positions[beforeIndex + 1] - before);
+    const startElapsedTenths = interpolateValue(timesTenths, beforeIndex, fraction);
+    const timeTenths = timesTenths[endIndex] - startElapsedTenths;
+    const distanceDm = distancesDm[endIndex] - interpolateValue(distancesDm, beforeIndex, fraction);
     if (best === null || distanceDm * best.timeTenths > best.distanceDm * timeTenths) {
       best = { startElapsedTenths, timeTenths, distanceDm };
     }
@@ -101,31 +108,29 @@ function computeSpeedMps({ distanceM, timeTenths }: EffortResult): number {
   return (distanceM * 10) / timeTenths;
 }
 
-/** Returns the workout's fastest effort at each personal-best length that it contains. */
-export function computeEfforts(detail: WorkoutDetail): Effort[] {
+/** Returns a function that finds the workout's fastest effort at one length, if it contains one. */
+export function createEffortFinder(
+  detail: WorkoutDetail,
+): (lengthId: EffortLengthId) => Effort | null {
   const { workout } = detail;
   if (workout.state !== 'complete' || workout.includesRest) {
-    return [];
+    return () => null;
   }
   const measuredResults = listMeasuredResults(detail);
   // Without splits, the samples of an interval workout do not tell rest from work.
   const hasUnmarkedRests = workout.structure === 'intervals' && detail.splits.length === 0;
   const runs = hasUnmarkedRests ? [] : splitIntoRuns(detail);
-  const efforts: Effort[] = [];
-  for (const lengthId of EFFORT_LENGTH_IDS) {
+  const isPossible = (result: EffortResult): boolean =>
+    result.distanceM > 0 && computeSpeedMps(result) <= MAX_EFFORT_SPEED_MPS[workout.machineType];
+
+  return lengthId => {
     const goal = EFFORT_LENGTHS[lengthId];
     const candidates = measuredResults.filter(result => hasLength(result, goal));
     const isStretch = workout.structure === 'intervals' || candidates.length === 0;
     if (isStretch) {
       candidates.push(...runs.flatMap(run => findFastestStretch(run, goal) ?? []));
     }
-    const [fastest] = candidates
-      .filter(result => result.distanceM > 0)
-      .filter(result => computeSpeedMps(result) <= MAX_EFFORT_SPEED_MPS[workout.machineType])
-      .sort((first, second) => computeSpeedMps(second) - computeSpeedMps(first));
-    if (fastest) {
-      efforts.push({ ...fastest, lengthId, isStretch });
-    }
-  }
-  return efforts;
+    const fastest = greatest(candidates.filter(isPossible), computeSpeedMps);
+    return fastest ? { ...fastest, lengthId, isStretch } : null;
+  };
 }

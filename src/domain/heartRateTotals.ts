@@ -63,10 +63,16 @@ export function computeHeartRateSummary(
   zones: ZoneSettings,
   maxGapTenths: number,
 ): HeartRateSummary {
-  const totals = samples.reduce((sum, sample, index) => {
+  // Thousands of samples have few distinct heart rates, so each rate is added once.
+  const tenthsByHr = new Map<number | null, number>();
+  samples.forEach((sample, index) => {
     const durationTenths = getSampleDurationTenths(samples[index - 1], sample, maxGapTenths);
-    return addHeartRate(sum, sample.hr, durationTenths, zones);
-  }, EMPTY_HEART_RATE_TOTALS);
+    tenthsByHr.set(sample.hr, (tenthsByHr.get(sample.hr) ?? 0) + durationTenths);
+  });
+  const totals = [...tenthsByHr].reduce(
+    (sum, [hr, durationTenths]) => addHeartRate(sum, hr, durationTenths, zones),
+    EMPTY_HEART_RATE_TOTALS,
+  );
   return summarizeHeartRate(totals);
 }
 
@@ -90,7 +96,8 @@ export function fillSplitHeartRates(
       workIndex++;
       workEndTenths += workSplits[workIndex].timeTenths;
     }
-    const [sums, index] = sample.isRest ? [restSums, sample.intervalIndex] : [workSums, workIndex];
+    const sums = sample.isRest ? restSums : workSums;
+    const index = sample.isRest ? sample.intervalIndex : workIndex;
     if (index < sums.length) {
       const previous = samples[sampleIndex - 1];
       const durationTenths = getSampleDurationTenths(previous, sample, maxGapTenths);

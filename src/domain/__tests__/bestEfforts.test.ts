@@ -1,5 +1,10 @@
 import { buildDetail, buildSample, buildSplit, buildWorkout } from '../../../test/builders';
-import { computeEfforts } from '../bestEfforts';
+import { createEffortFinder } from '../bestEfforts';
+import { EFFORT_LENGTH_IDS } from '../efforts';
+
+function computeEfforts(detail) {
+  return EFFORT_LENGTH_IDS.map(createEffortFinder(detail)).filter(effort => effort !== null);
+}
 
 function findEffort(detail, lengthId) {
   return computeEfforts(detail).find(effort => effort.lengthId === lengthId);

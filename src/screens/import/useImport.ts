@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { listKnownWorkouts, type KnownWorkout } from '../../db/knownWorkouts';
 import { createCheckpoint } from '../../services/files/checkpoint';
 import { FileError } from '../../services/files/FileError';
@@ -49,6 +49,14 @@ export function useImport(): ImportFlow {
   const [activityName, setActivityName] = useState<'reading' | 'importing' | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
 
+  /** As a transition, the screen that replaces the progress card renders in short tasks. */
+  function finishActivity(error: unknown): void {
+    startTransition(() => {
+      setFailure(error);
+      setActivityName(null);
+    });
+  }
+
   async function chooseFiles(): Promise<void> {
     const outcome = await task.run(async checkpoint => {
       const picked = await fileAccess.pickFiles({ allowMultiple: true }).catch(error => {
@@ -66,8 +74,7 @@ export function useImport(): ImportFlow {
       await checkpoint(1);
       setSelection({ ...read, stored, answers, plans, results: null });
     });
-    setFailure(outcome.status === 'failed' ? outcome.error : null);
-    setActivityName(null);
+    finishActivity(outcome.status === 'failed' ? outcome.error : null);
   }
 
   async function confirmImport(): Promise<void> {
@@ -78,8 +85,7 @@ export function useImport(): ImportFlow {
       const plans = results.map(result => result.plan);
       setSelection(current => current && { ...current, plans, results });
     });
-    setFailure(outcome.status === 'failed' ? outcome.error : null);
-    setActivityName(null);
+    finishActivity(outcome.status === 'failed' ? outcome.error : null);
   }
 
   async function answerQuestion(fileIndex: number, changes: FileAnswers): Promise<void> {
@@ -107,7 +113,7 @@ export function useImport(): ImportFlow {
   return {
     selection,
     plans: selection?.plans ?? [],
-    activity: activityName && { name: activityName, progress: task.progress ?? 0 },
+    activity: activityName && { name: activityName, progress: task.progress ?? 1 },
     failure,
     chooseFiles,
     answerQuestion,

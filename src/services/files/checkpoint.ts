@@ -1,6 +1,8 @@
 import { waitFor, type Clock } from '../platform/Clock';
 
 const MAX_BLOCKING_MS = 50;
+/** Each report renders the screen, which takes time from the task. */
+const MIN_REPORT_INTERVAL_MS = 250;
 
 export class CancellationError extends Error {}
 
@@ -20,11 +22,16 @@ export function createCheckpoint(
   { signal, onProgress }: CheckpointOptions = {},
 ): Checkpoint {
   let lastYieldMs = clock.getMonotonicMs();
+  let lastReportMs = -Infinity;
   let latestFraction = 0;
   return async (fraction = latestFraction) => {
     latestFraction = fraction;
-    if (clock.getMonotonicMs() - lastYieldMs >= MAX_BLOCKING_MS) {
-      onProgress?.(fraction);
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs - lastYieldMs >= MAX_BLOCKING_MS) {
+      if (nowMs - lastReportMs >= MIN_REPORT_INTERVAL_MS) {
+        lastReportMs = nowMs;
+        onProgress?.(fraction);
+      }
       await waitFor(clock, 0);
       lastYieldMs = clock.getMonotonicMs();
     }
@@ -70,4 +77,17 @@ export async function mapInSlices<Item, Result>(
     slice.forEach(item => results.push(convert(item, results.length)));
   });
   return results;
+}
+
+/** Like `[...items]`, with a checkpoint after each item that a generator computes. */
+export async function collectWithCheckpoints<Item>(
+  items: Iterable<Item>,
+  checkpoint: Checkpoint,
+): Promise<Item[]> {
+  const collected: Item[] = [];
+  for (const item of items) {
+    collected.push(item);
+    await checkpoint();
+  }
+  return collected;
 }

@@ -3,7 +3,9 @@ import type { Checkpoint } from './checkpoint';
 import { FileError } from './FileError';
 
 const HEAD_BYTES = 512;
-const CHUNK_BYTES = 64 * 1024;
+/** Each read is a round trip to the platform, so one read supplies many chunks. */
+const BLOCK_BYTES = 512 * 1024;
+const CHUNK_BYTES = 16 * 1024;
 
 export async function readBytes(
   file: PickedFile,
@@ -30,9 +32,14 @@ export async function forEachTextChunk(
   visit: (text: string) => void | Promise<void>,
 ): Promise<void> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
+  let block: Uint8Array = new Uint8Array(0);
   for (let position = 0; position < file.sizeBytes; position += CHUNK_BYTES) {
+    const blockOffset = position % BLOCK_BYTES;
+    if (blockOffset === 0) {
+      block = await readBytes(file, position, BLOCK_BYTES);
+    }
     await checkpoint(position / file.sizeBytes);
-    const bytes = await readBytes(file, position, CHUNK_BYTES);
+    const bytes = block.subarray(blockOffset, blockOffset + CHUNK_BYTES);
     let text: string;
     try {
       text = decoder.decode(bytes, { stream: position + CHUNK_BYTES < file.sizeBytes });

@@ -114,6 +114,16 @@ describe('a season file that a spreadsheet saved again', () => {
     expect(await parseWorkout(content)).toEqual(await parseWorkout(plain));
   });
 
+  it.each([
+    ['12:44 AM', '00:44'],
+    ['12:44 PM', '12:44'],
+    ['6:44:05 pm', '18:44:05'],
+  ])('reads the time %s as %s', async (time, expectedTime) => {
+    const parseAt = text => parseWorkout(buildSeasonCsv([{ Date: `2024-04-30 ${text}` }]));
+
+    expect(await parseAt(time)).toEqual(await parseAt(expectedTime));
+  });
+
   it('takes the order of day and month from any row that settles it', async () => {
     const content = buildSeasonCsv([{ Date: '01/02/2024 12:00' }, { Date: '25/01/2024 12:00' }]);
 
@@ -125,6 +135,9 @@ describe('a season file that a spreadsheet saved again', () => {
   it.each([
     ['ambiguousDate', { Date: '01/02/2024 12:00' }, 'Date'],
     ['invalidValue', { Date: '2024-02-30 12:00:00' }, 'Date'],
+    ['invalidValue', { Date: '2024-02-03 24:00' }, 'Date'],
+    ['invalidValue', { Date: '2024-02-03 12:60' }, 'Date'],
+    ['invalidValue', { Date: '2024-02-03 13:00 PM' }, 'Date'],
     ['invalidValue', { 'Work Distance': '#REF!' }, 'Work Distance'],
     ['invalidValue', { 'Log ID': '1.19E+08' }, 'Log ID'],
     ['missingValue', { 'Work Time (Seconds)': '' }, 'Work Time (Seconds)'],

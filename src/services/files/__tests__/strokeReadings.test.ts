@@ -1,15 +1,15 @@
 import { range } from 'd3-array';
 import { buildLogbookTcx } from '../../../../test/fileBuilders';
 import { parseContent, parseWorkout } from '../../../../test/harnesses/FileTestPhone';
-import { computeEfforts } from '../../../domain/bestEfforts';
+import { createEffortFinder } from '../../../domain/bestEfforts';
 
 const START = '2022-02-19T13:42:00.000Z';
 
 /** Builds a TCX file of 500 m in 2:05; 179 W is that pace. */
 function buildTcx(strokes) {
-  const points = strokes.map(({ seconds, spm = 24, watts = 179 }) => {
+  const points = strokes.map(({ seconds, metres = seconds * 4, spm = 24, watts = 179 }) => {
     const time = new Date(Date.parse(START) + Math.floor(seconds) * 1000).toISOString();
-    return `<Trackpoint><Time>${time}</Time><DistanceMeters>${seconds * 4}</DistanceMeters>
+    return `<Trackpoint><Time>${time}</Time><DistanceMeters>${metres}</DistanceMeters>
       <Cadence>${spm}</Cadence><Watts>${watts}</Watts></Trackpoint>`;
   });
   const lap = { seconds: 125, metres: 500, hasStrokes: false };
@@ -20,9 +20,20 @@ describe("the strokes of a Logbook's TCX file", () => {
   it('give no faster 100 m than was rowed, although their times are whole seconds', async () => {
     const strokes = range(1, 50).map(number => ({ seconds: (number * 23) / 10 }));
 
-    const efforts = computeEfforts(await parseWorkout(buildTcx(strokes)));
+    const findEffort = createEffortFinder(await parseWorkout(buildTcx(strokes)));
 
-    expect(efforts.find(effort => effort.lengthId === '100m')?.timeTenths).toBe(250);
+    expect(findEffort('100m')?.timeTenths).toBe(250);
+  });
+
+  it('give no faster 100 m than was rowed, although a distance repeats and catches up', async () => {
+    const strokes = range(2, 120, 2).map(seconds => ({
+      seconds,
+      metres: seconds >= 40 && seconds <= 46 ? 160 : seconds * 4,
+    }));
+
+    const findEffort = createEffortFinder(await parseWorkout(buildTcx(strokes)));
+
+    expect(findEffort('100m')?.timeTenths).toBe(250);
   });
 
   it('include the first, which has no rate and no power', async () => {

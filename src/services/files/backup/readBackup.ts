@@ -57,6 +57,7 @@ async function forEachJsonLine(
     } catch {
       throw createDamageError(lineNumber, 'not valid JSON');
     }
+    await checkpoint();
     await visit(value, lineNumber);
   }
 

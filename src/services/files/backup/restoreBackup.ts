@@ -7,12 +7,12 @@ import {
   type RestoreStep,
 } from '../../../db/restoreEntries';
 import type { SqlDatabase, SqlStatement } from '../../../db/SqlDatabase';
-import { buildReplaceDetail } from '../../../db/workoutDetails';
+import { generateReplaceDetail } from '../../../db/workoutDetails';
 import { getWorkout } from '../../../db/workouts';
 import type { WorkoutDetail } from '../../../domain/workout';
 import { applyLaterText } from '../../../domain/workoutVersions';
 import type { PickedFile } from '../../platform/FileAccess';
-import type { Checkpoint } from '../checkpoint';
+import { collectWithCheckpoints, type Checkpoint } from '../checkpoint';
 import { convertToKnown } from '../import/matching';
 import type { BackupHeader } from './backupFormat';
 import { planRestore, type RestoreCounts } from './planRestore';
@@ -83,7 +83,8 @@ export async function restoreBackup(
     if (step === null || step.action === 'skip') {
       return;
     }
-    batch.push(buildReplaceDetail(await buildRestoredDetail(detail, step, database)));
+    const restored = await buildRestoredDetail(detail, step, database);
+    batch.push(await collectWithCheckpoints(generateReplaceDetail(restored), checkpoint));
     batchSampleCount += detail.samples.length;
     if (batch.length >= BATCH_LIMITS.workoutCount || batchSampleCount >= BATCH_LIMITS.sampleCount) {
       await commitBatch();

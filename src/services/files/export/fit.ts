@@ -9,7 +9,7 @@ import { invertPace, PRODUCT_NAME } from '../laps';
 import {
   apportionToLaps,
   buildExportLaps,
-  buildTracks,
+  generateTracks,
   type ExportLap,
   type ExportPoint,
 } from './workoutLaps';
@@ -135,7 +135,7 @@ export async function writeFit(
     product_name: PRODUCT_NAME,
   });
   writer.writeMessage('event', { timestamp: startTime, event: 'timer', event_type: 'start' });
-  for (const [index, track] of buildTracks(laps, TENTHS_PER_SECOND).entries()) {
+  for (const [index, track] of generateTracks(laps, TENTHS_PER_SECOND)) {
     await forEachSlice(track, SAMPLE_SLICE_LENGTH, checkpoint, points =>
       points.forEach(point => writeRecord(writer, point, startTime)),
     );

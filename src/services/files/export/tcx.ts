@@ -7,7 +7,7 @@ import { invertPace } from '../laps';
 import {
   apportionToLaps,
   buildExportLaps,
-  buildTracks,
+  generateTracks,
   type ExportLap,
   type ExportPoint,
 } from './workoutLaps';
@@ -95,7 +95,6 @@ export async function writeTcx(
   const startEpochMs = Date.parse(workout.startedAt);
   const laps = buildExportLaps(detail);
   await checkpoint();
-  const tracks = buildTracks(laps, 1);
   const calories = apportionToLaps(workout.calories, laps);
   const strokeCounts = apportionToLaps(workout.strokeCount, laps);
   const buffer = createTextBuffer(append);
@@ -106,13 +105,14 @@ export async function writeTcx(
       `<Activities><Activity Sport="${workout.machineType === 'bike' ? 'Biking' : 'Other'}">\n` +
       `<Id>${formatInstant(startEpochMs, 0)}</Id>\n`,
   );
-  for (const [index, lap] of laps.entries()) {
+  for (const [index, track] of generateTracks(laps, 1)) {
+    const lap = laps[index];
     await buffer.write(`<Lap StartTime="${formatInstant(startEpochMs, lap.startOffsetTenths)}">`);
     await buffer.write(`${formatLapTotals(lap, calories[index], workout)}\n`);
     // The schema forbids an empty Track.
-    if (tracks[index].length > 0) {
+    if (track.length > 0) {
       await buffer.write('<Track>\n');
-      await forEachSlice(tracks[index], SAMPLE_SLICE_LENGTH, checkpoint, points =>
+      await forEachSlice(track, SAMPLE_SLICE_LENGTH, checkpoint, points =>
         buffer.write(points.map(point => formatPoint(point, startEpochMs)).join('')),
       );
       await buffer.write('</Track>');

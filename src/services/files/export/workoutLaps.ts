@@ -127,19 +127,23 @@ export function buildExportLaps(detail: WorkoutDetail): ExportLap[] {
 }
 
 /**
- * Returns each lap's points for TCX and FIT, at most one per `resolutionTenths`, with distances
- * that never decrease. The first is 0 m at the start and the last is the total at the finish,
- * because Strava and Garmin Connect count only from the first point to the last.
+ * Yields each lap's index and its points for TCX and FIT, at most one per `resolutionTenths`, with
+ * distances that never decrease. The first is 0 m at the start and the last is the total at the
+ * finish, because Strava and Garmin Connect count only from the first point to the last.
  */
-export function buildTracks(laps: ExportLap[], resolutionTenths: number): ExportPoint[][] {
+export function* generateTracks(
+  laps: ExportLap[],
+  resolutionTenths: number,
+): Generator<[number, ExportPoint[]]> {
   const lastLap = laps[laps.length - 1];
   const finishSlot = Math.max(1, Math.round(lastLap.endOffsetTenths / resolutionTenths));
   let previousSlot = 0;
   let previousDm = 0;
   let finishReadings = NO_READINGS;
 
-  const tracks = laps.map(lap => {
-    const track: ExportPoint[] = [];
+  for (const [index, lap] of laps.entries()) {
+    const track: ExportPoint[] =
+      index === 0 ? [{ ...NO_READINGS, offsetTenths: 0, distanceDm: 0 }] : [];
     for (const { offsetTenths, distanceDm, pace500Tenths, watts, spm, hr } of lap.points) {
       const slot = Math.round(offsetTenths / resolutionTenths);
       if (slot >= finishSlot) {
@@ -157,15 +161,15 @@ export function buildTracks(laps: ExportLap[], resolutionTenths: number): Export
         });
       }
     }
-    return track;
-  });
-  tracks[0].unshift({ ...NO_READINGS, offsetTenths: 0, distanceDm: 0 });
-  tracks[tracks.length - 1].push({
-    ...finishReadings,
-    offsetTenths: finishSlot * resolutionTenths,
-    distanceDm: lastLap.startDistanceDm + lastLap.distanceM * 10,
-  });
-  return tracks;
+    if (lap === lastLap) {
+      track.push({
+        ...finishReadings,
+        offsetTenths: finishSlot * resolutionTenths,
+        distanceDm: lap.startDistanceDm + lap.distanceM * 10,
+      });
+    }
+    yield [index, track];
+  }
 }
 
 /** Divides a total that the workout has only as a whole among the work laps, by distance. */

@@ -31,7 +31,7 @@ const DATE_FORMATS = [
   'D-MMM-YY',
   'MMM D, YYYY',
 ];
-const TIME_FORMATS = ['H:m:s', 'H:m', 'h:m:s A', 'h:m A'];
+const TIME_OF_DAY = /^(1?\d|2[0-3]):([1-5]?\d)(?::([1-5]?\d))?(?: ([AP])M)?$/;
 const LEADING_ZERO = /(^|\D)0(?=\d)/g;
 const TIME_SUFFIX = /,?[\sT](\d{1,2}:\d.*)$/;
 
@@ -44,13 +44,14 @@ export interface WallClockTime {
 interface DateCell {
   row: CsvRow;
   dateText: string;
-  timeText: string | null;
+  /** Since midnight; NaN if the time is invalid, and null if the cell has none. */
+  timeMs: number | null;
 }
 
 function splitDateCell(row: CsvRow, text: string): DateCell {
   const unpadded = text.replace(/\s+/g, ' ').replace(LEADING_ZERO, '$1');
   const match = TIME_SUFFIX.exec(unpadded);
-  return { row, dateText: unpadded.slice(0, match?.index), timeText: match?.[1] ?? null };
+  return { row, dateText: unpadded.slice(0, match?.index), timeMs: match && parseTime(match[1]) };
 }
 
 /** Returns NaN unless `text` has exactly that format. */
@@ -58,15 +59,15 @@ function parseDate(text: string, format: string): number {
   return dayjs.utc(text, format, true).valueOf();
 }
 
-/** Returns milliseconds since midnight, or NaN. */
+/** Returns milliseconds since midnight, or NaN. Day.js is too slow for a time in every row. */
 function parseTime(text: string): number {
-  for (const format of TIME_FORMATS) {
-    const timeMs = parseDate(`1970-1-1 ${text.toUpperCase()}`, `YYYY-M-D ${format}`);
-    if (!Number.isNaN(timeMs)) {
-      return timeMs;
-    }
+  const [, hourText, minute, second = 0, halfDay] = TIME_OF_DAY.exec(text.toUpperCase()) ?? [];
+  const hour = Number(hourText);
+  if (halfDay !== undefined && (hour < 1 || hour > 12)) {
+    return NaN;
   }
-  return NaN;
+  const hourOfDay = halfDay === undefined ? hour : (hour % 12) + (halfDay === 'P' ? 12 : 0);
+  return Date.UTC(1970, 0, 1, hourOfDay, Number(minute), Number(second));
 }
 
 function memoizeParser(parse: (text: string) => number): (text: string) => number {
@@ -89,18 +90,17 @@ export async function readDateColumn(
   checkpoint: Checkpoint,
 ): Promise<WallClockTime[]> {
   let parsers = DATE_FORMATS.map(format => memoizeParser(text => parseDate(text, format)));
-  const parseMemoizedTime = memoizeParser(parseTime);
 
   const dateCells = await mapInSlices(rows, checkpoint, row => {
     const cell = splitDateCell(row, cells.readText(row, column));
     parsers = parsers.filter(parse => !Number.isNaN(parse(cell.dateText)));
-    if (parsers.length === 0 || Number.isNaN(parseMemoizedTime(cell.timeText ?? '0:0'))) {
+    if (parsers.length === 0 || Number.isNaN(cell.timeMs)) {
       throw cells.createError(row, column, 'is not a date such as 2024-01-31 18:30:00');
     }
     return cell;
   });
 
-  return mapInSlices(dateCells, checkpoint, ({ row, dateText, timeText }) => {
+  return mapInSlices(dateCells, checkpoint, ({ row, dateText, timeMs }) => {
     const dateMs = parsers[0](dateText);
     if (parsers.some(parse => parse(dateText) !== dateMs)) {
       throw createValueError('ambiguousDate', 'is an ambiguous date; write it as YYYY-MM-DD', {
@@ -109,8 +109,7 @@ export async function readDateColumn(
         value: cells.readText(row, column),
       });
     }
-    const timeMs = timeText === null ? 0 : parseMemoizedTime(timeText);
-    return { wallClockMs: dateMs + timeMs, hasTime: timeText !== null };
+    return { wallClockMs: dateMs + (timeMs ?? 0), hasTime: timeMs !== null };
   });
 }
 

@@ -4,6 +4,7 @@ import { convertToTenths, MS_PER_MINUTE } from '../../../domain/units';
 import type { MachineType, SplitRole } from '../../../domain/workout';
 import { MAX_UTC_OFFSET_MINUTES } from '../../../domain/workoutSchema';
 import type { PickedFile } from '../../platform/FileAccess';
+import { mapInSlices, type Checkpoint } from '../checkpoint';
 import { FileError } from '../FileError';
 import { readBytes } from '../fileReading';
 import { createLap, invertPace, PRODUCT_NAME, type Lap } from '../laps';
@@ -78,10 +79,16 @@ function readLap(summary: FitSummary, startEpochMs: number): Lap {
 }
 
 /** Adds each record to the lap in which its timestamp falls. */
-function assignRecords(fit: ParsedFit, laps: Lap[], startEpochMs: number, isStroke: boolean): void {
+async function assignRecords(
+  fit: ParsedFit,
+  laps: Lap[],
+  startEpochMs: number,
+  isStroke: boolean,
+  checkpoint: Checkpoint,
+): Promise<void> {
   const lapBisector = bisector((lap: Lap) => lap.startOffsetTenths);
   let distanceM = 0;
-  for (const record of fit.records ?? []) {
+  await mapInSlices(fit.records ?? [], checkpoint, record => {
     const offsetTenths = (requireEpochMs(record.timestamp, 'timestamp') - startEpochMs) / 100;
     const speed = readNumber(record.enhanced_speed ?? record.speed);
     distanceM = readNumber(record.distance) ?? distanceM;
@@ -94,7 +101,7 @@ function assignRecords(fit: ParsedFit, laps: Lap[], startEpochMs: number, isStro
       spm: readNumber(record.cadence),
       hr: readNumber(record.heart_rate),
     });
-  }
+  });
 }
 
 function readUtcOffset({ activity }: ParsedFit): number | undefined {
@@ -136,7 +143,7 @@ export async function readFit(file: PickedFile, context: ReadContext): Promise<P
       lap.isRest = false;
     });
   }
-  assignRecords(fit, laps, startEpochMs, isFromLogbook);
+  await assignRecords(fit, laps, startEpochMs, isFromLogbook, context.checkpoint);
   rebaseDistances(laps);
   if (fit.file_ids?.[0]?.product_name !== PRODUCT_NAME) {
     discardUnconfirmedRestDistances(laps);

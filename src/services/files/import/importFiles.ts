@@ -1,13 +1,19 @@
 import { listKnownWorkouts } from '../../../db/knownWorkouts';
 import type { SqlDatabase, SqlStatement } from '../../../db/SqlDatabase';
 import {
-  buildInsertDetails,
-  buildReplaceDetail,
+  generateInsertDetails,
+  generateReplaceDetail,
   getWorkoutDetail,
 } from '../../../db/workoutDetails';
 import type { Clock } from '../../platform/Clock';
 import type { PickedFile } from '../../platform/FileAccess';
-import { CancellationError, forEachSlice, scopeCheckpoint, type Checkpoint } from '../checkpoint';
+import {
+  CancellationError,
+  collectWithCheckpoints,
+  forEachSlice,
+  scopeCheckpoint,
+  type Checkpoint,
+} from '../checkpoint';
 import { FileError } from '../FileError';
 import { planImport, type AnsweredFile, type FilePlan } from './importPlan';
 import { mergeDetails } from './merge';
@@ -71,14 +77,14 @@ async function storeFile(
 ): Promise<void> {
   const added = workouts.filter(({ action }) => action === 'add').map(({ detail }) => detail);
   const statements: SqlStatement[][] = [];
-  await forEachSlice(added, INSERT_SLICE_LENGTH, checkpoint, slice => {
-    statements.push(buildInsertDetails(slice));
+  await forEachSlice(added, INSERT_SLICE_LENGTH, checkpoint, async slice => {
+    statements.push(await collectWithCheckpoints(generateInsertDetails(slice), checkpoint));
   });
   for (const { action, target, detail } of workouts) {
     if (action === 'enrich' && target !== null) {
       const stored = await getWorkoutDetail(database, target.id);
-      statements.push(buildReplaceDetail(stored ? mergeDetails(stored, detail) : detail));
-      await checkpoint();
+      const merged = stored ? await mergeDetails(stored, detail, checkpoint) : detail;
+      statements.push(await collectWithCheckpoints(generateReplaceDetail(merged), checkpoint));
     }
   }
   await checkpoint(0.5);

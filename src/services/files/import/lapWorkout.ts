@@ -87,8 +87,13 @@ export async function buildLapWorkout(
   const structure =
     restLaps.length > 0 ? 'intervals' : (fields.structure ?? inferStructure(totals));
 
-  await context.checkpoint();
-  const { splits, samples } = buildSeries(laps, fields.machineType, structure === 'intervals');
+  const isIntervals = structure === 'intervals';
+  const { splits, samples } = await buildSeries(
+    laps,
+    fields.machineType,
+    isIntervals,
+    context.checkpoint,
+  );
   await context.checkpoint();
   const heartRate = computeHeartRateSummary(samples, context.zones, MAX_IMPORT_GAP_TENTHS);
   await context.checkpoint();

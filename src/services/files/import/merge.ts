@@ -2,6 +2,7 @@ import type { KnownWorkout } from '../../../db/knownWorkouts';
 import { computeHeartRateSummary } from '../../../domain/heartRateTotals';
 import type { WorkoutData, WorkoutDetail } from '../../../domain/workout';
 import { getNextUpdatedAt } from '../../../domain/workoutVersions';
+import type { Checkpoint } from '../checkpoint';
 import { alignStrokesToWorkout } from './strokeAlignment';
 import { hasStrokeTotals } from './matching';
 import { applyMachineType } from './origin';
@@ -37,18 +38,30 @@ export function projectEnrichment(stored: KnownWorkout, incoming: KnownWorkout):
   };
 }
 
-function adaptSeries(detail: WorkoutDetail, workout: WorkoutData): Series {
+async function adaptSeries(
+  detail: WorkoutDetail,
+  workout: WorkoutData,
+  checkpoint: Checkpoint,
+): Promise<Series> {
   return hasStrokeTotals(detail.workout)
-    ? alignStrokesToWorkout(applyMachineType(detail, workout.machineType), workout)
+    ? alignStrokesToWorkout(applyMachineType(detail, workout.machineType), workout, checkpoint)
     : detail;
 }
 
 /** Combines the better totals with the better series, and keeps the user's name and note. */
-export function mergeDetails(stored: WorkoutDetail, incoming: WorkoutDetail): WorkoutDetail {
+export async function mergeDetails(
+  stored: WorkoutDetail,
+  incoming: WorkoutDetail,
+  checkpoint: Checkpoint,
+): Promise<WorkoutDetail> {
   const [primary, secondary] = hasBetterTotals(stored.workout, incoming.workout)
     ? [incoming.workout, stored.workout]
     : [stored.workout, incoming.workout];
-  const { splits, samples } = adaptSeries(incoming.samples.length > 0 ? incoming : stored, primary);
+  const { splits, samples } = await adaptSeries(
+    incoming.samples.length > 0 ? incoming : stored,
+    primary,
+    checkpoint,
+  );
   const { zoneMaxHr, zoneThresholdsPct } = incoming.workout;
   const zones = { maxHr: zoneMaxHr, zoneThresholdsPct };
   const heartRate = computeHeartRateSummary(samples, zones, MAX_IMPORT_GAP_TENTHS);

@@ -7,7 +7,8 @@ import { TENTHS_PER_MINUTE } from '../../../domain/units';
 import { addReading, EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/weightedSum';
 import type { MachineType, Sample, Split, WorkoutDetail } from '../../../domain/workout';
 import { MAX_TIME_TENTHS } from '../../../domain/workoutSchema';
-import type { Lap, Readings, TrackPoint } from '../laps';
+import { mapInSlices, type Checkpoint } from '../checkpoint';
+import type { Lap, TrackPoint } from '../laps';
 import { normalizeReading, READING_LIMITS } from './importedWorkout';
 
 export const MAX_IMPORT_GAP_TENTHS = getMaxSampleGapTenths('tcx');
@@ -18,27 +19,38 @@ const TIMESTAMP_TOLERANCE_TENTHS = 10;
 
 export type Series = Pick<WorkoutDetail, 'splits' | 'samples'>;
 
+/** Some Logbook files have about 700 times the real power, of which a few values look possible. */
+function hasCorruptPower({ points }: Lap): boolean {
+  const isImpossible = (watts: number | null | undefined): boolean =>
+    (watts ?? 0) > READING_LIMITS.watts;
+  // The first test spares nearly every lap the cost of a median.
+  return (
+    points.some(point => isImpossible(point.watts)) &&
+    isImpossible(median(points, point => point.watts))
+  );
+}
+
 /** Removes impossible readings, and derives pace from power or power from pace. */
-function normalizeReadings(point: Readings, machineType: MachineType): Readings {
+function normalizePoint(
+  point: TrackPoint,
+  machineType: MachineType,
+  isPowerCorrupt: boolean,
+): TrackPoint {
   const pace = normalizeReading(point.pace500Tenths, READING_LIMITS.pace500Tenths);
   const watts = normalizeReading(
-    point.watts ?? (pace && computeWatts(pace, 500, machineType)),
+    (isPowerCorrupt ? null : point.watts) ?? (pace && computeWatts(pace, 500, machineType)),
     READING_LIMITS.watts,
   );
   return {
+    offsetTenths: point.offsetTenths,
+    distanceDm: point.distanceDm,
+    lapTimeTenths: point.lapTimeTenths,
+    isStroke: point.isStroke,
     pace500Tenths: pace ?? (watts && Math.round(convertWattsToPace500Tenths(watts, machineType))),
     watts,
     spm: normalizeReading(point.spm, READING_LIMITS.spm[machineType]),
     hr: normalizeReading(point.hr, READING_LIMITS.hr),
   };
-}
-
-/** Some Logbook files have about 700 times the real power, of which a few values look possible. */
-function discardCorruptPower(lap: Lap): Lap {
-  const medianWatts = median(lap.points, point => point.watts) ?? 0;
-  return medianWatts > READING_LIMITS.watts
-    ? { ...lap, points: lap.points.map(point => ({ ...point, watts: null })) }
-    : lap;
 }
 
 /**
@@ -66,6 +78,26 @@ function computeLapTimes({ points, startOffsetTenths, timeTenths }: Lap): number
 }
 
 /**
+ * A stroke always adds distance, but the Logbook can repeat one value for several strokes and then
+ * catch up, which would look like a sprint. Such distances are interpolated over `times`.
+ */
+function interpolateStaleDistances(points: TrackPoint[], times: number[]): void {
+  let freshIndex = 0;
+  points.forEach(({ distanceDm, isStroke }, index) => {
+    const freshDm = points[freshIndex].distanceDm;
+    if (isStroke && distanceDm === freshDm) {
+      return;
+    }
+    const spanTenths = times[index] - times[freshIndex];
+    for (let staleIndex = freshIndex + 1; staleIndex < index && spanTenths > 0; staleIndex++) {
+      const fraction = clampValue((times[staleIndex] - times[freshIndex]) / spanTenths, 0, 1);
+      points[staleIndex].distanceDm = Math.round(freshDm + fraction * (distanceDm - freshDm));
+    }
+    freshIndex = index;
+  });
+}
+
+/**
  * The Logbook truncates the time of a stroke to whole seconds, so the fastest 100 m would gain up
  * to 0.9 s. Within its second, each stroke is put where its pace says that it was.
  */
@@ -87,7 +119,12 @@ function isBoundaryMarker(point: TrackPoint, lap: Lap): boolean {
   return !hasReadings && !(point.isStroke && isWithinLap);
 }
 
-function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
+async function buildSamples(
+  laps: Lap[],
+  machineType: MachineType,
+  isIntervals: boolean,
+  checkpoint: Checkpoint,
+): Promise<Sample[]> {
   const samples: Sample[] = [];
   let intervalIndex = -1;
   let offsetTenths = 0;
@@ -96,17 +133,20 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
 
   for (const lap of laps) {
     intervalIndex += lap.isRest ? 0 : 1;
-    const points = lap.points.map(point => ({
-      ...point,
-      ...normalizeReadings(point, machineType),
-    }));
-    const lapTimes = refineStrokeTimes(points, computeLapTimes(lap));
+    const isPowerCorrupt = hasCorruptPower(lap);
+    const points = await mapInSlices(lap.points, checkpoint, point =>
+      normalizePoint(point, machineType, isPowerCorrupt),
+    );
+    const statedTimes = computeLapTimes(lap);
+    interpolateStaleDistances(points, statedTimes);
+    await checkpoint();
+    const lapTimes = refineStrokeTimes(points, statedTimes);
     const lapStart = { elapsedTenths, distanceDm };
     const lapDistanceDm = lap.isRest ? 0 : Math.round(lap.distanceM * 10);
     const endTenths = lapStart.elapsedTenths + (lap.isRest ? 0 : lap.timeTenths);
     const endDm = lapStart.distanceDm + lapDistanceDm;
 
-    points.forEach((point, index) => {
+    await mapInSlices(points, checkpoint, (point, index) => {
       if (isBoundaryMarker(point, lap)) {
         return;
       }
@@ -123,7 +163,7 @@ function buildSamples(laps: Lap[], machineType: MachineType): Sample[] {
         offsetTenths,
         elapsedTenths,
         distanceDm,
-        intervalIndex: Math.max(intervalIndex, 0),
+        intervalIndex: isIntervals ? Math.max(intervalIndex, 0) : 0,
         isRest: lap.isRest,
         isStroke: point.isStroke,
         pace500Tenths: point.pace500Tenths,
@@ -178,13 +218,14 @@ function buildSplit(lap: Lap, index: number, machineType: MachineType): Split {
 }
 
 /** Converts laps to splits and to samples whose offset, time and distance never decrease. */
-export function buildSeries(laps: Lap[], machineType: MachineType, isIntervals: boolean): Series {
-  const samples = buildSamples(laps.map(discardCorruptPower), machineType);
+export async function buildSeries(
+  laps: Lap[],
+  machineType: MachineType,
+  isIntervals: boolean,
+  checkpoint: Checkpoint,
+): Promise<Series> {
+  const samples = await buildSamples(laps, machineType, isIntervals, checkpoint);
   const splits = laps.map((lap, index) => buildSplit(lap, index, machineType));
-  if (!isIntervals) {
-    samples.forEach(sample => {
-      sample.intervalIndex = 0;
-    });
-  }
+  await checkpoint();
   return { splits: fillSplitHeartRates(splits, samples, MAX_IMPORT_GAP_TENTHS), samples };
 }

@@ -1,5 +1,6 @@
 import { apportionTotal } from '../../../domain/arithmetic';
 import type { TargetType, WorkoutData } from '../../../domain/workout';
+import type { Checkpoint } from '../checkpoint';
 import { createLap, type Lap, type TrackPoint } from '../laps';
 import { buildSeries, type Series } from './series';
 
@@ -78,17 +79,27 @@ function cutBlocks(blocks: TrackPoint[][], workout: WorkoutData, goalType: Targe
 }
 
 /** Returns the series of a Logbook stroke file, given the true totals of its workout. */
-export function alignStrokesToWorkout(strokes: Series, workout: WorkoutData): Series {
+export async function alignStrokesToWorkout(
+  strokes: Series,
+  workout: WorkoutData,
+  checkpoint: Checkpoint,
+): Promise<Series> {
   const blocks = listBlocks(strokes);
+  await checkpoint();
   const { totalTimeTenths: timeTenths, distanceM, avgSpm: spm, machineType } = workout;
   if (workout.structure !== 'intervals' && blocks.length === 1) {
     const points = blocks[0].map(point => ({ ...point, lapTimeTenths: point.offsetTenths }));
-    return buildSeries([createLap({ timeTenths, distanceM, spm, points })], machineType, false);
+    return buildSeries(
+      [createLap({ timeTenths, distanceM, spm, points })],
+      machineType,
+      false,
+      checkpoint,
+    );
   }
   const [, intervalCount, distanceGoal] = EQUAL_INTERVALS_NAME.exec(workout.name) ?? [];
   if (Number(intervalCount) === blocks.length) {
     const laps = cutBlocks(blocks, workout, distanceGoal === undefined ? 'time' : 'distance');
-    return buildSeries(laps, machineType, true);
+    return buildSeries(laps, machineType, true, checkpoint);
   }
   // Nothing tells where the work of a variable interval ends, so its blocks are not splits.
   return { splits: [], samples: strokes.samples };

@@ -20,7 +20,9 @@ export interface TcxActivity {
 }
 
 /** `Value` and `Name` say nothing by themselves, so they are stored under their parent's name. */
-const GENERIC_ELEMENTS = ['Value', 'Name'];
+function isGenericElement(name: string): boolean {
+  return name === 'Value' || name === 'Name';
+}
 
 function getLocalName(name: string): string {
   return name.slice(name.indexOf(':') + 1);
@@ -38,27 +40,29 @@ export async function readTcxActivities(
   // For each open element, its name and the activity, lap or point that it belongs to.
   const names: string[] = [];
   const owners: TcxValues[] = [];
+  let activity: TcxActivity | null = null;
+  let lap: TcxLap | null = null;
   let text = '';
 
-  function findOwner(name: string, attributes: Record<string, string>): TcxValues {
-    const activity = activities.at(-1);
-    const lap = activity?.laps.at(-1);
+  /** Returns the values of the activity, lap or point that the element starts, if it starts one. */
+  function startOwner(name: string, attributes: Record<string, string>): TcxValues | null {
     if (name === 'Trackpoint' && lap && names.includes('Lap')) {
       const point = {};
       lap.points.push(point);
       return point;
     }
     if (name === 'Lap' && activity && names.at(-1) === 'Activity') {
-      const values = { StartTime: attributes.StartTime?.trim() };
-      activity.laps.push({ values, points: [] });
-      return values;
+      lap = { values: { StartTime: attributes.StartTime?.trim() }, points: [] };
+      activity.laps.push(lap);
+      return lap.values;
     }
     if (name === 'Activity') {
-      const values = { Sport: attributes.Sport };
-      activities.push({ values, laps: [] });
-      return values;
+      activity = { values: { Sport: attributes.Sport }, laps: [] };
+      lap = null;
+      activities.push(activity);
+      return activity.values;
     }
-    return owners[owners.length - 1] ?? {};
+    return null;
   }
 
   function appendText(content: string): void {
@@ -82,7 +86,7 @@ export async function readTcxActivities(
     if (names.length >= MAX_DEPTH) {
       throw new FileError('damaged', `The XML is nested more than ${MAX_DEPTH} elements deep`);
     }
-    owners.push(findOwner(name, tag.attributes));
+    owners.push(startOwner(name, tag.attributes) ?? owners[owners.length - 1] ?? {});
     names.push(name);
     text = '';
   });
@@ -93,7 +97,7 @@ export async function readTcxActivities(
     const owner = owners.pop() ?? {};
     const value = text.trim();
     if (value !== '') {
-      owner[GENERIC_ELEMENTS.includes(name) ? names[names.length - 1] : name] = value;
+      owner[isGenericElement(name) ? names[names.length - 1] : name] = value;
     }
     text = '';
   });
