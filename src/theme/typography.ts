@@ -49,16 +49,28 @@ export function needsSystemFont(text: string): boolean {
 
 /** Generous average advance of a Latin character, per unit of font size. */
 const LATIN_CHARACTER_WIDTH = 0.57;
-const INDIC_CHARACTERS = /[\u0900-\u0dff]/g;
-const EAST_ASIAN_CHARACTERS = /[\u2e80-\ud7ff]/g;
+/** The width of other characters, in Latin characters. The first match applies. */
+const RELATIVE_WIDTHS = [
+  // Tamil's virama and short vowel signs add little to their consonant.
+  { pattern: /[\u0bbf-\u0bc1\u0bcd]/, width: 0 },
+  { pattern: /[\u0b80-\u0bff]/, width: 2.1 },
+  // The other Indic scripts, and then CJK and Hangul.
+  { pattern: /[\u0900-\u0dff]/, width: 1.4 },
+  { pattern: /[\u2e80-\ud7ff]/, width: 1.9 },
+];
 /** White space, hyphens, and the scripts in which a line may end after any character. */
 const WORD_BOUNDARY = /[\s\-\u00ad\u0e00-\u0e7f\u2e80-\ud7ff]/;
 
+function getRelativeWidth(character: string): number {
+  return RELATIVE_WIDTHS.find(({ pattern }) => pattern.test(character))?.width ?? 1;
+}
+
 /** Returns the number of Latin characters that are about as wide as `text`. */
 export function measureLatinLength(text: string): number {
-  const indicCount = text.match(INDIC_CHARACTERS)?.length ?? 0;
-  const eastAsianCount = text.match(EAST_ASIAN_CHARACTERS)?.length ?? 0;
-  return text.length + 0.4 * indicCount + 0.9 * eastAsianCount;
+  if (!needsSystemFont(text)) {
+    return text.length;
+  }
+  return [...text].reduce((length, character) => length + getRelativeWidth(character), 0);
 }
 
 /** Text cannot be measured before layout, so this counts characters. The result is in dp. */
