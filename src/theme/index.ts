@@ -10,4 +10,4 @@ export {
 export { getTintedSurface, TINT_OPACITIES, tintColor } from './tint';
 export { opacities, radii, sizes, spacing } from './tokens';
 export { NUMBER_METRICS, type TextVariant } from './typography';
-export { useWindowClass } from './useWindowClass';
+export { useWindowClass, type WindowClass } from './useWindowClass';

@@ -4,7 +4,7 @@ const MIN_TABLET_SIDE = 600;
 /** In dp at a font scale of 1. */
 const MIN_REGULAR_WIDTH = 340;
 
-interface WindowClass {
+export interface WindowClass {
   isLandscape: boolean;
   isTablet: boolean;
   /** A small phone, or a larger one with large text. */

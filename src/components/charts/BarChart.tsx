@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles, spacing, tintColor } from '../../theme';
 import { DirectionView } from '../common/DirectionView';
 import { AxisLabel } from './AxisLabel';
@@ -17,27 +17,27 @@ interface BarChartProps {
   label: string;
   bars: readonly Bar[];
   highlightedIndex?: number;
-  /** Height of the tallest bar. */
-  height?: number;
+  /** Height of the tallest bar. The bars also take any free height of the parent. */
+  height: number;
+  /** Draws each bar in a full-height track, so that a chart of zeros keeps its shape. */
+  hasTracks?: boolean;
 }
 
 const MIN_BAR_HEIGHT = 3;
 const BAR_GAP = 5;
+const BAR_RADIUS = 4;
+const MAX_TRACK_WIDTH = 56;
 
 export function BarChart({
   label,
   bars,
   highlightedIndex,
-  height = 90,
+  height,
+  hasTracks = false,
 }: BarChartProps): ReactElement {
   const styles = useStyles();
   const maxValue = Math.max(1, ...bars.map(bar => bar.value));
-  const labelledBars = bars.filter(bar => bar.label !== undefined);
-  const isEachLabelled = labelledBars.length === bars.length;
-
-  function getBarLabelStyle(bar: Bar): StyleProp<TextStyle> {
-    return [styles.barLabel, bar.label?.length !== 1 && styles.longBarLabel];
-  }
+  const isEachLabelled = bars.every(bar => bar.label !== undefined);
 
   return (
     <DirectionView
@@ -47,44 +47,64 @@ export function BarChart({
       aria-label={[label, ...bars.map(bar => bar.description)].join('. ')}
       style={styles.chart}
     >
-      <View style={[styles.row, { height }]}>
-        {bars.map((bar, index) => (
-          <View
-            key={bar.key}
-            style={[
-              styles.bar,
-              index === highlightedIndex && styles.highlightedBar,
-              bar.value === 0 && styles.emptyBar,
-              { height: Math.max(MIN_BAR_HEIGHT, (height * bar.value) / maxValue) },
-            ]}
-          />
+      <View style={[styles.columns, styles.plot, { minHeight: height }]}>
+        {bars.map(({ key, value }, index) => (
+          <View key={key} style={styles.column}>
+            <View style={[styles.barArea, hasTracks && styles.track]}>
+              <View
+                style={[
+                  styles.bar,
+                  index === highlightedIndex && styles.highlightedBar,
+                  value === 0 && (hasTracks ? styles.hiddenBar : styles.emptyBar),
+                  { height: `${(100 * value) / maxValue}%` },
+                ]}
+              />
+            </View>
+          </View>
         ))}
       </View>
-      <View style={[styles.row, isEachLabelled && styles.barLabels]}>
-        {labelledBars.map(bar => (
-          <AxisLabel key={bar.key} align="center" style={isEachLabelled && getBarLabelStyle(bar)}>
-            {bar.label}
-          </AxisLabel>
-        ))}
+      <View style={isEachLabelled ? styles.columns : styles.spreadLabels}>
+        {bars.map(
+          (bar, index) =>
+            bar.label !== undefined && (
+              <AxisLabel
+                key={bar.key}
+                align="center"
+                color={isEachLabelled && index === highlightedIndex ? 'accent' : 'textSecondary'}
+                style={isEachLabelled && styles.columnLabel}
+              >
+                {bar.label}
+              </AxisLabel>
+            ),
+        )}
       </View>
     </DirectionView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { gap: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: BAR_GAP,
+  chart: { flexGrow: 1, gap: spacing.xs },
+  // Each column includes half a gap on both sides, which its label may use.
+  columns: { flexDirection: 'row', marginHorizontal: -BAR_GAP / 2 },
+  plot: { flexGrow: 1 },
+  column: { flex: 1, alignItems: 'center', paddingHorizontal: BAR_GAP / 2 },
+  barArea: { flex: 1, width: '100%' },
+  track: {
+    maxWidth: MAX_TRACK_WIDTH,
+    borderRadius: BAR_RADIUS,
+    backgroundColor: colors.surfaceRaised,
   },
-  // Each label also takes the gaps beside its bar.
-  barLabels: { gap: 0, marginHorizontal: -BAR_GAP / 2 },
-  bar: { flex: 1, borderRadius: 4, backgroundColor: tintColor(colors.accent, 0.5) },
+  bar: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    minHeight: MIN_BAR_HEIGHT,
+    borderRadius: BAR_RADIUS,
+    backgroundColor: tintColor(colors.accent, 0.5),
+  },
   highlightedBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },
-  barLabel: { flex: 1 },
-  // A weekday's initial has several characters in some languages.
-  longBarLabel: { fontSize: 9 },
+  hiddenBar: { opacity: 0 },
+  columnLabel: { flex: 1 },
+  spreadLabels: { flexDirection: 'row', justifyContent: 'space-between', gap: BAR_GAP },
 }));

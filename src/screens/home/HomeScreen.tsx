@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  cards: { flexGrow: 1, gap: spacing.gap },
+  cards: { flexGrow: 2, gap: spacing.gap },
   sideBySide: { flexDirection: 'row' },
   hero: { flexGrow: 1 },
   status: { gap: spacing.gap },

@@ -8,9 +8,16 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useWindowClass } from '../../theme';
+import { spacing, useWindowClass, type WindowClass } from '../../theme';
 import { HomeTile } from './HomeTile';
 import { useBestHint, useLastWorkoutHint, useProgrammeHint } from './useTileHints';
+
+function getColumnCount({ isLandscape, isNarrow, isTablet }: WindowClass): number {
+  if (isLandscape || isTablet) {
+    return 3;
+  }
+  return isNarrow ? 1 : 2;
+}
 
 export function HomeTiles(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +25,9 @@ export function HomeTiles(): ReactElement {
   const lastWorkoutHint = useLastWorkoutHint();
   const programmeHint = useProgrammeHint();
   const bestHint = useBestHint();
-  const columnCount = useWindowClass().isLandscape ? 3 : 2;
+  const windowClass = useWindowClass();
+  const columnCount = getColumnCount(windowClass);
+  const isHorizontal = !windowClass.isTablet && columnCount !== 2;
   const tiles = [
     { route: 'Exercises', icon: Timer, title: t('home.exercises'), hint: t('home.exercisesHint') },
     {
@@ -50,7 +59,12 @@ export function HomeTiles(): ReactElement {
       {rows.map(row => (
         <View key={row[0].route} style={styles.row}>
           {row.map(({ route, ...tile }) => (
-            <HomeTile key={route} {...tile} onPress={() => navigate(route)} />
+            <HomeTile
+              key={route}
+              {...tile}
+              isHorizontal={isHorizontal}
+              onPress={() => navigate(route)}
+            />
           ))}
         </View>
       ))}

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { StatusChip } from '../../components';
 import type { ConnectionStatus } from '../../services/monitor/connectionTypes';
 import { useStores } from '../../stores/StoresContext';
-import type { Tone } from '../../theme';
+import { useWindowClass, type Tone } from '../../theme';
 
 const STATUS_TONES: Record<ConnectionStatus, Tone> = {
   disconnected: 'textSecondary',
@@ -24,9 +24,11 @@ export function MonitorChip(): ReactElement {
   const navigation = useNavigation();
   const { connection } = useStores();
   const status = useStore(connection, state => state.status);
-  const name = useStore(connection, ({ isDemo, monitor }) =>
-    isDemo ? t('common.demo') : monitor && shortenMonitorName(monitor.name),
-  );
+  const isDemo = useStore(connection, state => state.isDemo);
+  const monitorName = useStore(connection, state => state.monitor?.name);
+  const { isNarrow } = useWindowClass();
+  const shortName = monitorName && !isNarrow ? shortenMonitorName(monitorName) : null;
+  const name = isDemo ? t('common.demo') : shortName;
   const statusText = t(`home.status.${status}`);
   return (
     <StatusChip

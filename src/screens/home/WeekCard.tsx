@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BarChart, Card, Label, NumberText } from '../../components';
-import { sumVolumes, sumVolumesByBucket, getWeekDays } from '../../domain/volume';
-import { MISSING_VALUE, useFormat } from '../../i18n/format';
+import { getWeekDays, sumVolumes, sumVolumesByBucket } from '../../domain/volume';
+import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
 import { useDayVolumes } from '../../stores/useDayVolumes';
 import { useRecentRange } from '../../stores/useRecentRange';
@@ -14,36 +14,43 @@ import { VolumeCaption } from '../shared/progress/VolumeCaption';
 export function WeekCard(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatNumber } = useFormat();
+  const { isLandscape, isNarrow, isTablet } = useWindowClass();
   const isDemo = useStore(useStores().connection, state => state.isDemo);
   const week = useRecentRange('week', 1);
   const { data } = useDayVolumes({ machineType: null, isDemo }, week);
   const days = sumVolumesByBucket(data ?? [], getWeekDays(week));
   const total = sumVolumes(days);
-  const { isTablet, isLandscape } = useWindowClass();
   const title = t('home.thisWeek');
+  const bars = days.map(({ startDate, distanceM }) => ({
+    key: startDate,
+    value: distanceM,
+    label: formatDate(startDate, 'weekdayInitial'),
+    description: `${formatDate(startDate, 'weekday')}: ${formatDistance(distanceM)}`,
+  }));
+  // In some languages a weekday's initial has several characters and needs a wider column.
+  const hasLongLabels = bars.some(bar => bar.label.length > 1);
+  const isStacked = isLandscape || isTablet || isNarrow || hasLongLabels;
 
   return (
-    <Card style={[styles.card, isTablet && styles.tabletCard]}>
-      <View style={styles.figures}>
+    <Card style={[styles.card, !isStacked && styles.sideBySide, isTablet && styles.tabletCard]}>
+      <View style={!isStacked && styles.figuresBesideChart}>
         <Label>{isDemo ? `${title} · ${t('common.demo')}` : title}</Label>
-        <NumberText
-          value={data ? formatNumber(total.distanceM) : MISSING_VALUE}
-          unit={t('common.units.m')}
-          size={isTablet ? 52 : 34}
-        />
-        <VolumeCaption volume={total} />
+        <View style={isStacked && styles.totalsRow}>
+          <NumberText
+            value={formatNumber(data ? total.distanceM : null)}
+            unit={t('common.units.m')}
+            size={isTablet ? 52 : 34}
+          />
+          <VolumeCaption volume={total} />
+        </View>
       </View>
-      <View style={styles.chart}>
+      <View style={isStacked ? styles.chartBelow : styles.chartBeside}>
         <BarChart
           label={title}
-          height={isTablet || isLandscape ? 90 : 50}
+          bars={bars}
           highlightedIndex={days.findIndex(day => day.startDate === week.lastDate)}
-          bars={days.map(({ startDate, distanceM }) => ({
-            key: startDate,
-            value: distanceM,
-            label: formatDate(startDate, 'weekdayInitial'),
-            description: `${formatDate(startDate, 'weekday')}: ${formatDistance(distanceM)}`,
-          }))}
+          height={isTablet ? 120 : 36}
+          hasTracks
         />
       </View>
     </Card>
@@ -51,14 +58,17 @@ export function WeekCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
+  card: { flexGrow: 1, paddingVertical: 14 },
+  sideBySide: { flexDirection: 'row', gap: spacing.md },
+  tabletCard: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xl },
+  figuresBesideChart: { flex: 1, justifyContent: 'center', gap: 2 },
+  totalsRow: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.md,
-    paddingVertical: 14,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
-  tabletCard: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xl },
-  figures: { flex: 1, gap: 2 },
-  chart: { width: '43%' },
+  chartBelow: { flexGrow: 1 },
+  chartBeside: { width: '43%' },
 });

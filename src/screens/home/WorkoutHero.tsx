@@ -8,6 +8,7 @@ import { AppText, HeroCard, Icon, IconTile, Label, MACHINE_ICONS } from '../../c
 import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
 import { createThemedStyles, radii, spacing, useWindowClass } from '../../theme';
+import { ForceCurves } from './ForceCurves';
 
 export function WorkoutHero(): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export function WorkoutHero(): ReactElement {
       onPress={openWorkout}
       style={[styles.card, isTablet && styles.tabletCard]}
     >
+      <ForceCurves />
       <View style={styles.row}>
         <IconTile isSolid icon={MACHINE_ICONS[machineType ?? 'rower']} size={isTablet ? 80 : 54} />
         <Label color="textPrimary" align="end" style={styles.text}>
