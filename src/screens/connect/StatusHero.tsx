@@ -1,13 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { AppText, useReducedMotion, type Glyph } from '../../components';
-import { spacing, tintColor, useTheme, type Tone } from '../../theme';
+import { spacing, tintColor, useTheme, useWindowClass, type Tone } from '../../theme';
 
 const PULSE_DURATION_MS = 1_800;
-const MAX_DIAMETER = 210;
-const HEIGHT_FRACTION = 0.25;
+const MAX_DIAMETER = 320;
+/** The outer disc's diameter, as a fraction of the window's height. */
+const HEIGHT_FRACTIONS = { portrait: 0.25, landscape: 0.44 };
 
-interface StatusHeroProps {
+export interface StatusHeroProps {
   icon: Glyph;
   title: string;
   message: string;
@@ -23,7 +24,8 @@ export function StatusHero({
   isPulsing = false,
 }: StatusHeroProps): ReactElement {
   const { colors } = useTheme();
-  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * HEIGHT_FRACTION);
+  const heightFraction = HEIGHT_FRACTIONS[useWindowClass().isLandscape ? 'landscape' : 'portrait'];
+  const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * heightFraction);
   const isReducedMotion = useReducedMotion();
   const isAnimated = isPulsing && !isReducedMotion;
   const [pulse] = useState(() => new Animated.Value(0));
@@ -79,7 +81,13 @@ export function StatusHero({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   centred: { alignItems: 'center', justifyContent: 'center' },
   text: { alignSelf: 'stretch', gap: spacing.xs },
 });

@@ -9,12 +9,16 @@ import { useStores } from '../../stores/StoresContext';
 /** The last monitor has this long to answer before the others are listed. */
 const LIST_DELAY_MS = 10_000;
 
-type ConnectView = 'bluetooth' | 'list' | 'searching' | 'connected' | 'disconnected';
+export type ConnectView = 'bluetooth' | 'list' | 'searching' | 'connected' | 'disconnected';
 
 interface ConnectViewState {
   view: ConnectView;
   showList(): void;
   chooseMonitor(monitor: MonitorIdentity): void;
+}
+
+export function hasScanEnded({ scanStatus }: ConnectionState): boolean {
+  return scanStatus === 'finished' || scanStatus === 'failed';
 }
 
 function selectView(state: ConnectionState, isListRequested: boolean): ConnectView {

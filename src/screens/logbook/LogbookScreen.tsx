@@ -5,6 +5,7 @@ import { Button, QueryState, Screen } from '../../components';
 import { getLogbookAccount } from '../../db/logbookAccount';
 import { countSyncStates } from '../../db/syncQueue';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { useWindowClass } from '../../theme';
 import { ServerUrlSheet } from './ServerUrlSheet';
 import { SignedInContent } from './SignedInContent';
 import { SignedOutContent } from './SignedOutContent';
@@ -23,6 +24,9 @@ export function LogbookScreen(): ReactElement {
     ]);
     return { account, counts };
   });
+  const { isLandscape, isTablet } = useWindowClass();
+  const hasFooter = !isLandscape && !isTablet;
+  const isSignedOut = query.data?.account === null;
   const editServer = (): void => setIsEditingServer(true);
   const signedOutAction =
     serverUrl === null ? (
@@ -35,14 +39,15 @@ export function LogbookScreen(): ReactElement {
     <Screen
       title={t('logbook.title')}
       onBack={navigation.goBack}
-      footer={query.data?.account === null && signedOutAction}
+      footer={isSignedOut && hasFooter && signedOutAction}
+      isWide={isSignedOut && isLandscape}
     >
       <QueryState query={query}>
         {({ account, counts }) =>
           account ? (
             <SignedInContent account={account} counts={counts} onEditServer={editServer} />
           ) : (
-            <SignedOutContent onEditServer={editServer} />
+            <SignedOutContent action={!hasFooter && signedOutAction} onEditServer={editServer} />
           )
         }
       </QueryState>

@@ -1,5 +1,3 @@
-import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,37 +5,21 @@ import { Button, ListCard, SectionLabel } from '../../components';
 import type { MonitorIdentity } from '../../services/monitor/connectionTypes';
 import { useStores } from '../../stores/StoresContext';
 import { NearbyMonitorRow } from './NearbyMonitorRow';
-import { StatusHero } from './StatusHero';
+import { hasScanEnded } from './useConnectView';
 
-interface MonitorListViewProps {
+interface MonitorListProps {
   onChoose(monitor: MonitorIdentity): void;
 }
 
-export function MonitorListView({ onChoose }: MonitorListViewProps): ReactElement {
+export function MonitorList({ onChoose }: MonitorListProps): ReactElement {
   const { t } = useTranslation();
   const { connection } = useStores();
-  const { nearbyMonitors, scanStatus, lastMonitor } = useStore(connection);
-  const hasScanEnded = scanStatus === 'finished' || scanStatus === 'failed';
+  const state = useStore(connection);
+  const { nearbyMonitors, lastMonitor } = state;
   const hasMonitors = nearbyMonitors.length > 0;
-  const problem = scanStatus === 'failed' ? 'scanFailed' : 'noneFound';
 
   return (
     <>
-      {hasScanEnded && !hasMonitors ? (
-        <StatusHero
-          icon={SearchX}
-          tone="warning"
-          title={t(`connect.${problem}`)}
-          message={t(`connect.${problem}Hint`)}
-        />
-      ) : (
-        <StatusHero
-          icon={Bluetooth}
-          title={hasMonitors ? t('connect.choose') : t('connect.scanning')}
-          message={hasMonitors ? t('connect.chooseHint') : t('connect.wakeHint')}
-          isPulsing={!hasScanEnded}
-        />
-      )}
       {hasMonitors && (
         <>
           <SectionLabel title={t('connect.nearby')} />
@@ -53,7 +35,7 @@ export function MonitorListView({ onChoose }: MonitorListViewProps): ReactElemen
           </ListCard>
         </>
       )}
-      {hasScanEnded && (
+      {hasScanEnded(state) && (
         <Button
           label={t('connect.searchAgain')}
           variant={hasMonitors ? 'secondary' : 'primary'}

@@ -14,7 +14,7 @@ import { SignInButton } from './SignInButton';
 import { useLogbookAction, useLogbookState } from './useLogbook';
 import { useSyncProblem, type StatusDisplay } from './useSyncProblem';
 
-interface StatusHeroProps {
+interface SyncStatusCardProps {
   account: LogbookAccount;
   counts: SyncCounts;
 }
@@ -26,7 +26,7 @@ const STATUS_STYLES = {
   automatic: { icon: CloudCheck, tone: 'accent' },
 } as const;
 
-function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATUS_STYLES {
+function getStatusName({ account, counts }: SyncStatusCardProps): keyof typeof STATUS_STYLES {
   if (counts.pending > 0 || account.restoreStatus === 'running') {
     return 'syncing';
   }
@@ -36,7 +36,7 @@ function getStatusName({ account, counts }: StatusHeroProps): keyof typeof STATU
   return account.isAutoSync ? 'automatic' : 'manual';
 }
 
-export function StatusHero({ account, counts }: StatusHeroProps): ReactElement {
+export function SyncStatusCard({ account, counts }: SyncStatusCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { isSignInExpired, isOnline, upload, download } = useLogbookState();
