@@ -9,8 +9,8 @@ export interface SheetProps extends SheetPanelProps {
 }
 
 /**
- * A bottom sheet. It unmounts without a native transition, because iOS cannot present the next
- * modal while one is being dismissed, and one sheet often opens another.
+ * A bottom sheet, or a centred dialog on a tablet. It unmounts without a native transition, because
+ * iOS cannot present the next modal while one is being dismissed, and one sheet often opens another.
  */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement | null {
   const direction = useDirection();

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useWindowClass } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { useBottomInset } from '../common/useBottomInset';
@@ -26,7 +26,8 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const { isTablet } = useWindowClass();
   const { opacity, transform } = useEntrance(ENTRANCE_OFFSET);
   const [hasFixedBars, setHasFixedBars] = useState(true);
 
@@ -58,11 +59,19 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
         onLayout={event =>
           setHasFixedBars(event.nativeEvent.layout.height >= MIN_HEIGHT_FOR_FIXED_BARS)
         }
-        style={[styles.availableArea, { marginTop: insets.top + spacing.sm }]}
+        style={[
+          styles.availableArea,
+          { marginTop: insets.top + spacing.sm },
+          isTablet && [styles.dialogArea, { marginBottom: bottomInset }],
+        ]}
       >
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom, transform }]}
+          style={[
+            styles.panel,
+            isTablet ? styles.dialog : { paddingBottom: bottomInset },
+            { transform },
+          ]}
         >
           {hasFixedBars && headerBar}
           <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
@@ -96,6 +105,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  dialogArea: { justifyContent: 'center' },
+  dialog: {
+    paddingBottom: spacing.lg,
+    borderBottomStartRadius: radii.sheet,
+    borderBottomEndRadius: radii.sheet,
+    borderBottomWidth: 1,
   },
   header: {
     flexDirection: 'row',
