@@ -1,22 +1,25 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Card,
+  CardHeader,
   HeroCard,
+  Icon,
   ListCard,
   ListRow,
   Screen,
   SectionLabel,
   Sheet,
-  CardHeader,
-  Icon,
 } from '../../components';
 import notices from '../../data/generated/licences.json';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
+import { spacing } from '../../theme';
 import { APP_NAME } from '../../utils/appName';
+import { AppMark } from './AppMark';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +29,14 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
 
   return (
     <Screen title={t('settings.about.title')} onBack={navigation.goBack}>
-      <HeroCard>
-        <AppText variant="display">{APP_NAME}</AppText>
-        <AppText variant="captionStrong">{t('settings.about.version', { version })}</AppText>
+      <HeroCard style={styles.hero}>
+        <View style={styles.identity}>
+          <AppMark />
+          <View style={styles.name}>
+            <AppText variant="display">{APP_NAME}</AppText>
+            <AppText variant="captionStrong">{t('settings.about.version', { version })}</AppText>
+          </View>
+        </View>
         <AppText variant="caption">{t('settings.about.independence')}</AppText>
       </HeroCard>
       <Card>
@@ -64,3 +72,9 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+});

@@ -43,6 +43,7 @@ export function HeartRateSettingsScreen({
           onChange={zoneBeep => updateSettings({ zoneBeep })}
         />
       </ListCard>
+      <SectionLabel title={t('settings.heartRate.display')} />
       <SegmentedControl
         label={t('settings.heartRate.display')}
         options={[

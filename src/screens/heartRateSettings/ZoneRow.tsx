@@ -16,7 +16,7 @@ interface ZoneRowProps {
 export function ZoneRow({ zoneIndex, zones, onChange }: ZoneRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { getZoneName } = useFormat();
+  const { formatPercent, getZoneName } = useFormat();
   const thresholdsPct = zones.zoneThresholdsPct;
   // Zone 1 has no threshold of its own.
   const thresholdIndex = zoneIndex - 1;
@@ -37,10 +37,16 @@ export function ZoneRow({ zoneIndex, zones, onChange }: ZoneRowProps): ReactElem
     const lowerPct = thresholdsPct[thresholdIndex - 1] ?? -Infinity;
     const upperPct = thresholdsPct[thresholdIndex + 1] ?? Infinity;
     if (thresholdPct <= lowerPct) {
-      return t('settings.heartRate.tooLow', { value: `${lowerPct}%`, number: zoneNumber - 1 });
+      return t('settings.heartRate.tooLow', {
+        value: formatPercent(lowerPct / 100),
+        number: zoneNumber - 1,
+      });
     }
     if (thresholdPct >= upperPct) {
-      return t('settings.heartRate.tooHigh', { value: `${upperPct}%`, number: zoneNumber + 1 });
+      return t('settings.heartRate.tooHigh', {
+        value: formatPercent(upperPct / 100),
+        number: zoneNumber + 1,
+      });
     }
     return undefined;
   }

@@ -44,6 +44,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle={monitorName ?? t('settings.noMonitor')}
           onPress={() => navigation.navigate('Connect')}
         />
+      </ListCard>
+      <ListCard>
         <Stepper
           label={t('settings.inactivity')}
           hint={t('settings.inactivityHint')}
