@@ -11,13 +11,12 @@ const DATE_STYLES = {
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
-  shortMonth: { month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface DateFormatter {
   /** `localDate` is `YYYY-MM-DD` or `YYYY-MM`. */

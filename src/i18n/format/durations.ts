@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { TENTHS_PER_MINUTE } from '../../domain/units';
 import { getSign } from './numbers';
 
-export const MISSING_DURATION = '–:––';
+const MISSING_DURATION = '–:––';
 
 /** Every duration is in tenths of a second, and is truncated as on the monitor. */
 export interface DurationFormatter {
