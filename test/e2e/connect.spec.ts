@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 
-async function connectFromHome(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Workout/ }).click();
-  await page.getByRole('button', { name: /^PM5 430000001.*signal/ }).click();
+async function connectFromHome(app: AppDriver, page: Page): Promise<void> {
+  await app.pressButton(/^Workout/);
+  await app.pressButton(/^PM5 430000001.*signal/);
   await expect(page.getByRole('tab', { name: 'Essentials' })).toBeVisible();
 }
 
@@ -22,7 +22,7 @@ test('acceptance check 3: the app connects to the last monitor without a list', 
   app,
   page,
 }) => {
-  await connectFromHome(page);
+  await connectFromHome(app, page);
 
   await app.restart();
 
@@ -36,7 +36,7 @@ test('an old monitor without a name suffix is listed, and its tiles update', asy
   page,
 }) => {
   await app.simulator.update({ isOldFirmware: true, model: 'bike' });
-  await connectFromHome(page);
+  await connectFromHome(app, page);
 
   await rowFor(app, 20);
 
@@ -46,7 +46,7 @@ test('an old monitor without a name suffix is listed, and its tiles update', asy
 
 test('Live says that no status arrives, and shows no zeros', async ({ app, page }) => {
   await app.simulator.update({ statusIntervalMs: null });
-  await connectFromHome(page);
+  await connectFromHome(app, page);
 
   await app.advance(6);
 
@@ -57,10 +57,10 @@ test('Live says that no status arrives, and shows no zeros', async ({ app, page 
 
 test('demo mode opens Live and starts rowing without the permission', async ({ app, page }) => {
   await app.simulator.update({ bluetoothState: 'blocked', paceSec: 130, isPaceExact: true });
-  await page.getByRole('button', { name: /^Workout/ }).click();
+  await app.pressButton(/^Workout/);
 
-  await page.getByRole('button', { name: 'Demo mode' }).click();
-  await page.getByRole('button', { name: 'Ski' }).click();
+  await app.pressButton('Demo mode');
+  await app.pressButton('Ski');
   await page.getByRole('button', { name: 'End', exact: true }).waitFor();
   await app.advance(10);
 
@@ -68,30 +68,30 @@ test('demo mode opens Live and starts rowing without the permission', async ({ a
 });
 
 test('connection events are kept across a restart', async ({ app, page }) => {
-  await connectFromHome(page);
+  await connectFromHome(app, page);
   await app.simulator.update({ isLinkUp: false });
   await expect
     .poll(() => app.queryDatabase("SELECT id FROM connection_log WHERE type = 'linkLost'"))
     .toHaveLength(1);
 
   await app.restart();
-  await page.getByRole('button', { name: /^Help/ }).click();
+  await app.pressButton(/^Help/);
 
   await expect(page.getByText('Connection lost')).toBeVisible();
 });
 
 test('the shared diagnostics replay to the same workout', async ({ app, page }) => {
-  await connectFromHome(page);
+  await connectFromHome(app, page);
   await app.simulator.setUpWorkout({
     type: 'piece',
     goal: { type: 'distance', value: 100 },
   });
   await rowFor(app, 35);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Help/ }).click();
+  await app.pressButton('Back');
+  await app.pressButton(/^Help/);
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share diagnostics' }).click();
+  await app.pressButton('Share diagnostics');
   const path = await (await download).path();
 
   const output = execFileSync('npm', ['run', '-s', 'replay', '--', path], { encoding: 'utf8' });

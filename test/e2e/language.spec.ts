@@ -2,8 +2,8 @@ import { expect, test } from './fixtures';
 
 test('a chosen language applies at once and survives a restart', async ({ app, page }) => {
   await app.launch();
-  await page.getByRole('button', { name: 'Settings.' }).click();
-  await page.getByRole('button', { name: 'Language' }).click();
+  await app.pressButton('Settings.');
+  await app.pressButton('Language');
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await expect(page.getByRole('heading', { name: 'Sprache' })).toBeVisible();
   await app.restart();

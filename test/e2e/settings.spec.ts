@@ -1,14 +1,14 @@
 import { expect, test } from './fixtures';
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.launch();
-  await page.getByRole('button', { name: 'Settings.' }).click();
+  await app.pressButton('Settings.');
 });
 
-test('acceptance check 1: Settings show the defaults on a fresh install', async ({ page }) => {
+test('acceptance check 1: Settings show the defaults on a fresh install', async ({ app, page }) => {
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await expect(page.getByRole('button', { name: 'Auto-disconnect: 5' })).toBeVisible();
-  await page.getByRole('button', { name: 'Maximum 190 bpm' }).click();
+  await app.pressButton('Maximum 190 bpm');
   await expect(page.getByRole('switch', { name: 'Beep when the zone changes' })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'bpm' })).toBeChecked();
   await expect(page.getByRole('button', { name: /^Start of zone/ })).toHaveText(
@@ -19,6 +19,6 @@ test('acceptance check 1: Settings show the defaults on a fresh install', async 
 test('a setting survives a restart', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'Light' }).click();
   await app.restart();
-  await page.getByRole('button', { name: 'Settings.' }).click();
+  await app.pressButton('Settings.');
   await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
 });

@@ -1,4 +1,3 @@
-import { pressButton } from '../../../test/e2e/fileActions';
 import { expect, test } from '../../../test/e2e/fixtures';
 
 const MONITOR_NAME = 'PM5 430000001 Row';
@@ -8,7 +7,7 @@ test('Connect on first use', async ({ app, page, t, captureScreen }) => {
   await app.setTimeScale(0);
   await app.simulator.update({ nearbyMonitorCount: 0 });
   await page
-    .getByRole('button', { name: t('home.workout') })
+    .getByRole('button', { name: `${t('home.workout')}.` })
     .first()
     .click();
   await expect(page.getByText(t('connect.scanning'))).toBeVisible();
@@ -18,12 +17,12 @@ test('Connect on first use', async ({ app, page, t, captureScreen }) => {
   await captureScreen('connect-none-found');
 
   await app.simulator.update({ isScanFailing: true });
-  await pressButton(page, t('connect.searchAgain'));
+  await app.pressButton(t('connect.searchAgain'));
   await app.advance(1);
   await captureScreen('connect-scan-failed');
 
   await app.simulator.update({ isScanFailing: false, nearbyMonitorCount: 3 });
-  await pressButton(page, t('connect.searchAgain'));
+  await app.pressButton(t('connect.searchAgain'));
   await app.advance(1);
   await captureScreen('connect-list');
 
@@ -32,21 +31,21 @@ test('Connect on first use', async ({ app, page, t, captureScreen }) => {
     await captureScreen(`connect-bluetooth-${bluetoothState}`);
   }
 
-  await pressButton(page, t('connect.demo.title'));
+  await app.pressButton(t('connect.demo.title'));
   await captureScreen('connect-demo-machines');
 });
 
 test('Connect with a known monitor, and Help', async ({ app, page, t, captureScreen }) => {
   await app.launch();
   await app.setTimeScale(0);
-  await pressButton(page, t('home.help'));
+  await app.pressButton(t('home.help'));
   await captureScreen('help');
-  await pressButton(page, t('common.actions.back'));
+  await app.pressButton(t('common.actions.back'));
 
-  await pressButton(page, t('home.status.disconnected'));
+  await app.pressButton(t('home.status.disconnected'));
   await expect(page.getByText(t('connect.scanning'))).toBeVisible();
   await app.advance(1);
-  await pressButton(page, MONITOR_NAME);
+  await app.pressButton(MONITOR_NAME);
   await app.advance(1);
   await captureScreen('connect-connected');
 
@@ -59,23 +58,23 @@ test('Connect with a known monitor, and Help', async ({ app, page, t, captureScr
 
   await app.simulator.update({ isLinkUp: true });
   await app.advance(4);
-  await pressButton(page, t('connect.disconnect'));
+  await app.pressButton(t('connect.disconnect'));
   await captureScreen('connect-disconnected');
 
-  await pressButton(page, t('connect.forget'));
+  await app.pressButton(t('connect.forget'));
   await captureScreen('connect-forget');
-  await pressButton(page, t('common.actions.cancel'));
+  await app.pressButton(t('common.actions.cancel'));
 
-  await pressButton(page, t('connect.demo.title'));
-  await pressButton(page, t('common.machines.bike'));
+  await app.pressButton(t('connect.demo.title'));
+  await app.pressButton(t('common.machines.bike'));
   await app.advance(1);
   await captureScreen('connect-demo');
 
-  await pressButton(page, t('connect.trouble'));
-  await pressButton(page, t('help.showDetails'));
+  await app.pressButton(t('connect.trouble'));
+  await app.pressButton(t('help.showDetails'));
   await captureScreen('help-events');
 
-  await pressButton(page, t('common.actions.back'));
+  await app.pressButton(t('common.actions.back'));
   await app.simulator.startRowing();
   await app.advance(5);
   await captureScreen('connect-workout-running');

@@ -3,7 +3,7 @@ import { test } from '../../../test/e2e/fixtures';
 test('Home and Progress without workouts', async ({ app, page, t, captureScreen }) => {
   await app.launch();
   await captureScreen('home-first-use');
-  await page.getByRole('button', { name: `${t('home.progress')}.` }).click();
+  await app.pressButton(`${t('home.progress')}.`);
   await page.getByText(t('progress.emptyTitle')).waitFor();
   await captureScreen('progress-empty');
 });
@@ -11,7 +11,7 @@ test('Home and Progress without workouts', async ({ app, page, t, captureScreen 
 test('Home and Progress with a history', async ({ app, page, t, captureScreen }) => {
   await app.launch({ sampleWorkoutCount: 300 });
   await captureScreen('home');
-  await page.getByRole('button', { name: `${t('home.progress')}.` }).click();
+  await app.pressButton(`${t('home.progress')}.`);
   await page.getByText(t('progress.bests')).waitFor();
   await captureScreen('progress');
   await page.getByText(t('progress.periods.season'), { exact: true }).click();
@@ -24,6 +24,14 @@ test('Home and Progress with a history', async ({ app, page, t, captureScreen })
     .click();
   await page.getByText(t('progress.raceBest')).waitFor();
   await captureScreen('progress-efforts');
+});
+
+test('Home with a connected monitor', async ({ app, page, live, t, captureScreen }) => {
+  await app.launch({ sampleWorkoutCount: 12 });
+  await live.connect();
+  await app.restart();
+  await page.getByText(t('home.workoutHints.ready')).waitFor();
+  await captureScreen('home-connected');
 });
 
 test('start-up failure', async ({ app, page, captureScreen }) => {

@@ -1,20 +1,18 @@
 import { test } from '../../../test/e2e/fixtures';
 
-test.beforeEach(async ({ app, page, t }) => {
+test.beforeEach(async ({ app, t }) => {
   await app.launch();
-  await page.getByRole('button', { name: `${t('home.settings')}.` }).click();
+  await app.pressButton(`${t('home.settings')}.`);
 });
 
-test('Settings and heart rate', async ({ page, t, captureScreen }) => {
+test('Settings and heart rate', async ({ app, t, captureScreen }) => {
   await captureScreen('settings');
-  await page.getByRole('button', { name: '190' }).click();
+  await app.pressButton('190');
   await captureScreen('settings-heart-rate');
-  await page
-    .getByRole('button', { name: t('settings.heartRate.threshold', { number: 3 }) })
-    .click();
-  await page.getByRole('button', { name: '4', exact: true }).click();
-  await page.getByRole('button', { name: '5', exact: true }).click();
-  await page.getByRole('button', { name: t('common.actions.done'), exact: true }).click();
+  await app.pressButton(t('settings.heartRate.threshold', { number: 3 }));
+  await app.pressButton('4', { exact: true });
+  await app.pressButton('5', { exact: true });
+  await app.pressButton(t('common.actions.done'), { exact: true });
   await captureScreen('settings-threshold-error');
 });
 
@@ -23,9 +21,9 @@ test('language', async ({ page, t, captureScreen }) => {
   await captureScreen('settings-language');
 });
 
-test('About', async ({ page, t, captureScreen }) => {
+test('About', async ({ app, page, t, captureScreen }) => {
   await page.getByText(t('settings.about.title'), { exact: true }).click();
   await captureScreen('settings-about');
-  await page.getByRole('button', { name: 'axios' }).click();
+  await app.pressButton('axios');
   await captureScreen('settings-licence');
 });

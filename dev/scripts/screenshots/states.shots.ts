@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openDataScreen, openHistory, pressButton } from '../../../test/e2e/fileActions';
+import { openDataScreen, openHistory } from '../../../test/e2e/fileActions';
 import { test } from '../../../test/e2e/fixtures';
 import { waitForStableLayout } from '../../../test/e2e/viewports';
 
@@ -45,7 +45,7 @@ test('export progress', async ({ app, page, t, captureScreen }) => {
   await app.launch({ sampleWorkoutCount: 12 });
   await openDataScreen(page, t);
   await suspendWorkoutQueries(page);
-  await pressButton(page, t('files.data.backup'));
+  await app.pressButton(t('files.data.backup'));
   await page.getByText(t('files.export.preparing')).waitFor();
   await captureScreen('data-export-progress');
 });
