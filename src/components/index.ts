@@ -41,6 +41,7 @@ export { Stepper } from './forms/Stepper';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextEditSheet } from './forms/TextEditSheet';
 export { TextField } from './forms/TextField';
+export { GridTile, TileGrid, type GridTileProps } from './forms/TileGrid';
 export { ValueButton } from './forms/ValueButton';
 export { Icon, type Glyph } from './icons/Icon';
 export { MACHINE_ICONS } from './icons/machineIcons';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { AppText } from '../common/AppText';
+import { FittedText } from '../common/FittedText';
 import { Touchable } from '../common/Touchable';
 import { useMinTextWidth } from '../common/useMinTextWidth';
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string; 'aria-label'?: string }[];
+  options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
   /** Pass true on a card or in a sheet. */
@@ -16,7 +16,7 @@ interface SegmentedControlProps<Value> {
 }
 
 /** Segments are equally wide, except that one with a longer word than this gets more room. */
-const MIN_BASIS = 56;
+const MIN_BASIS = 64;
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -40,22 +40,22 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            aria-label={option['aria-label'] ?? option.label}
+            aria-label={option.label}
             haptic="light"
             onPress={() => onChange(option.value)}
             style={[
               styles.target,
-              { flexBasis: Math.max(getMinTextWidth(option.label), MIN_BASIS) },
+              { flexBasis: Math.max(getMinTextWidth(option.label) + 2 * spacing.xs, MIN_BASIS) },
             ]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText
+              <FittedText
                 variant="captionStrong"
                 color={isSelected ? 'onAccent' : 'textSecondary'}
                 align="center"
               >
                 {option.label}
-              </AppText>
+              </FittedText>
             </View>
           </Touchable>
         );
@@ -72,7 +72,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   raisedTrack: { backgroundColor: colors.surfaceRaised },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -12,7 +12,7 @@ import { FieldMessage } from './FieldMessage';
 import type { NumberInputProps } from './NumberSheet';
 import { ValueButton } from './ValueButton';
 
-interface StepperProps extends NumberInputProps {
+interface StepperProps extends Omit<NumberInputProps, 'validate'> {
   /** The buttons move to the adjacent multiple of `step`, within `min` to `max`. */
   step?: number;
   hint?: string;
@@ -63,9 +63,15 @@ export function Stepper({ step = 1, hint, error, ...inputProps }: StepperProps):
 
 const styles = StyleSheet.create({
   container: { paddingVertical: 5 },
-  // The controls move under a label whose longest word does not fit beside them.
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  text: { flexGrow: 1, flexShrink: 1, paddingEnd: spacing.xs },
-  controls: { flexDirection: 'row', alignItems: 'center' },
+  // The controls move under a label whose longest word does not fit beside them, and then fill the
+  // row. Beside the label they keep their size, because its `flexGrow` takes the free space.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1000, flexShrink: 1, paddingVertical: spacing.xs, paddingEnd: spacing.xs },
+  controls: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   error: { paddingBottom: spacing.xs },
 });

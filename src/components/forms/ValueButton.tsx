@@ -11,6 +11,9 @@ interface ValueButtonProps extends NumberInputProps {
   isBoxed?: boolean;
 }
 
+/** A longer value, such as a time with hours, is set smaller to keep the button's width. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
 /** A number that opens the keypad when pressed. */
 export function ValueButton({ isBoxed = true, ...inputProps }: ValueButtonProps): ReactElement {
   const { label, value, kind = 'integer', unit } = inputProps;
@@ -24,7 +27,11 @@ export function ValueButton({ isBoxed = true, ...inputProps }: ValueButtonProps)
         onPress={() => setIsEditing(true)}
         style={[styles.button, isBoxed && styles.box]}
       >
-        <NumberText value={text} unit={isBoxed ? unit : undefined} size={24} />
+        <NumberText
+          value={text}
+          unit={isBoxed ? unit : undefined}
+          size={text.length > MAX_FULL_SIZE_LENGTH ? 19 : 24}
+        />
       </Touchable>
       <NumberSheet {...inputProps} isVisible={isEditing} onClose={() => setIsEditing(false)} />
     </>
@@ -37,6 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 2,
   },
   box: {
     paddingHorizontal: spacing.md,

@@ -11,7 +11,6 @@ import {
   HeroCard,
   ListCard,
   ListRow,
-  Screen,
   SectionLabel,
   Sheet,
 } from '../../components';
@@ -26,6 +25,7 @@ import { spacing } from '../../theme';
 import { ExportFailureBanner } from '../shared/export/ExportFailureBanner';
 import { useFileExport } from '../shared/export/useFileExport';
 import { TaskProgress } from '../shared/fileTasks/TaskProgress';
+import { TwoPaneScreen } from '../shared/TwoPaneScreen';
 import { RestoreSheet } from './RestoreSheet';
 import { useRestore } from './useRestore';
 
@@ -52,21 +52,23 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
     );
   }
 
+  const importCard = (
+    <HeroCard>
+      <AppText variant="title" role="heading" aria-level={2}>
+        {t('files.data.importTitle')}
+      </AppText>
+      <AppText>{t('files.data.importMessage')}</AppText>
+      <Button
+        icon={Download}
+        label={t('files.import.title')}
+        onPress={() => navigation.navigate('Import')}
+        style={styles.importButton}
+      />
+    </HeroCard>
+  );
+
   return (
-    <Screen title={t('files.data.title')} onBack={navigation.goBack}>
-      {fileExport.hasFailed && <ExportFailureBanner />}
-      <HeroCard>
-        <AppText variant="title" role="heading" aria-level={2}>
-          {t('files.data.importTitle')}
-        </AppText>
-        <AppText>{t('files.data.importMessage')}</AppText>
-        <Button
-          icon={Download}
-          label={t('files.import.title')}
-          onPress={() => navigation.navigate('Import')}
-          style={styles.importButton}
-        />
-      </HeroCard>
+    <TwoPaneScreen title={t('files.data.title')} onBack={navigation.goBack} overview={importCard}>
       <SectionLabel
         title={t('files.data.onThisPhone', { total: formatNumber(workoutCount ?? null) })}
       />
@@ -95,18 +97,31 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
         {t('files.data.privacy')}
       </AppText>
       <Sheet
-        isVisible={fileExport.progress !== null}
+        isVisible={fileExport.progress !== null || fileExport.hasFailed}
         title={t(`files.data.${exportName}`)}
         onClose={fileExport.reset}
+        footer={
+          fileExport.hasFailed && (
+            <Button
+              label={t('common.actions.retry')}
+              variant="secondary"
+              onPress={exportName === 'history' ? exportHistory : saveBackup}
+            />
+          )
+        }
       >
-        <TaskProgress
-          label={t('files.export.preparing')}
-          progress={fileExport.progress ?? 0}
-          onCancel={fileExport.reset}
-        />
+        {fileExport.hasFailed ? (
+          <ExportFailureBanner />
+        ) : (
+          <TaskProgress
+            label={t('files.export.preparing')}
+            progress={fileExport.progress ?? 0}
+            onCancel={fileExport.reset}
+          />
+        )}
       </Sheet>
       <RestoreSheet restore={restore} />
-    </Screen>
+    </TwoPaneScreen>
   );
 }
 

@@ -3,11 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, IconButton, Touchable } from '../../components';
-import { buildSteps, type PlanContent } from '../../domain/plan';
+import { AppText, Card, FittedText, IconButton } from '../../components';
+import type { PlanContent } from '../../domain/plan';
 import { sizes, spacing } from '../../theme';
-import { GhostTrack } from '../shared/plans/GhostTrack';
-import { PlanProfile } from '../shared/plans/PlanProfile';
+import { joinFacts } from '../shared/joinFacts';
+import { PlanDiagram } from '../shared/plans/PlanDiagram';
 import { usePlanText } from '../shared/plans/usePlanText';
 
 interface PlanCardProps {
@@ -21,15 +21,21 @@ export function PlanCard({ plan, onOpen, onStart, onShowMenu }: PlanCardProps): 
   const { t } = useTranslation();
   const { formatTitle, formatFacts } = usePlanText();
   const name = formatTitle(plan);
+  const facts = formatFacts(plan);
+  const actionsWidth = (onShowMenu ? 2 : 1) * sizes.touchTarget;
+  // The card is itself a button, so the other buttons are laid over it and not nested in it.
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Touchable onPress={onOpen} style={styles.text}>
-          <AppText variant="heading">{name}</AppText>
+    <View>
+      <Card aria-label={joinFacts([name, facts])} onPress={onOpen} style={styles.card}>
+        <View style={[styles.text, { marginEnd: actionsWidth }]}>
+          <FittedText variant="heading">{name}</FittedText>
           <AppText variant="caption" color="textSecondary">
-            {formatFacts(plan)}
+            {facts}
           </AppText>
-        </Touchable>
+        </View>
+        <PlanDiagram plan={plan} profileHeight={32} />
+      </Card>
+      <View style={styles.actions}>
         {onShowMenu && (
           <IconButton icon={Ellipsis} label={t('plans.moreNamed', { name })} onPress={onShowMenu} />
         )}
@@ -41,17 +47,12 @@ export function PlanCard({ plan, onOpen, onStart, onShowMenu }: PlanCardProps): 
           onPress={onStart}
         />
       </View>
-      {plan.type === 'intervals' ? (
-        <PlanProfile steps={buildSteps(plan)} height={32} />
-      ) : (
-        <GhostTrack target={plan} />
-      )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
+  text: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: 2 },
+  actions: { position: 'absolute', top: spacing.md, end: spacing.md, flexDirection: 'row' },
 });

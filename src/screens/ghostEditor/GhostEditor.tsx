@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ListCard, Stepper } from '../../components';
+import { AppText, ListCard, Stepper, TileGrid } from '../../components';
 import type { PlanToSave } from '../../db/plans';
 import type { GhostPlanContent } from '../../domain/plan';
 import { getRaceTimeRange, PLAN_LIMITS } from '../../domain/planLimits';
 import { useFormat } from '../../i18n/format';
-import { spacing } from '../../theme';
 import { getGoalStep } from '../shared/planEditing/GoalStepper';
+import { GoalTile } from '../shared/planEditing/GoalTile';
 import { PaceStepper } from '../shared/planEditing/PaceStepper';
 import { PlanEditorFrame } from '../shared/planEditing/PlanEditorFrame';
 import { usePlanDraft } from '../shared/planEditing/usePlanDraft';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
 
 interface GhostEditorProps {
   initialPlan: PlanToSave & { content: GhostPlanContent };
@@ -22,7 +21,7 @@ const STANDARD_DISTANCES_M = [500, 1000, 2000, 5000, 6000, 10_000, 21_097, 42_19
 export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const draft = usePlanDraft<GhostPlanContent>(initialPlan);
   const { distanceM, targetTimeTenths } = draft.content;
   const pace500Tenths = (targetTimeTenths * 500) / distanceM;
@@ -30,7 +29,7 @@ export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
   function setTarget(nextDistanceM: number, nextPace500Tenths: number): void {
     // Rounding up, less a margin for floating-point error, keeps the truncated pace as entered.
     const timeTenths = Math.ceil((nextDistanceM * nextPace500Tenths) / 500 - 1e-6);
-    draft.change({
+    draft.updateContent({
       distanceM: nextDistanceM,
       targetTimeTenths: Math.min(timeTenths, getRaceTimeRange(nextDistanceM).max),
     });
@@ -38,16 +37,17 @@ export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
 
   return (
     <PlanEditorFrame draft={draft}>
-      <View role="radiogroup" aria-label={t('common.metrics.distance')} style={styles.distances}>
+      <TileGrid label={t('common.metrics.distance')}>
         {STANDARD_DISTANCES_M.map(standardM => (
-          <Chip
+          <GoalTile
             key={standardM}
+            goal={{ type: 'distance', value: standardM }}
             label={format.formatDistance(standardM)}
             isSelected={standardM === distanceM}
             onPress={() => setTarget(standardM, pace500Tenths)}
           />
         ))}
-      </View>
+      </TileGrid>
       <ListCard>
         <Stepper
           {...PLAN_LIMITS.raceDistance}
@@ -66,7 +66,7 @@ export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
           value={targetTimeTenths}
           step={distanceM < 5000 ? 10 : 100}
           rangeError={formatLimit('pace')}
-          onChange={timeTenths => draft.change({ targetTimeTenths: timeTenths })}
+          onChange={timeTenths => draft.updateContent({ targetTimeTenths: timeTenths })}
         />
         <PaceStepper pace500Tenths={pace500Tenths} onChange={pace => setTarget(distanceM, pace)} />
       </ListCard>
@@ -76,7 +76,3 @@ export function GhostEditor({ initialPlan }: GhostEditorProps): ReactElement {
     </PlanEditorFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  distances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

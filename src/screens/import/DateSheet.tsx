@@ -4,16 +4,13 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, IconButton, NumberText, Sheet, Touchable, WeekdayHeader } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { FittedText, IconButton, Sheet } from '../../components';
 import { DATE_FORMAT, parseLocalDate } from '../../domain/localTime';
-import { listCalendarWeeks } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useRecentRange } from '../../stores/useRecentRange';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { DayGrid } from './DayGrid';
 
-/** Every month takes this many rows, so that the buttons above them do not move. */
-const WEEK_ROW_COUNT = 6;
 const EARLIEST_MONTH = '2000-01-01';
 
 const MONTH_STEPS = [
@@ -30,13 +27,13 @@ interface DateSheetProps {
   onClose(): void;
 }
 
+/** Returns the first day of the month that is `monthCount` months after that of `date`. */
 function addMonths(date: string, monthCount: number): string {
   return parseLocalDate(date).startOf('month').add(monthCount, 'month').format(DATE_FORMAT);
 }
 
 /** Chooses today or an earlier day. */
 export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const range = useRecentRange('month', 1);
@@ -44,7 +41,7 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
   const [month, setMonth] = useState(addMonths(value ?? today, 0));
 
   function renderStep({ monthCount, icon, labelKey }: (typeof MONTH_STEPS)[number]): ReactElement {
-    const target = addMonths(month, monthCount);
+    const targetMonth = addMonths(month, monthCount);
     return (
       <IconButton
         key={labelKey}
@@ -52,32 +49,9 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
         icon={icon}
         variant="secondary"
         label={t(labelKey)}
-        isDisabled={target > today || target < EARLIEST_MONTH}
-        onPress={() => setMonth(target)}
+        isDisabled={targetMonth > today || targetMonth < EARLIEST_MONTH}
+        onPress={() => setMonth(targetMonth)}
       />
-    );
-  }
-
-  function renderDay(date: string): ReactElement {
-    return (
-      <Touchable
-        role="radio"
-        aria-label={formatDate(date, 'full')}
-        aria-checked={date === value}
-        isDisabled={date > today}
-        haptic="light"
-        onPress={() => {
-          onSelect(date);
-          onClose();
-        }}
-        style={[styles.day, date === today && styles.today, date === value && styles.selectedDay]}
-      >
-        <NumberText
-          value={String(parseLocalDate(date).date())}
-          size={19}
-          color={date === value ? 'onAccent' : 'textPrimary'}
-        />
-      </Touchable>
     );
   }
 
@@ -85,37 +59,26 @@ export function DateSheet({ value, onSelect, onClose }: DateSheetProps): ReactEl
     <Sheet isVisible title={t('files.questions.date')} onClose={onClose}>
       <View style={styles.row}>
         {MONTH_STEPS.slice(0, 2).map(renderStep)}
-        <AppText variant="bodyStrong" align="center" aria-live="polite" style={styles.cell}>
+        <FittedText variant="bodyStrong" align="center" aria-live="polite" style={styles.month}>
           {formatDate(month, 'monthYear')}
-        </AppText>
+        </FittedText>
         {MONTH_STEPS.slice(2).map(renderStep)}
       </View>
-      <WeekdayHeader range={range} />
-      <View role="radiogroup" aria-label={t('files.questions.date')} style={styles.weeks}>
-        {listCalendarWeeks(month, range.firstWeekday).map((week, weekIndex) => (
-          <View key={weekIndex} style={styles.row}>
-            {week.map((date, dayIndex) => (
-              <View key={dayIndex} style={styles.cell}>
-                {date && renderDay(date)}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
+      <DayGrid
+        label={t('files.questions.date')}
+        month={month}
+        range={range}
+        selectedDate={value}
+        onSelect={date => {
+          onSelect(date);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  cell: { flex: 1, paddingHorizontal: spacing.xs / 2 },
-  weeks: { minHeight: WEEK_ROW_COUNT * sizes.touchTarget },
-  day: {
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
-  today: { backgroundColor: colors.surfaceRaised },
-  selectedDay: { backgroundColor: colors.accent },
-}));
+  month: { flex: 1 },
+});

@@ -14,10 +14,11 @@ import {
 } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
 import { COUNTED_ACTIONS } from '../shared/fileTasks/CountFigures';
+import { joinFacts } from '../shared/joinFacts';
 import { FileHeading } from './FileHeading';
 import { MatchQuestions } from './MatchQuestions';
 import { OriginQuestions } from './OriginQuestions';
-import { CAPTION_SEPARATOR, useWorkoutCaption } from './useWorkoutCaption';
+import { useWorkoutCaption } from './useWorkoutCaption';
 
 const MAX_LISTED_ROW_COUNT = 20;
 
@@ -30,7 +31,7 @@ interface FileCardProps {
   onAnswer(changes: FileAnswers): void;
 }
 
-function listRowNumbers(rows: { rowNumber: number }[]): string {
+function formatRowNumbers(rows: { rowNumber: number }[]): string {
   const listed = rows.slice(0, MAX_LISTED_ROW_COUNT).map(row => row.rowNumber);
   const unlistedCount = rows.length - listed.length;
   return listed.join(', ') + (unlistedCount > 0 ? ` (+${unlistedCount})` : '');
@@ -42,36 +43,36 @@ export function FileCard({ file, plan, answers, status, onAnswer }: FileCardProp
   const formatCaption = useWorkoutCaption();
   const { parsed } = file;
   const workouts = plan.workouts.map(({ detail }) => detail.workout);
-  const onlyWorkout = workouts.length === 1 ? workouts[0] : null;
+  const singleWorkout = workouts.length === 1 ? workouts[0] : null;
   const counts = countActions([plan]);
-  const isLeftOut = status !== undefined && status !== 'stored';
+  const isNotStored = status !== undefined && status !== 'stored';
 
   function describeContent(): string {
-    if (onlyWorkout !== null) {
+    if (singleWorkout !== null) {
       return formatCaption(
-        onlyWorkout,
+        singleWorkout,
         parsed.missing !== 'machineAndDate' || answers.localDate !== undefined,
       );
     }
     if (workouts.length === 0) {
       return t('files.import.noWorkouts');
     }
-    return [
+    return joinFacts([
       t('files.import.workoutTotal', { total: formatNumber(workouts.length) }),
       formatDistance(sum(workouts, workout => workout.distanceM)),
-    ].join(CAPTION_SEPARATOR);
+    ]);
   }
 
   return (
     <Card aria-label={file.name}>
       <FileHeading
-        icon={onlyWorkout === null ? CalendarRange : MACHINE_ICONS[onlyWorkout.machineType]}
-        tone={isLeftOut || !plan.isReady ? 'warning' : 'accent'}
+        icon={singleWorkout === null ? CalendarRange : MACHINE_ICONS[singleWorkout.machineType]}
+        tone={isNotStored || !plan.isReady ? 'warning' : 'accent'}
         name={file.name}
         caption={describeContent()}
       />
-      {isLeftOut && <AppText color="warning">{t(`files.statuses.${status}`)}</AppText>}
-      {!isLeftOut && workouts.length > 0 && (
+      {isNotStored && <AppText color="warning">{t(`files.statuses.${status}`)}</AppText>}
+      {!isNotStored && workouts.length > 0 && (
         <View style={styles.chips}>
           {status === 'stored' && counts.add + counts.enrich > 0 && (
             <Chip icon={Check} tone="success" label={t('files.statuses.stored')} />
@@ -84,7 +85,7 @@ export function FileCard({ file, plan, answers, status, onAnswer }: FileCardProp
               <Chip
                 key={action}
                 tone={action === 'skip' ? 'textSecondary' : 'textPrimary'}
-                label={onlyWorkout ? label : t('files.counts.figure', { label, total })}
+                label={singleWorkout ? label : t('files.counts.figure', { label, total })}
               />
             );
           })}
@@ -92,10 +93,10 @@ export function FileCard({ file, plan, answers, status, onAnswer }: FileCardProp
       )}
       {groups(parsed.skippedRows, row => row.reason).map(([reason, rows]) => (
         <AppText key={reason} variant="caption" color="warning">
-          {t(`files.skipped.${reason}`, { rows: listRowNumbers(rows) })}
+          {t(`files.skipped.${reason}`, { rows: formatRowNumbers(rows) })}
         </AppText>
       ))}
-      {onlyWorkout?.includesRest && counts.add > 0 && (
+      {singleWorkout?.includesRest && counts.add > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('files.import.includesRest')}
         </AppText>

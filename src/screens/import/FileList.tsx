@@ -1,35 +1,32 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import { AppText, Card, HeroCard } from '../../components';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText, Card } from '../../components';
 import type { RefusedFile } from '../../services/files/import/importFiles';
-import type { ActionCounts, FileAnswers, FilePlan } from '../../services/files/import/importPlan';
+import type { FileAnswers } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
-import { CountFigures } from '../shared/fileTasks/CountFigures';
 import { describeFileError } from '../shared/fileTasks/describeFileError';
+import type { PaneListProps } from '../shared/TwoPaneScreen';
 import { FileCard } from './FileCard';
+import { FileFormats } from './FileFormats';
 import { FileHeading } from './FileHeading';
 import type { Selection } from './useImport';
 
-interface FileListProps {
-  title: string;
-  counts: ActionCounts;
+interface FileListProps extends PaneListProps {
   selection: Selection;
-  plans: FilePlan[];
   onAnswer(fileIndex: number, changes: FileAnswers): void;
 }
 
-/** The totals, then the files with questions, the refused files and the others. */
+/** Lists the files with questions, the refused files and the others. */
 export function FileList({
-  title,
-  counts,
   selection,
-  plans,
   onAnswer,
+  header,
+  contentContainerStyle,
 }: FileListProps): ReactElement {
   const { t } = useTranslation();
-  const { readable, refused, answers, results } = selection;
+  const { readable, refused, answers, plans, results } = selection;
   // The order is fixed at mount, so that a card stays in place while its questions are answered.
   const [items] = useState(() => {
     const fileIndexes = [...readable.keys()];
@@ -67,23 +64,13 @@ export function FileList({
       extraData={selection}
       renderItem={({ item }) => renderFile(item)}
       keyExtractor={(_, index) => String(index)}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <HeroCard>
-          <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
-            {title}
-          </AppText>
-          {counts.add + counts.enrich + counts.skip > 0 ? (
-            <CountFigures counts={counts} labelColor="textPrimary" />
-          ) : (
-            <AppText>{t('files.import.seeBelow')}</AppText>
-          )}
-        </HeroCard>
-      }
+      contentContainerStyle={[contentContainerStyle, styles.stack]}
+      ListHeaderComponent={header ? <View style={styles.stack}>{header}</View> : undefined}
+      ListFooterComponent={readable.length === 0 ? <FileFormats /> : undefined}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap, paddingBottom: spacing.sm },
+  stack: { gap: spacing.gap },
 });

@@ -3,22 +3,34 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Banner, Button, ButtonRow, Card, IconTile, Screen } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  HeroCard,
+  IconTile,
+  Screen,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { countActions } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
 import { describeFileError } from '../shared/fileTasks/describeFileError';
 import { TaskProgress } from '../shared/fileTasks/TaskProgress';
+import { TwoPaneListScreen, TwoPaneScreen, useHasTwoPanes } from '../shared/TwoPaneScreen';
+import { FileFormats } from './FileFormats';
 import { FileList } from './FileList';
-import { ImportGuide } from './ImportGuide';
+import { ImportSummary } from './ImportSummary';
 import { useImport } from './useImport';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
+  const hasTwoPanes = useHasTwoPanes();
   const flow = useImport();
-  const { selection, plans, activity, failure } = flow;
-  const header = { title: t('files.import.title'), onBack: navigation.goBack };
+  const { selection, activity, failure } = flow;
+  const headerProps = { title: t('files.import.title'), onBack: navigation.goBack };
   const failureBanner = failure !== null && (
     <Banner
       tone="danger"
@@ -30,9 +42,11 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 
   if (activity !== null) {
     return (
-      <Screen {...header}>
+      <Screen {...headerProps} isWide={hasTwoPanes}>
         <Card style={styles.progressCard}>
-          <IconTile icon={activity.name === 'reading' ? FolderOpen : Download} size={56} />
+          <View style={styles.progressIcon}>
+            <IconTile icon={activity.name === 'reading' ? FolderOpen : Download} size={64} />
+          </View>
           <TaskProgress
             label={t(`files.import.${activity.name}`)}
             progress={activity.progress}
@@ -44,20 +58,31 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   }
 
   if (selection === null) {
+    const introduction = (
+      <>
+        {failureBanner}
+        <HeroCard>
+          <AppText variant="title" role="heading" aria-level={2}>
+            {t('files.data.importTitle')}
+          </AppText>
+          <AppText>{t('files.import.intro')}</AppText>
+        </HeroCard>
+      </>
+    );
     return (
-      <Screen
-        {...header}
+      <TwoPaneScreen
+        {...headerProps}
+        overview={introduction}
         footer={
           <Button icon={FolderOpen} label={t('files.import.choose')} onPress={flow.chooseFiles} />
         }
       >
-        {failureBanner}
-        <ImportGuide />
-      </Screen>
+        <FileFormats />
+      </TwoPaneScreen>
     );
   }
 
-  const { results } = selection;
+  const { plans, results } = selection;
   // Only the files that will be stored, or were, count.
   const counts = countActions(
     plans.filter((plan, index) => (results ? results[index].status === 'stored' : plan.isReady)),
@@ -97,19 +122,23 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   );
 
   return (
-    <Screen {...header} isScrollable={false} footer={footer}>
-      {failureBanner}
-      <FileList
-        title={getSummaryTitle()}
-        counts={counts}
-        selection={selection}
-        plans={plans}
-        onAnswer={flow.answerQuestion}
-      />
-    </Screen>
+    <TwoPaneListScreen
+      {...headerProps}
+      overview={
+        <>
+          {failureBanner}
+          <ImportSummary title={getSummaryTitle()} counts={counts} />
+        </>
+      }
+      footer={footer}
+      renderList={listProps => (
+        <FileList {...listProps} selection={selection} onAnswer={flow.answerQuestion} />
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   progressCard: { marginVertical: 'auto', padding: spacing.xl, gap: spacing.lg },
+  progressIcon: { alignSelf: 'center' },
 });

@@ -4,7 +4,7 @@ import { ListCard, Stepper } from '../../components';
 import type { Interval } from '../../domain/exercise';
 import { repeatInterval } from '../../domain/plan';
 import { GoalTypeControl } from '../shared/planEditing/GoalTypeControl';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
 import { IntervalFields } from './IntervalFields';
 
 export interface IntervalsEditorProps {
@@ -19,7 +19,7 @@ export function EqualRepeatsFields({
   onChange,
 }: IntervalsEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const [interval] = intervals;
   const changeAll = (changes: Partial<Interval>): void =>
     onChange(repeatInterval({ ...interval, ...changes }, intervals.length));

@@ -28,13 +28,13 @@ export function IntervalEditor({ initialPlan }: IntervalEditorProps): ReactEleme
   const IntervalsEditor = isEditingEach ? IntervalList : EqualRepeatsFields;
 
   function applyPyramid(pyramid: Interval[]): void {
-    draft.change({ intervals: pyramid });
+    draft.updateContent({ intervals: pyramid });
     setIsEditingEach(true);
     setOverlay(null);
   }
 
   function applyEqualRepeats(): void {
-    draft.change({ intervals: repeatInterval(intervals[0], intervals.length) });
+    draft.updateContent({ intervals: repeatInterval(intervals[0], intervals.length) });
     setIsEditingEach(false);
     setOverlay(null);
   }
@@ -61,19 +61,19 @@ export function IntervalEditor({ initialPlan }: IntervalEditorProps): ReactEleme
         <EasyStepRow
           label={t('common.roles.warmup')}
           goal={warmup}
-          onChange={goal => draft.change({ warmup: goal })}
+          onChange={goal => draft.updateContent({ warmup: goal })}
         />
         <EasyStepRow
           label={t('common.roles.cooldown')}
           goal={cooldown}
-          onChange={goal => draft.change({ cooldown: goal })}
+          onChange={goal => draft.updateContent({ cooldown: goal })}
         />
       </ListCard>
       <SectionLabel title={t('common.titles.intervals')} />
       <IntervalsEditor
         intervals={intervals}
         maxCount={getMaxIntervalCount(draft.content)}
-        onChange={nextIntervals => draft.change({ intervals: nextIntervals })}
+        onChange={nextIntervals => draft.updateContent({ intervals: nextIntervals })}
       />
       <ListCard>
         <ListRow

@@ -5,7 +5,9 @@ import type { Interval } from '../../domain/exercise';
 import { PLAN_LIMITS } from '../../domain/planLimits';
 import { GoalStepper } from '../shared/planEditing/GoalStepper';
 import { PaceStepper } from '../shared/planEditing/PaceStepper';
-import { usePlanMachineType, usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
+import { usePlanMachineType } from '../shared/plans/usePlanMachineType';
+import { usePlanText } from '../shared/plans/usePlanText';
 
 interface IntervalFieldsProps {
   interval: Interval;
@@ -19,7 +21,8 @@ const DEFAULT_TARGET_PACES_500_TENTHS = { rower: 1200, ski: 1200, bike: 600 };
 
 export function IntervalFields({ interval, hasRest, onChange }: IntervalFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLimit, formatTarget } = usePlanText();
+  const { formatTarget } = usePlanText();
+  const { formatLimit } = useLimitText();
   const machineType = usePlanMachineType();
   const pace = interval.targetPace500Tenths;
   const [paceToRestore, setPaceToRestore] = useState(DEFAULT_TARGET_PACES_500_TENTHS[machineType]);

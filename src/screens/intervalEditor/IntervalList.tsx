@@ -13,7 +13,7 @@ import type { Interval } from '../../domain/exercise';
 import { spacing } from '../../theme';
 import { GoalTypeControl } from '../shared/planEditing/GoalTypeControl';
 import { IntervalRow } from '../shared/plans/IntervalRow';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
 import type { IntervalsEditorProps } from './EqualRepeatsFields';
 import { IntervalFields } from './IntervalFields';
 
@@ -24,10 +24,10 @@ export function IntervalList({
   onChange,
 }: IntervalsEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const lastIndex = intervals.length - 1;
-  const isFull = intervals.length >= maxCount;
+  const isAtMaxCount = intervals.length >= maxCount;
 
   function spliceIntervals(index: number, deleteCount: number, inserted: Interval[]): void {
     onChange([...intervals.slice(0, index), ...inserted, ...intervals.slice(index + deleteCount)]);
@@ -77,7 +77,7 @@ export function IntervalList({
             icon={Copy}
             label={t('common.actions.duplicate')}
             variant="secondary"
-            isDisabled={isFull}
+            isDisabled={isAtMaxCount}
             onPress={() => duplicateInterval(index)}
           />
           <IconButton
@@ -116,10 +116,10 @@ export function IntervalList({
         label={t('plans.editor.add')}
         icon={Plus}
         variant="secondary"
-        isDisabled={isFull}
+        isDisabled={isAtMaxCount}
         onPress={() => duplicateInterval(lastIndex)}
       />
-      {isFull && <FieldMessage hint={formatLimit('stepCount')} align="center" />}
+      {isAtMaxCount && <FieldMessage hint={formatLimit('stepCount')} align="center" />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { findPlanViolation, getMaxIntervalCount } from '../../domain/planLimits'
 import { useFormat } from '../../i18n/format';
 import { GoalFields } from '../shared/planEditing/GoalFields';
 import { PlanProfile } from '../shared/plans/PlanProfile';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
 
 interface PyramidSheetProps {
   /** Its first interval gives the pyramid its type, rest and target. */
@@ -22,7 +22,7 @@ const INITIAL_LEVEL_COUNT = 4;
 export function PyramidSheet({ plan, onApply, onClose }: PyramidSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { formatViolation } = usePlanText();
+  const { formatViolation } = useLimitText();
   const [template] = plan.intervals;
   const [firstStep, setFirstStep] = useState(convertGoal(INITIAL_FIRST_STEP, template.type));
   const [levelCount, setLevelCount] = useState(INITIAL_LEVEL_COUNT);

@@ -3,8 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
-import { Banner, Button, ButtonRow, Card, Screen, TextField, useToast } from '../../components';
+import { Banner, Button, ButtonRow, Card, TextField } from '../../components';
 import type { PlanContent } from '../../domain/plan';
 import {
   MAX_PLAN_FILE_BYTES,
@@ -15,17 +14,14 @@ import {
 } from '../../domain/planFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
-import { usePlanActions } from '../shared/plans/usePlanActions';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
+import { TwoPaneScreen } from '../shared/TwoPaneScreen';
 import { PlanPreview } from './PlanPreview';
 
 export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): ReactElement {
   const { t } = useTranslation();
   const { fileAccess } = useStores().services;
-  const { showToast } = useToast();
-  const { storePlan } = usePlanActions();
-  const { formatViolation } = usePlanText();
-  const [planId] = useState(() => createUuid());
+  const { formatViolation } = useLimitText();
   const [text, setText] = useState('');
   const [plan, setPlan] = useState<PlanContent | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -57,29 +53,8 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
     }
   }
 
-  async function importPlan(content: PlanContent): Promise<void> {
-    if (await storePlan({ id: planId, content })) {
-      showToast(t('plans.savedToast'));
-      navigation.goBack();
-    }
-  }
-
   if (plan !== null) {
-    const previewFooter = (
-      <ButtonRow>
-        <Button
-          label={t('plans.import.another')}
-          variant="secondary"
-          onPress={() => setPlan(null)}
-        />
-        <Button label={t('common.actions.save')} onPress={() => importPlan(plan)} />
-      </ButtonRow>
-    );
-    return (
-      <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={previewFooter}>
-        <PlanPreview plan={plan} />
-      </Screen>
-    );
+    return <PlanPreview plan={plan} onChooseAnother={() => setPlan(null)} />;
   }
 
   const footer = (
@@ -97,23 +72,24 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
       />
     </ButtonRow>
   );
+  const banner =
+    error === null ? (
+      <Banner
+        tone="accent"
+        icon={Download}
+        title={t('plans.import.intro')}
+        message={t('plans.import.hint')}
+      />
+    ) : (
+      <Banner tone="danger" icon={TriangleAlert} title={t('plans.import.failed')} message={error} />
+    );
   return (
-    <Screen title={t('plans.import.title')} onBack={navigation.goBack} footer={footer}>
-      {error === null ? (
-        <Banner
-          tone="accent"
-          icon={Download}
-          title={t('plans.import.intro')}
-          message={t('plans.import.hint')}
-        />
-      ) : (
-        <Banner
-          tone="danger"
-          icon={TriangleAlert}
-          title={t('plans.import.failed')}
-          message={error}
-        />
-      )}
+    <TwoPaneScreen
+      title={t('plans.import.title')}
+      onBack={navigation.goBack}
+      overview={banner}
+      footer={footer}
+    >
       <Card>
         <TextField
           multiline
@@ -127,6 +103,6 @@ export function PlanImportScreen({ navigation }: ScreenProps<'PlanImport'>): Rea
           }}
         />
       </Card>
-    </Screen>
+    </TwoPaneScreen>
   );
 }

@@ -1,44 +1,54 @@
-import Flame from 'lucide-react-native/icons/flame';
-import Wind from 'lucide-react-native/icons/wind';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../components';
+import { v4 as createUuid } from 'uuid';
+import { Button, ButtonRow, Screen, useToast } from '../../components';
 import type { PlanContent } from '../../domain/plan';
-import { useFormat } from '../../i18n/format';
-import { IntervalRow } from '../shared/plans/IntervalRow';
 import { PlanHero } from '../shared/plans/PlanHero';
+import { usePlanActions } from '../shared/plans/usePlanActions';
+import { TwoPaneScreen } from '../shared/TwoPaneScreen';
+import { PlanSteps } from './PlanSteps';
 
 interface PlanPreviewProps {
   plan: PlanContent;
+  onChooseAnother(): void;
 }
 
-export function PlanPreview({ plan }: PlanPreviewProps): ReactElement {
+/** Shows a parsed plan, and saves it on request. */
+export function PlanPreview({ plan, onChooseAnother }: PlanPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatGoal } = useFormat();
-  return (
-    <>
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { storePlan } = usePlanActions();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function importPlan(): Promise<void> {
+    setIsSaving(true);
+    if (await storePlan({ id: createUuid(), content: plan })) {
+      showToast(t('plans.savedToast'));
+      navigation.goBack();
+    } else {
+      setIsSaving(false);
+    }
+  }
+
+  const screenProps = {
+    title: t('plans.import.title'),
+    onBack: navigation.goBack,
+    footer: (
+      <ButtonRow>
+        <Button label={t('plans.import.another')} variant="secondary" onPress={onChooseAnother} />
+        <Button label={t('common.actions.save')} isBusy={isSaving} onPress={importPlan} />
+      </ButtonRow>
+    ),
+  };
+  return plan.type === 'intervals' ? (
+    <TwoPaneScreen {...screenProps} overview={<PlanHero plan={plan} />}>
+      <PlanSteps plan={plan} />
+    </TwoPaneScreen>
+  ) : (
+    <Screen {...screenProps}>
       <PlanHero plan={plan} />
-      {plan.type === 'intervals' && (
-        <ListCard>
-          {plan.warmup && (
-            <ListRow
-              icon={Flame}
-              title={formatGoal(plan.warmup)}
-              subtitle={t('common.roles.warmup')}
-            />
-          )}
-          {plan.intervals.map((_, index) => (
-            <IntervalRow key={index} intervals={plan.intervals} index={index} />
-          ))}
-          {plan.cooldown && (
-            <ListRow
-              icon={Wind}
-              title={formatGoal(plan.cooldown)}
-              subtitle={t('common.roles.cooldown')}
-            />
-          )}
-        </ListCard>
-      )}
-    </>
+    </Screen>
   );
 }

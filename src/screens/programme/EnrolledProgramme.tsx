@@ -14,15 +14,16 @@ import {
   ConfirmDialog,
   IconButton,
   NumberSheet,
-  Screen,
   type MenuAction,
 } from '../../components';
 import type { ProgrammeProgress } from '../../db/programmeProgress';
 import { TIME_2000_RANGE_TENTHS } from '../../domain/programme';
 import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
+import { TwoPaneScreen } from '../shared/TwoPaneScreen';
 import { ProgrammeHero } from './ProgrammeHero';
-import { ProgrammeWeeks } from './ProgrammeWeeks';
+import { WeekSelector } from './WeekSelector';
+import { WeekSessions } from './WeekSessions';
 
 interface EnrolledProgrammeProps {
   progress: ProgrammeProgress;
@@ -48,7 +49,9 @@ export function EnrolledProgramme({
   const isDemo = useStore(useStores().connection, state => state.isDemo);
   const [overlay, setOverlay] = useState<'menu' | 'time' | 'restart' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const { time2000Tenths } = progress;
+  const { programme, sessions, next, time2000Tenths } = progress;
+  const currentWeekNumber = next?.session.weekNumber ?? programme.weekCount;
+  const [weekNumber, setWeekNumber] = useState(currentWeekNumber);
 
   const menuActions: (MenuAction | false)[] = [
     { label: t('programme.paces.time'), icon: Timer, onPress: () => setOverlay('time') },
@@ -73,8 +76,29 @@ export function EnrolledProgramme({
     },
   ];
 
+  const overview = (
+    <>
+      {isDemo && <Banner tone="warning" title={t('common.demo')} message={t('programme.demo')} />}
+      <ProgrammeHero
+        progress={progress}
+        weekNumber={currentWeekNumber}
+        bestTimeTenths={bestTimeTenths}
+        onEditTime={() => setOverlay('time')}
+      />
+      {next === null && (
+        <Banner
+          tone="success"
+          icon={Trophy}
+          title={t('programme.complete')}
+          message={t('programme.completeMessage')}
+        />
+      )}
+      <WeekSelector sessions={sessions} weekNumber={weekNumber} onChange={setWeekNumber} />
+    </>
+  );
+
   return (
-    <Screen
+    <TwoPaneScreen
       title={t('programme.title')}
       onBack={navigation.goBack}
       actions={
@@ -84,25 +108,12 @@ export function EnrolledProgramme({
           onPress={() => setOverlay('menu')}
         />
       }
+      overview={overview}
     >
-      {isDemo && <Banner tone="warning" title={t('common.demo')} message={t('programme.demo')} />}
-      <ProgrammeHero
-        progress={progress}
-        bestTimeTenths={bestTimeTenths}
-        onEditTime={() => setOverlay('time')}
-      />
-      {progress.next === null && (
-        <Banner
-          tone="success"
-          icon={Trophy}
-          title={t('programme.complete')}
-          message={t('programme.completeMessage')}
-        />
-      )}
-      <ProgrammeWeeks key={progress.next?.session.id} progress={progress} />
+      <WeekSessions progress={progress} weekNumber={weekNumber} />
       <ActionMenu
         isVisible={overlay === 'menu'}
-        title={t(`programme.names.${progress.programme.id}`)}
+        title={t(`programme.names.${programme.id}`)}
         actions={menuActions.filter(action => action !== false)}
         onClose={closeOverlay}
       />
@@ -127,6 +138,6 @@ export function EnrolledProgramme({
           onRestart();
         }}
       />
-    </Screen>
+    </TwoPaneScreen>
   );
 }

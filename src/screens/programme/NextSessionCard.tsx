@@ -6,7 +6,8 @@ import { buildSteps } from '../../domain/plan';
 import { useFormat } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { PlanProfile } from '../shared/plans/PlanProfile';
-import { usePlanMachineType, usePlanText } from '../shared/plans/usePlanText';
+import { usePlanMachineType } from '../shared/plans/usePlanMachineType';
+import { usePlanText } from '../shared/plans/usePlanText';
 import type { SessionCardProps } from './SessionRow';
 
 export function NextSessionCard({

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, HeroCard, IconButton, Label } from '../../components';
+import { AppText, FittedText, HeroCard, IconButton, Label } from '../../components';
 import type { ProgrammeProgress } from '../../db/programmeProgress';
 import { listWeeks } from '../../domain/programme';
 import { useFormat } from '../../i18n/format';
@@ -10,19 +10,21 @@ import { createThemedStyles, radii, spacing, tintColor } from '../../theme';
 
 interface ProgrammeHeroProps {
   progress: ProgrammeProgress;
+  weekNumber: number;
   bestTimeTenths: number | null;
   onEditTime(): void;
 }
 
 export function ProgrammeHero({
   progress,
+  weekNumber,
   bestTimeTenths,
   onEditTime,
 }: ProgrammeHeroProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const { programme, time2000Tenths, sessions, next } = progress;
+  const { programme, time2000Tenths, sessions } = progress;
   const doneIds = sessions
     .filter(({ workout }) => workout !== null)
     .map(({ session }) => session.id);
@@ -32,12 +34,9 @@ export function ProgrammeHero({
       <View style={styles.header}>
         <View style={styles.text}>
           <Label color="textPrimary">
-            {t('programme.weekOf', {
-              number: next?.session.weekNumber ?? programme.weekCount,
-              total: programme.weekCount,
-            })}
+            {t('programme.weekOf', { number: weekNumber, total: programme.weekCount })}
           </Label>
-          <AppText variant="display">{t(`programme.names.${programme.id}`)}</AppText>
+          <FittedText variant="display">{t(`programme.names.${programme.id}`)}</FittedText>
           <AppText variant="caption">
             {time2000Tenths === null
               ? t('programme.paces.none')

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { useProgrammeProgress } from '../shared/programme/useProgrammeProgress';
+import { useHasTwoPanes } from '../shared/TwoPaneScreen';
 import { EnrolledProgramme } from './EnrolledProgramme';
 import { ProgrammeChooser } from './ProgrammeChooser';
 
@@ -25,11 +26,12 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
   const { t } = useTranslation();
   const { database } = useStores();
   const { showToast } = useToast();
+  const hasTwoPanes = useHasTwoPanes();
   const progressQuery = useProgrammeProgress();
   const { data: bestTimeTenths = null } = useDatabaseQuery(['bestTime2000'], getBestTime2000Tenths);
   const [isChoosing, setIsChoosing] = useState(false);
-  const { mutate: write } = useMutation({
-    mutationFn: (runWrite: () => Promise<void>) => runWrite(),
+  const { mutate: runWrite } = useMutation({
+    mutationFn: (write: () => Promise<void>) => write(),
     onSuccess: () => setIsChoosing(false),
     onError: () => showToast(t('common.saveError'), 'danger'),
   });
@@ -37,7 +39,7 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
   usePreventRemove(isChoosing, () => setIsChoosing(false));
 
   function chooseProgramme(programmeId: ProgrammeId): void {
-    write(async () => {
+    runWrite(async () => {
       const time2000Tenths = progress?.time2000Tenths ?? (await getBestTime2000Tenths(database));
       await saveEnrolment(database, { programmeId, time2000Tenths });
     });
@@ -47,21 +49,22 @@ export function ProgrammeScreen({ navigation }: ScreenProps<'Programme'>): React
     const programmeId = progress.programme.id;
     return (
       <EnrolledProgramme
-        key={programmeId}
+        // A new next session resets the selected week to that session's.
+        key={progress.next?.session.id ?? programmeId}
         progress={progress}
         bestTimeTenths={bestTimeTenths}
         onChangeTime={time2000Tenths =>
-          write(() => saveEnrolment(database, { programmeId, time2000Tenths }))
+          runWrite(() => saveEnrolment(database, { programmeId, time2000Tenths }))
         }
-        onRestart={() => write(() => restartProgramme(database, programmeId))}
+        onRestart={() => runWrite(() => restartProgramme(database, programmeId))}
         onChangeProgramme={() => setIsChoosing(true)}
       />
     );
   }
   return (
-    <Screen title={t('programme.title')} onBack={navigation.goBack}>
+    <Screen title={t('programme.title')} onBack={navigation.goBack} isWide={hasTwoPanes}>
       <QueryState query={progressQuery}>
-        {() => <ProgrammeChooser onChoose={chooseProgramme} />}
+        {() => <ProgrammeChooser isSideBySide={hasTwoPanes} onChoose={chooseProgramme} />}
       </QueryState>
     </Screen>
   );

@@ -8,17 +8,19 @@ import {
   listWeeks,
   type Programme,
 } from '../../domain/programme';
-import { createThemedStyles, spacing, tintColor } from '../../theme';
+import { createThemedStyles, spacing, tintColor, useWindowClass } from '../../theme';
 
 interface WeeklyLoadChartProps {
   programme: Programme;
 }
 
-const DP_PER_MINUTE = 0.42;
+const PHONE_DP_PER_MINUTE = 0.42;
+const TABLET_DP_PER_MINUTE = 1.4;
 
 /** A column for each week and a block for each session: its height is time, a hard one is solid. */
 export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactElement {
   const styles = useStyles();
+  const dpPerMinute = useWindowClass().isTablet ? TABLET_DP_PER_MINUTE : PHONE_DP_PER_MINUTE;
   return (
     <DirectionView direction="ltr" aria-hidden style={styles.chart}>
       {listWeeks(programme).map((sessions, weekIndex) => (
@@ -35,7 +37,7 @@ export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactEleme
                 style={[
                   styles.block,
                   isHard && styles.hardBlock,
-                  { height: durationMin * DP_PER_MINUTE },
+                  { height: durationMin * dpPerMinute },
                 ]}
               />
             );
@@ -47,7 +49,7 @@ export function WeeklyLoadChart({ programme }: WeeklyLoadChartProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', gap: 6, paddingTop: spacing.xs },
+  chart: { flexGrow: 1, flexDirection: 'row', gap: 6, paddingTop: spacing.xs },
   week: { flex: 1, flexDirection: 'column-reverse', gap: 2 },
   block: { borderRadius: 3, backgroundColor: tintColor(colors.accent, 0.35) },
   hardBlock: { backgroundColor: colors.accent },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, HeroCard, Label } from '../../components';
+import { FittedText, HeroCard, Label } from '../../components';
 import type { Exercise } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
 import { GhostTrack } from '../shared/plans/GhostTrack';
@@ -32,7 +32,7 @@ export function ExerciseHero({ exercise }: ExerciseHeroProps): ReactElement {
       <Label color="textPrimary">
         {t(exercise.type === 'piece' ? 'plans.piece.title' : `common.titles.${exercise.type}`)}
       </Label>
-      <AppText variant="display">{getTitle()}</AppText>
+      <FittedText variant="display">{getTitle()}</FittedText>
       {exercise.type === 'intervals' && <PlanProfile steps={exercise.steps} />}
       {exercise.type === 'ghost' && <GhostTrack target={exercise.target} trace={exercise.trace} />}
     </HeroCard>

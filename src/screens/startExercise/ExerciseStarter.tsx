@@ -5,13 +5,13 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ErrorState, ProgressBar } from '../../components';
 import type { Exercise } from '../../domain/exercise';
 import type { MachineType } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
-import { spacing } from '../../theme';
-import { usePlanMachineType } from '../shared/plans/usePlanText';
+import { spacing, useWindowClass } from '../../theme';
+import { usePlanMachineType } from '../shared/plans/usePlanMachineType';
 import { ExerciseHero } from './ExerciseHero';
 import { useExerciseStart } from './useExerciseStart';
 
@@ -27,8 +27,7 @@ export function ExerciseStarter({
 }: ExerciseStarterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape, isTablet } = useWindowClass();
   const { getMachineName } = useFormat();
   const machineType = usePlanMachineType();
   const { stage, progress, openConnect, acceptMachine, confirmStart, retry } = useExerciseStart(
@@ -102,7 +101,9 @@ export function ExerciseStarter({
   }
 
   return (
-    <View style={[styles.content, isLandscape && styles.sideBySide]}>
+    <View
+      style={[isTablet ? styles.tabletContent : styles.content, isLandscape && styles.sideBySide]}
+    >
       <View style={isLandscape && styles.column}>
         <ExerciseHero exercise={exercise} />
       </View>
@@ -113,6 +114,7 @@ export function ExerciseStarter({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  tabletContent: { gap: spacing.xxl },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   column: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import type { EffortResult } from '../../domain/efforts';
 import { buildWorkoutRace } from '../../domain/ghostTrace';
 import { findExerciseViolation } from '../../domain/monitorLimits';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
-import { usePlanText } from '../shared/plans/usePlanText';
+import { useLimitText } from '../shared/plans/useLimitText';
 import { ExerciseStarter } from './ExerciseStarter';
 
 interface WorkoutRaceStarterProps {
@@ -18,7 +18,7 @@ interface WorkoutRaceStarterProps {
 /** Starts a race against a past workout, or against a stretch of it. */
 export function WorkoutRaceStarter({ workoutId, stretch }: WorkoutRaceStarterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const raceQuery = useDatabaseQuery(
     ['workoutRace', workoutId, stretch],
     async database => {

@@ -61,3 +61,15 @@ it('a restore that cannot write says that it did not finish', async () => {
 
   expect(await screen.findByText('The restore did not finish')).toBeOnTheScreen();
 });
+
+it('a failed backup is retried from its sheet', async () => {
+  const fileAccess = createFakeFileAccess();
+  jest.spyOn(fileAccess, 'shareFile').mockRejectedValueOnce(new Error('No space left on device'));
+  await renderApp({ route: { name: 'Data' }, services: { fileAccess } });
+  await pressButton(/^Save a backup/);
+
+  await pressButton('Try again');
+
+  await screen.findByText('File exported');
+  expect([...fileAccess.sharedFiles.keys()]).toEqual(['splitline-backup-2026-07-15.jsonl']);
+});

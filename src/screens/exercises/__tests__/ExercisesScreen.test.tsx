@@ -65,10 +65,16 @@ it('keeps its sheet open until the share sheet has closed', async () => {
   expect(screen.queryByText('Share as text')).toBeNull();
 });
 
-it('says so when sharing fails', async () => {
+it('shows an error when sharing fails', async () => {
   const { services } = await openPlanMenu();
   jest.mocked(services.fileAccess.shareText).mockRejectedValue(new Error('No activity'));
   await pressButton('Share');
   await pressButton('Share as text');
   expect(await screen.findByText('The plan could not be shared. Try again.')).toBeOnTheScreen();
+});
+
+it('opens a new plan from the empty state', async () => {
+  await renderApp({ route });
+  await pressButton(/^No interval plans yet/);
+  expect(await screen.findByRole('button', { name: 'Repeats: 4' })).toBeOnTheScreen();
 });

@@ -18,13 +18,13 @@ async function chooseFile(content: string, workouts: WorkoutDetail[] = []) {
   return stores.database;
 }
 
-it('names the rows that are left out', async () => {
+it('names the skipped rows', async () => {
   await chooseFile(buildSeasonCsv([{}, { Type: 'On Water' }, { Type: 'MultiErg' }]));
 
   expect(await screen.findByText(/not a rower, ski trainer or bike: row 3, 4$/)).toBeOnTheScreen();
 });
 
-it('files a stroke file under the chosen day and machine', async () => {
+it('stores a stroke file with the chosen day and machine', async () => {
   const database = await chooseFile(buildStrokeCsv([{ seconds: 120, metres: 500 }]));
 
   await fireEvent.press(await screen.findByRole('radio', { name: 'Ski' }));
@@ -57,4 +57,11 @@ it('says that a file was not saved when the write fails', async () => {
   await pressButton('Import');
 
   expect(await screen.findByText(/^Not saved\./)).toBeOnTheScreen();
+});
+
+it('lists the supported formats when no file can be read', async () => {
+  await chooseFile('Buy chalk');
+
+  await screen.findByText('Nothing new to import');
+  expect(screen.getByText('Season CSV')).toBeOnTheScreen();
 });

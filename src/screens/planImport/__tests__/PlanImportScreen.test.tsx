@@ -39,9 +39,17 @@ it('refuses a 1 GB file after reading only its beginning', async () => {
   expect(readBytes.mock.calls).toEqual([[0, 64_001]]);
 });
 
-it('says so when the file cannot be opened', async () => {
+it('shows an error when the file cannot be opened', async () => {
   const { services } = await renderApp({ route });
   jest.mocked(services.fileAccess.pickFiles).mockRejectedValue(new Error('EACCES'));
   await pressButton('Choose a file');
   expect(await screen.findByText('The file could not be opened. Try again.')).toBeOnTheScreen();
+});
+
+it('disables Save while the plan is written', async () => {
+  const { stores } = await renderApp({ route });
+  await previewText(serializePlan(buildIntervalPlan()));
+  jest.spyOn(stores.database, 'executeBatch').mockReturnValue(new Promise(() => {}));
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });

@@ -57,3 +57,9 @@ it('returns from the choice of programmes to the current one with Back', async (
   await pressButton('Back');
   expect(await screen.findByText('Week 1 of 8')).toBeOnTheScreen();
 });
+
+it('lists the sessions of the selected week', async () => {
+  await enrolInFaster2000();
+  await fireEvent.press(screen.getByRole('radio', { name: 'Week 4' }));
+  expect(screen.getByText('4 × 250 m')).toBeOnTheScreen();
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureStrip } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import type { Tone } from '../../../theme';
+import { useWindowClass, type Tone } from '../../../theme';
 
 export const COUNTED_ACTIONS = ['add', 'enrich', 'skip'] as const;
 
@@ -15,9 +15,17 @@ interface CountFiguresProps {
 export function CountFigures({ counts, labelColor }: CountFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const { isNarrow } = useWindowClass();
   const figures = COUNTED_ACTIONS.map(action => ({
     label: t(`files.counts.${action}`),
     value: formatNumber(counts[action]),
   }));
-  return <FigureStrip figures={figures} size={36} labelColor={labelColor} />;
+  return (
+    <FigureStrip
+      figures={figures}
+      columnCount={figures.length}
+      size={isNarrow ? 26 : 32}
+      labelColor={labelColor}
+    />
+  );
 }

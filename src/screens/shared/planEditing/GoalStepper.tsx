@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../../components';
 import type { Goal } from '../../../domain/exercise';
 import { PLAN_LIMITS } from '../../../domain/planLimits';
-import { usePlanText } from '../plans/usePlanText';
+import { useLimitText } from '../plans/useLimitText';
 
 interface GoalStepperProps {
   goal: Goal;
@@ -22,7 +22,7 @@ export function getGoalStep({ type, value }: Goal): number {
 
 export function GoalStepper({ goal, label, onChange }: GoalStepperProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const { type } = goal;
   return (
     <Stepper

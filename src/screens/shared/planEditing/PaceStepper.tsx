@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Stepper } from '../../../components';
 import { PLAN_LIMITS } from '../../../domain/planLimits';
 import { useFormat } from '../../../i18n/format';
-import { usePlanMachineType, usePlanText } from '../plans/usePlanText';
+import { useLimitText } from '../plans/useLimitText';
+import { usePlanMachineType } from '../plans/usePlanMachineType';
 
 interface PaceStepperProps {
   pace500Tenths: number;
@@ -16,7 +17,7 @@ export function PaceStepper({ pace500Tenths, onChange }: PaceStepperProps): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const machineType = usePlanMachineType();
-  const { formatLimit } = usePlanText();
+  const { formatLimit } = useLimitText();
   const scale = format.getDisplayPaceDistanceM(machineType) / 500;
   // The caller rounds a new pace, which can shift it off its second in another unit. Showing the
   // entry in place of the rounded value keeps the buttons moving by whole seconds.

@@ -10,7 +10,6 @@ import {
   ConfirmDialog,
   FieldMessage,
   IconButton,
-  Screen,
   TextEditSheet,
 } from '../../../components';
 import type { PlanContent } from '../../../domain/plan';
@@ -18,7 +17,9 @@ import { findPlanViolation } from '../../../domain/planLimits';
 import { MAX_NAME_LENGTH } from '../../../domain/workout';
 import { PlanHero } from '../plans/PlanHero';
 import { SharePlanMenu } from '../plans/SharePlanMenu';
+import { useLimitText } from '../plans/useLimitText';
 import { usePlanText } from '../plans/usePlanText';
+import { TwoPaneScreen } from '../TwoPaneScreen';
 import type { PlanDraft } from './usePlanDraft';
 
 interface PlanEditorFrameProps {
@@ -26,11 +27,12 @@ interface PlanEditorFrameProps {
   children: ReactNode;
 }
 
-/** What both editors have around their fields: the picture, the name, Share, Save and Start. */
+/** What both editors have around their fields: the diagram, the name, Share, Save and Start. */
 export function PlanEditorFrame({ draft, children }: PlanEditorFrameProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTitle, formatViolation } = usePlanText();
+  const { formatTitle } = usePlanText();
+  const { formatViolation } = useLimitText();
   const [overlay, setOverlay] = useState<'name' | 'share' | null>(null);
   const { content } = draft;
   const violation = findPlanViolation(content);
@@ -73,13 +75,13 @@ export function PlanEditorFrame({ draft, children }: PlanEditorFrameProps): Reac
   );
 
   return (
-    <Screen
+    <TwoPaneScreen
       title={t(`plans.editor.${content.type}Title`)}
       onBack={navigation.goBack}
       actions={shareButton}
+      overview={<PlanHero plan={content} action={renameButton} />}
       footer={footer}
     >
-      <PlanHero plan={content} action={renameButton} />
       {children}
       <TextEditSheet
         isVisible={overlay === 'name'}
@@ -88,7 +90,7 @@ export function PlanEditorFrame({ draft, children }: PlanEditorFrameProps): Reac
         initialValue={content.name}
         placeholder={formatTitle({ ...content, name: '' })}
         maxLength={MAX_NAME_LENGTH}
-        onSave={name => draft.change({ name })}
+        onSave={name => draft.updateContent({ name })}
         onClose={() => setOverlay(null)}
       />
       {overlay === 'share' && <SharePlanMenu plan={content} onClose={() => setOverlay(null)} />}
@@ -98,9 +100,9 @@ export function PlanEditorFrame({ draft, children }: PlanEditorFrameProps): Reac
         title={t('common.discardChanges')}
         confirmLabel={t('common.actions.discard')}
         cancelLabel={t('common.actions.keepEditing')}
-        onConfirm={draft.discard}
+        onConfirm={draft.discardEdits}
         onCancel={draft.keepEditing}
       />
-    </Screen>
+    </TwoPaneScreen>
   );
 }

@@ -11,7 +11,7 @@ import { useDatabaseQuery } from '../../../stores/useDatabaseQuery';
 import { getEnrolledProgress } from '../programme/useProgrammeProgress';
 
 /** A saved plan, a programme session, or a new plan based on `template`. */
-interface PlanSource {
+export interface PlanSource {
   planId?: string;
   programmeSessionId?: string;
   template?: PlanContent;

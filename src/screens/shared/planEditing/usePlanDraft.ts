@@ -8,12 +8,12 @@ import { usePlanActions } from '../plans/usePlanActions';
 
 export interface PlanDraft<Content extends PlanContent> {
   content: Content;
-  change(changes: Partial<Content>): void;
+  updateContent(changes: Partial<Content>): void;
   saveAndClose(): Promise<void>;
   saveAndStart(): Promise<void>;
   /** True while a navigation away from unsaved edits awaits the user's answer. */
   isConfirmingDiscard: boolean;
-  discard(): void;
+  discardEdits(): void;
   keepEditing(): void;
 }
 
@@ -50,7 +50,7 @@ export function usePlanDraft<Content extends PlanContent>(
 
   return {
     content,
-    change: changes => setContent(current => ({ ...current, ...changes })),
+    updateContent: changes => setContent(current => ({ ...current, ...changes })),
     saveAndClose: async () => {
       if (await saveDraft()) {
         showToast(t('plans.savedToast'));
@@ -63,7 +63,7 @@ export function usePlanDraft<Content extends PlanContent>(
       }
     },
     isConfirmingDiscard: blockedAction !== null,
-    discard: () => {
+    discardEdits: () => {
       setBlockedAction(null);
       if (blockedAction !== null) {
         navigation.dispatch(blockedAction);

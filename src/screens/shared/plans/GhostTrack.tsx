@@ -8,7 +8,7 @@ import { computeGhostRace } from '../../../domain/ghost';
 import { TENTHS_PER_HOUR } from '../../../domain/units';
 import type { GhostTarget } from '../../../domain/workout';
 import { useFormat } from '../../../i18n/format';
-import { createThemedStyles, radii, spacing, tintColor } from '../../../theme';
+import { createThemedStyles, radii, spacing, tintColor, useWindowClass } from '../../../theme';
 
 interface GhostTrackProps {
   target: GhostTarget;
@@ -21,25 +21,26 @@ const MARKER_SIZE = 32;
 export function GhostTrack({ target, trace = null }: GhostTrackProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  // Four times with hours do not fit a small phone.
-  const shares = target.targetTimeTenths < TENTHS_PER_HOUR ? [0.25, 0.5, 0.75, 1] : [0.5, 1];
+  const { isNarrow } = useWindowClass();
+  const hasRoomForQuarters = !isNarrow && target.targetTimeTenths < TENTHS_PER_HOUR;
+  const fractions = hasRoomForQuarters ? [0.25, 0.5, 0.75, 1] : [0.5, 1];
   return (
     <View style={styles.track}>
       <View style={styles.ghost}>
         <Icon icon={Ghost} size={18} color="onAccent" />
       </View>
-      {shares.map(share => {
-        const distanceM = Math.round(target.distanceM * share);
+      {fractions.map(fraction => {
+        const distanceM = Math.round(target.distanceM * fraction);
         // The gap of an athlete who is there at time 0 is the ghost's time at that distance.
         const { gapSec } = computeGhostRace(
           { target, trace },
           { elapsedTenths: 0, distanceDm: distanceM * 10 },
         );
         return (
-          <View key={share} accessible style={styles.checkpoint}>
-            <View style={styles.leg}>
+          <View key={fraction} accessible style={styles.checkpoint}>
+            <View style={styles.segment}>
               <View style={styles.line} />
-              {share === 1 ? (
+              {fraction === 1 ? (
                 <Icon icon={Flag} size={18} isDirectional />
               ) : (
                 <View style={styles.dot} />
@@ -67,7 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   checkpoint: { flex: 1, alignItems: 'flex-end' },
-  leg: {
+  segment: {
     height: MARKER_SIZE,
     alignSelf: 'stretch',
     flexDirection: 'row',

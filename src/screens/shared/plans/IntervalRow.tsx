@@ -4,7 +4,8 @@ import { ListRow } from '../../../components';
 import type { Interval } from '../../../domain/exercise';
 import { useFormat } from '../../../i18n/format';
 import { NumberBadge } from './NumberBadge';
-import { joinFacts, usePlanText } from './usePlanText';
+import { joinFacts } from '../joinFacts';
+import { usePlanText } from './usePlanText';
 
 interface IntervalRowProps {
   intervals: Interval[];

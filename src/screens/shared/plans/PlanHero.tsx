@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard } from '../../../components';
-import { buildSteps, type PlanContent } from '../../../domain/plan';
-import { spacing } from '../../../theme';
-import { GhostTrack } from './GhostTrack';
-import { PlanProfile } from './PlanProfile';
+import { AppText, FittedText, HeroCard } from '../../../components';
+import type { PlanContent } from '../../../domain/plan';
+import { spacing, useWindowClass } from '../../../theme';
+import { useHasTwoPanes } from '../TwoPaneScreen';
+import { PlanDiagram } from './PlanDiagram';
 import { usePlanText } from './usePlanText';
 
 interface PlanHeroProps {
@@ -15,20 +15,18 @@ interface PlanHeroProps {
 
 export function PlanHero({ plan, action }: PlanHeroProps): ReactElement {
   const { formatTitle, formatFacts } = usePlanText();
+  const { isTablet } = useWindowClass();
+  const hasOwnPane = useHasTwoPanes();
   return (
     <HeroCard style={styles.card}>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText variant="title">{formatTitle(plan)}</AppText>
+          <FittedText variant="title">{formatTitle(plan)}</FittedText>
           <AppText variant="caption">{formatFacts(plan)}</AppText>
         </View>
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>
-      {plan.type === 'intervals' ? (
-        <PlanProfile steps={buildSteps(plan)} height={54} />
-      ) : (
-        <GhostTrack target={plan} />
-      )}
+      <PlanDiagram plan={plan} profileHeight={isTablet || hasOwnPane ? 96 : 54} />
     </HeroCard>
   );
 }

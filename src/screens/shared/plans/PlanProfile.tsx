@@ -9,7 +9,7 @@ interface PlanProgress {
   /** During a rest, the index of the step before it. */
   stepIndex: number;
   isRest: boolean;
-  /** Completed share of the step or of its rest, from 0 to 1. */
+  /** Completed fraction of the step or of its rest, from 0 to 1. */
   fraction: number;
 }
 
@@ -26,7 +26,7 @@ interface Bar {
   durationSec: number;
 }
 
-const HEIGHT_SHARES = { work: 1, easy: 0.4, rest: 0.16 };
+const HEIGHT_FRACTIONS = { work: 1, easy: 0.4, rest: 0.16 };
 const NEUTRAL_OPACITY = 0.55;
 const PENDING_OPACITY = 0.22;
 
@@ -40,7 +40,7 @@ function buildBars(steps: ExerciseStep[]): Bar[] {
   });
 }
 
-function getFilledShare(bar: Bar, progress: PlanProgress | undefined): number {
+function getFilledFraction(bar: Bar, progress: PlanProgress | undefined): number {
   if (progress === undefined || bar.stepIndex < progress.stepIndex) {
     return 1;
   }
@@ -74,11 +74,11 @@ export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps):
         const color = bar.kind === 'work' ? colors.accent : colors.textSecondary;
         const barStyle = {
           flexGrow: bar.durationSec,
-          height: Math.max(3, height * HEIGHT_SHARES[bar.kind]),
+          height: Math.max(3, height * HEIGHT_FRACTIONS[bar.kind]),
           backgroundColor: tintColor(color, PENDING_OPACITY),
         };
         const fillStyle = {
-          width: `${getFilledShare(bar, progress) * 100}%` as const,
+          width: `${getFilledFraction(bar, progress) * 100}%` as const,
           backgroundColor: bar.kind === 'work' ? color : tintColor(color, NEUTRAL_OPACITY),
         };
         return (

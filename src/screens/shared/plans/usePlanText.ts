@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { isSameGoal, type Goal, type Interval } from '../../../domain/exercise';
 import { computeWatts } from '../../../domain/pace';
 import { estimatePlanSec, isPyramid, sumWork, type PlanContent } from '../../../domain/plan';
-import { PLAN_LIMITS, type PlanLimit, type PlanViolation } from '../../../domain/planLimits';
 import { computeTarget } from '../../../domain/targets';
 import { TENTHS_PER_MINUTE } from '../../../domain/units';
-import type { MachineType } from '../../../domain/workout';
 import { useFormat } from '../../../i18n/format';
-import { useStores } from '../../../stores/StoresContext';
+import { joinFacts } from '../joinFacts';
+import { usePlanMachineType } from './usePlanMachineType';
 
 /** More unequal intervals than this are too many to spell out in a title. */
 const MAX_LISTED_INTERVAL_COUNT = 3;
@@ -22,17 +20,6 @@ interface PlanText {
   formatPaceWithUnit(pace500Tenths: number): string;
   /** The time or distance that a pace implies for `goal`. */
   formatTarget(goal: Goal, pace500Tenths: number): string;
-  formatLimit(limit: PlanLimit): string;
-  formatViolation(violation: PlanViolation): string;
-}
-
-export function joinFacts(facts: (string | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
-/** A plan fits every machine, so its paces are shown for the one last used. */
-export function usePlanMachineType(): MachineType {
-  return useStore(useStores().connection, state => state.machineType) ?? 'rower';
 }
 
 export function usePlanText(): PlanText {
@@ -99,38 +86,5 @@ export function usePlanText(): PlanText {
     return type === 'time' ? format.formatDuration(value) : format.formatDistance(value);
   }
 
-  function formatLimit(limit: PlanLimit): string {
-    const formatSeconds = (seconds: number): string => format.formatClock(seconds * 10);
-    const formatValue: (value: number) => string = {
-      distance: format.formatDistance,
-      raceDistance: format.formatDistance,
-      time: formatSeconds,
-      rest: formatSeconds,
-      pace: formatPaceWithUnit,
-      stepCount: format.formatNumber,
-      nameLength: format.formatNumber,
-    }[limit];
-    const { min, max } = PLAN_LIMITS[limit];
-    return t(`plans.limits.${limit}`, { min: formatValue(min), max: formatValue(max) });
-  }
-
-  function formatViolation({ limit, step }: PlanViolation): string {
-    if (step === null) {
-      return formatLimit(limit);
-    }
-    const stepName =
-      typeof step === 'number'
-        ? t('plans.editor.interval', { number: step + 1 })
-        : t(`common.roles.${step}`);
-    return t('plans.limits.inStep', { step: stepName, limit: formatLimit(limit) });
-  }
-
-  return {
-    formatTitle,
-    formatFacts,
-    formatPaceWithUnit,
-    formatTarget,
-    formatLimit,
-    formatViolation,
-  };
+  return { formatTitle, formatFacts, formatPaceWithUnit, formatTarget };
 }

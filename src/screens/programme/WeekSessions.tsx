@@ -1,26 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, SegmentedControl } from '../../components';
+import { AppText } from '../../components';
 import type { ProgrammeProgress, SessionProgress } from '../../db/programmeProgress';
 import { NextSessionCard } from './NextSessionCard';
 import { SessionRow } from './SessionRow';
 
-interface ProgrammeWeeksProps {
+interface WeekSessionsProps {
   progress: ProgrammeProgress;
+  weekNumber: number;
 }
 
-/** The week selector and that week's sessions. It opens on the week of the next session. */
-export function ProgrammeWeeks({ progress }: ProgrammeWeeksProps): ReactElement {
+export function WeekSessions({ progress, weekNumber }: WeekSessionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { programme, sessions, next } = progress;
-  const [weekNumber, setWeekNumber] = useState(next?.session.weekNumber ?? programme.weekCount);
-  const weekOptions = Array.from({ length: programme.weekCount }, (_, index) => ({
-    value: index + 1,
-    label: String(index + 1),
-    'aria-label': t('programme.week', { number: index + 1 }),
-  }));
 
   function openSession({ session, workout }: SessionProgress): void {
     if (workout === null) {
@@ -32,12 +26,6 @@ export function ProgrammeWeeks({ progress }: ProgrammeWeeksProps): ReactElement 
 
   return (
     <>
-      <SegmentedControl<number>
-        label={t('programme.weeks')}
-        options={weekOptions}
-        value={weekNumber}
-        onChange={setWeekNumber}
-      />
       {weekNumber === programme.lighterWeekNumber && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('programme.lighterWeek')}
