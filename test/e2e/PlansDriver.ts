@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { randomUUID } from 'node:crypto';
 import { PROGRAMMES } from '../../src/data/programmes';
@@ -6,24 +6,23 @@ import { buildInsertSessionLink } from '../../src/db/programme';
 import { buildInsertDetail } from '../../src/db/workoutDetails';
 import type { ProgrammeId } from '../../src/domain/programme';
 import { buildDetail } from '../builders';
+import type { AppDriver } from './AppDriver';
 
 /** Operates the plan screens in any language. */
 export class PlansDriver {
   constructor(
     private readonly page: Page,
+    private readonly app: AppDriver,
     private readonly t: TFunction,
   ) {}
 
-  getButton(name: string): Locator {
-    return this.page.getByRole('button', { name, exact: true }).last();
-  }
-
+  /** Presses the button whose whole name is `name`. */
   press(name: string): Promise<void> {
-    return this.getButton(name).click();
+    return this.app.pressButton(name, { exact: true });
   }
 
   openTile(tile: 'exercises' | 'programme' | 'history'): Promise<void> {
-    return this.page.getByRole('button', { name: `${this.t(`home.${tile}`)}.` }).click();
+    return this.app.pressButton(`${this.t(`home.${tile}`)}.`);
   }
 
   selectOption(name: string): Promise<void> {
@@ -48,10 +47,6 @@ export class PlansDriver {
       .filter({ hasText: /\d/ })
       .last()
       .click();
-    await this.enterDigits(digits);
-  }
-
-  async enterDigits(digits: string): Promise<void> {
     for (const digit of digits) {
       await this.press(digit);
     }
@@ -83,12 +78,19 @@ export class PlansDriver {
 
   /** Picks the simulated monitor on the Connect screen. */
   chooseMonitor(): Promise<void> {
-    return this.page.getByRole('button', { name: /PM5 430000001/ }).click();
+    return this.app.pressButton('PM5 430000001');
   }
 
   async chooseDemo(): Promise<void> {
     await this.press(this.t('connect.demo.title'));
     await this.press(this.t('common.machines.rower'));
+  }
+
+  /** Presses Start in an editor, connects, and waits for Live. */
+  async startOnMonitor(): Promise<void> {
+    await this.press(this.t('common.actions.start'));
+    await this.chooseMonitor();
+    await this.waitForLive();
   }
 
   waitForLive(): Promise<void> {

@@ -11,24 +11,24 @@ export function pressButton(
 
 /** The full stop ends the tile's title, which another tile's hint may contain. */
 export function openHistory(page: Page, t: TFunction): Promise<void> {
-  return pressButton(page, `${t('home.history')}.`);
+  return page.getByRole('button', { name: `${t('home.history')}.` }).click();
 }
 
 export async function openDataScreen(page: Page, t: TFunction): Promise<void> {
   await openHistory(page, t);
-  await pressButton(page, t('history.importAndExport'));
+  await page
+    .getByRole('button', { name: t('history.importAndExport') })
+    .last()
+    .click();
 }
 
-/** Presses the button that opens the document picker, and picks `contents`, given by file name. */
+/** Calls `openPicker`, and picks `contents`, given by file name. */
 export async function pickFiles(
   page: Page,
-  buttonName: string,
+  openPicker: () => Promise<void>,
   contents: Record<string, string | Uint8Array>,
 ): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
   await chooser.setFiles(
     Object.entries(contents).map(([name, content]) => ({
       name,
@@ -38,15 +38,12 @@ export async function pickFiles(
   );
 }
 
-/** Presses the button that shares a file, which the preview downloads. */
-export async function shareFile(
+/** Calls `startSharing`, and returns the shared file, which the preview downloads. */
+export async function receiveSharedFile(
   page: Page,
-  buttonName: string | RegExp,
+  startSharing: () => Promise<void>,
 ): Promise<{ name: string; content: Buffer }> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
+  const [download] = await Promise.all([page.waitForEvent('download'), startSharing()]);
   const chunks = await (await download.createReadStream()).toArray();
   return { name: download.suggestedFilename(), content: Buffer.concat(chunks) };
 }

@@ -58,7 +58,7 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
 
   live: ({ page, app, t }, provide) => provide(new LiveDriver(page, app, t)),
 
-  plans: ({ page, t }, provide) => provide(new PlansDriver(page, t)),
+  plans: ({ page, app, t }, provide) => provide(new PlansDriver(page, app, t)),
 
   t: async ({ language }, provide) => provide(await createTranslator(language)),
 

@@ -4,8 +4,7 @@ import {
   openDataScreen,
   openHistory,
   pickFiles,
-  pressButton,
-  shareFile,
+  receiveSharedFile,
   suspendFileReads,
 } from '../../../test/e2e/fileActions';
 import { expect, test } from '../../../test/e2e/fixtures';
@@ -19,7 +18,7 @@ function buildSeason(rowCount: number) {
 }
 
 /** Makes the preview's download, which stands in for the share sheet, fail. */
-function breakSharing(page: Page) {
+function makeSharingFail(page: Page) {
   return page.evaluate(() => {
     URL.createObjectURL = () => {
       throw new Error('No space left on device');
@@ -31,22 +30,22 @@ test('Import', async ({ app, page, t, captureScreen }) => {
   const recorded = { startedAt: '2025-04-30T12:00:00.000Z', distanceM: 5000 };
   await app.launch({ workouts: [buildDetail({ ...recorded, totalTimeTenths: 12_483 })] });
   await openDataScreen(page, t);
-  await pressButton(page, t('files.import.title'));
+  await app.pressButton(t('files.import.title'));
   await captureScreen('import-start');
 
   const resumeReads = await suspendFileReads(page);
-  await pickFiles(page, t('files.import.choose'), {
+  await pickFiles(page, () => app.pressButton(t('files.import.choose')), {
     'strokes.csv': buildStrokeCsv([{ seconds: 480, metres: 2000 }]),
   });
   await captureScreen('import-reading');
   await resumeReads();
   await expect(page.getByText(t('files.questions.machine'))).toBeVisible();
   await captureScreen('import-stroke-file');
-  await pressButton(page, t('files.questions.chooseDate'));
+  await app.pressButton(t('files.questions.chooseDate'));
   await captureScreen('import-date');
-  await pressButton(page, t('common.actions.close'));
+  await app.pressButton(t('common.actions.close'));
 
-  await pickFiles(page, t('files.import.chooseOther'), {
+  await pickFiles(page, () => app.pressButton(t('files.import.chooseOther')), {
     'concept2-season-2025.csv': buildSeason(148),
     'concept2-logbook-workout-1002.tcx': buildLogbookTcx('2025-04-28T06:39:00Z', [
       { seconds: 1248.3, metres: 5000 },
@@ -58,11 +57,13 @@ test('Import', async ({ app, page, t, captureScreen }) => {
   await captureScreen('import-match');
   await sameOption.click();
   await captureScreen('import-preview');
-  await pressButton(page, t('files.import.confirm'), true);
+  await app.pressButton(t('files.import.confirm'), { exact: true });
   await expect(page.getByText(t('files.import.finished'))).toBeVisible();
   await captureScreen('import-result');
 
-  await pickFiles(page, t('files.import.chooseOther'), { 'notes.txt': 'Buy chalk' });
+  await pickFiles(page, () => app.pressButton(t('files.import.chooseOther')), {
+    'notes.txt': 'Buy chalk',
+  });
   await expect(page.getByText(t('files.import.nothingNew'))).toBeVisible();
   await captureScreen('import-nothing-new');
 });
@@ -71,25 +72,30 @@ test('Your data', async ({ app, page, t, captureScreen }) => {
   await app.launch({ sampleWorkoutCount: 12 });
   await openDataScreen(page, t);
   await captureScreen('data');
-  const { name, content } = await shareFile(page, t('files.data.backup'));
+  const { name, content } = await receiveSharedFile(page, () =>
+    app.pressButton(t('files.data.backup')),
+  );
   await app.queryDatabase('DELETE FROM workouts WHERE row_id > 3');
+  await page.getByText(t('files.export.done')).waitFor({ state: 'hidden' });
 
   const resumeReads = await suspendFileReads(page);
-  await pickFiles(page, t('files.data.restore'), { [name]: content.subarray(0, 9000) });
+  await pickFiles(page, () => app.pressButton(t('files.data.restore')), {
+    [name]: content.subarray(0, 9000),
+  });
   await captureScreen('restore-checking');
   await resumeReads();
   await expect(page.getByText(t('files.restore.refused'))).toBeVisible();
   await captureScreen('restore-refused');
-  await pickFiles(page, t('common.actions.retry'), { [name]: content });
+  await pickFiles(page, () => app.pressButton(t('common.actions.retry')), { [name]: content });
   await expect(page.getByRole('switch')).toBeVisible();
   await captureScreen('restore-preview');
-  await pressButton(page, t('files.restore.confirm'), true);
+  await app.pressButton(t('files.restore.confirm'), { exact: true });
   await expect(page.getByText(t('files.restore.done'))).toBeVisible();
   await captureScreen('restore-done');
-  await pressButton(page, t('common.actions.done'), true);
+  await app.pressButton(t('common.actions.done'), { exact: true });
 
-  await breakSharing(page);
-  await pressButton(page, t('files.data.history'));
+  await makeSharingFail(page);
+  await app.pressButton(t('files.data.history'));
   await expect(page.getByText(t('files.export.failed'))).toBeVisible();
   await captureScreen('data-export-failed');
 });
@@ -98,16 +104,16 @@ test('Export', async ({ app, page, t, captureScreen }) => {
   const withoutSamples = { workout: buildWorkout({ name: 'Club test' }), splits: [], samples: [] };
   await app.launch({ workouts: [buildDetail({ name: 'Time trial' }), withoutSamples] });
   await openHistory(page, t);
-  await pressButton(page, 'Time trial');
-  await pressButton(page, t('summary.export'), true);
+  await app.pressButton('Time trial');
+  await app.pressButton(t('summary.export'), { exact: true });
   await captureScreen('export');
-  await pressButton(page, t('common.actions.close'));
+  await app.pressButton(t('common.actions.close'));
 
-  await pressButton(page, t('common.actions.back'));
-  await pressButton(page, 'Club test');
-  await pressButton(page, t('summary.export'), true);
-  await breakSharing(page);
-  await pressButton(page, t('files.export.tcx'));
+  await app.pressButton(t('common.actions.back'));
+  await app.pressButton('Club test');
+  await app.pressButton(t('summary.export'), { exact: true });
+  await makeSharingFail(page);
+  await app.pressButton(t('files.export.tcx'));
   await expect(page.getByText(t('files.export.failed'))).toBeVisible();
   await captureScreen('export-failed');
 });
