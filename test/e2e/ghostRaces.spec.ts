@@ -39,7 +39,7 @@ test('the ghost of a past workout follows its fast start', async ({ app, page, p
 });
 
 test.describe('a race against a personal best', () => {
-  test.beforeEach(async ({ app, page }) => {
+  test.beforeEach(async ({ app }) => {
     await app.launch({ workouts: [buildWorkoutWithStretch()] });
     await app.pressButton('Progress.');
     await app.pressButton(/^Race your 500\sm best/);

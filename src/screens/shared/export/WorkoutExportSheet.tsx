@@ -46,14 +46,14 @@ export function WorkoutExportSheet({
   async function exportWorkout(format: ExportFormat): Promise<void> {
     setChosenFormat(format);
     // The sheet stays open meanwhile: iOS presents the share sheet from it.
-    const isShared = await fileExport.shareFile(async checkpoint => {
+    const isFinished = await fileExport.shareFile(async checkpoint => {
       const detail = await getWorkoutDetail(database, workoutId);
       if (detail === null) {
         throw new Error(`No workout has the id ${workoutId}`);
       }
       return createWorkoutFile(detail, format, checkpoint);
     });
-    if (isShared) {
+    if (isFinished) {
       onClose();
     }
   }

@@ -9,7 +9,7 @@ import { useFileTask } from '../fileTasks/useFileTask';
 interface FileExport {
   progress: number | null;
   hasFailed: boolean;
-  /** Writes the file and opens the share sheet. Resolves to whether the user shared it. */
+  /** Writes the file and opens the share sheet. Resolves to false if that failed or was cancelled. */
   shareFile(createFile: (checkpoint: Checkpoint) => Promise<OutgoingFile>): Promise<boolean>;
   /** Cancels a running export and clears a failure. */
   reset(): void;
@@ -31,11 +31,13 @@ export function useFileExport(): FileExport {
         fileAccess.shareFile(await createFile(checkpoint)),
       );
       setHasFailed(outcome.status === 'failed');
-      const isShared = outcome.status === 'done' && outcome.result === 'shared';
-      if (isShared) {
+      if (outcome.status !== 'done') {
+        return false;
+      }
+      if (outcome.result === 'shared') {
         showToast(t('files.export.done'), 'success');
       }
-      return isShared;
+      return outcome.result !== 'cancelled';
     },
     reset: () => {
       task.cancel();
