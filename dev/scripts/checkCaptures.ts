@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { runScript } from '../node/commandLine';
 import { replayCapture, type ReplayedWorkout } from './replay/replayCapture';
 
 /** The monitor rounds each split, so a total gets one more unit for each further split. */
@@ -33,17 +34,22 @@ function compareValue(name: string, actual: Value, expected: Value, tolerance = 
 function compareWorkout(actual: ReplayedWorkout, expected: ExpectedWorkout): string[] {
   const { tenths, metres } = SPLIT_TOLERANCE;
   const splits = actual.splits.filter(split => !split.isRest);
-  const extra = expected.workSplits.length - 1;
+  const roundingTolerance = expected.workSplits.length - 1;
   return [
     compareValue('state', actual.state, expected.state),
     compareValue(
       'totalTimeTenths',
       actual.totalTimeTenths,
       expected.totalTimeTenths,
-      tenths + extra,
+      tenths + roundingTolerance,
     ),
-    compareValue('distanceM', actual.distanceM, expected.distanceM, metres + extra),
-    compareValue('restDistanceM', actual.restDistanceM, expected.restDistanceM, metres + extra),
+    compareValue('distanceM', actual.distanceM, expected.distanceM, metres + roundingTolerance),
+    compareValue(
+      'restDistanceM',
+      actual.restDistanceM,
+      expected.restDistanceM,
+      metres + roundingTolerance,
+    ),
     compareValue('strokeCount', actual.strokeCount, expected.strokeCount),
     compareValue('split count', splits.length, expected.workSplits.length),
     ...expected.workSplits.flatMap(([timeTenths, distanceM], index) => [
@@ -78,7 +84,4 @@ async function checkCaptures(args: string[]): Promise<void> {
   }
 }
 
-checkCaptures(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(checkCaptures);

@@ -11,6 +11,7 @@ import { workoutDetailSchema } from '../../src/domain/workoutSchema';
 import { createCheckpoint } from '../../src/services/files/checkpoint';
 import { createWorkoutFile, EXPORT_FORMATS } from '../../src/services/files/export/outgoingFiles';
 import { systemClock } from '../../src/services/platform/Clock';
+import { runScript } from '../node/commandLine';
 import { loadFile } from '../node/loadFile';
 import { collectFileContent } from '../node/memoryFiles';
 import { createMigratedDatabase } from '../node/nodeDatabase';
@@ -112,7 +113,7 @@ async function checkExports(
   }
 }
 
-async function checkFormats(formatsDirectory: string | undefined): Promise<void> {
+async function checkFormats([formatsDirectory]: string[]): Promise<void> {
   assert.ok(formatsDirectory, USAGE);
   const samplesDirectory = join(formatsDirectory, 'samples');
   const names = (await readdir(samplesDirectory)).filter(name => /\.(csv|tcx|fit)$/.test(name));
@@ -146,7 +147,4 @@ async function checkFormats(formatsDirectory: string | undefined): Promise<void>
   await rm(outputDirectory, { recursive: true });
 }
 
-checkFormats(process.argv[2]).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(checkFormats);

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { bytesToHex } from '@noble/hashes/utils.js';
@@ -8,11 +9,12 @@ import {
   buildTerminateFrame,
 } from '../../src/services/monitor/pm5/commandFrames';
 import { createFrameAssembler, splitIntoWrites } from '../../src/services/monitor/pm5/csafe';
+import { runScript } from '../node/commandLine';
 import { createCommandInterpreter, parseCommands } from '../simulator/commandParser';
 import { MACHINE_PROFILES } from '../simulator/machines';
 
 /** Reads the workouts out of `writes`, and returns the writes that the app makes for them. */
-function encodeAgain(writes: Uint8Array[]): Uint8Array[] {
+function reencodeWrites(writes: Uint8Array[]): Uint8Array[] {
   const interpretCommands = createCommandInterpreter();
   const frames = writes.flatMap(createFrameAssembler()).flatMap(contents => {
     const outcome = interpretCommands(parseCommands(contents) ?? [], MACHINE_PROFILES.rower);
@@ -29,7 +31,7 @@ function checkCapture(path: string): boolean {
     .filter(packet => packet.isWrite && packet.characteristic === CHARACTERISTIC.command)
     .map(packet => packet.bytes);
   const recorded = writes.map(bytesToHex).join(' ');
-  const encoded = encodeAgain(writes).map(bytesToHex).join(' ');
+  const encoded = reencodeWrites(writes).map(bytesToHex).join(' ');
   const isEqual = writes.length > 0 && encoded === recorded;
   console.log(`${isEqual ? 'ok  ' : 'FAIL'} ${path}: ${writes.length} writes`);
   if (!isEqual) {
@@ -38,15 +40,12 @@ function checkCapture(path: string): boolean {
   return isEqual;
 }
 
-const [directory] = process.argv.slice(2);
-if (directory === undefined) {
-  console.error('Usage: tsx dev/scripts/checkFrames.ts CAPTURE_DIRECTORY');
-  process.exit(2);
+async function checkFrames([directory]: string[]): Promise<void> {
+  assert.ok(directory, 'Usage: tsx dev/scripts/checkFrames.ts CAPTURE_DIRECTORY');
+  const names = readdirSync(directory).filter(name => /^intervals-.*\.jsonl$/.test(name));
+  assert.ok(names.length > 0, `${directory} has no intervals-*.jsonl file`);
+  const failureCount = names.filter(name => !checkCapture(join(directory, name))).length;
+  assert.ok(failureCount === 0, `${failureCount} of ${names.length} captures differ`);
 }
-const results = readdirSync(directory)
-  .filter(name => name.startsWith('intervals-') && name.endsWith('.jsonl'))
-  .map(name => checkCapture(join(directory, name)));
-if (results.length === 0) {
-  console.error(`No intervals-*.jsonl file in ${directory}`);
-}
-process.exitCode = results.length > 0 && results.every(Boolean) ? 0 : 1;
+
+runScript(checkFrames);

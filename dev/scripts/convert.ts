@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import type { SqlDatabase } from '../../src/db/SqlDatabase';
 import type { WorkoutDetail } from '../../src/domain/workout';
@@ -11,16 +12,12 @@ import {
   type ExportFormat,
 } from '../../src/services/files/export/outgoingFiles';
 import { systemClock } from '../../src/services/platform/Clock';
+import { resolveArgumentPath, runScript } from '../node/commandLine';
 import { loadFile } from '../node/loadFile';
 import { collectFileContent } from '../node/memoryFiles';
 import { createMigratedDatabase } from '../node/nodeDatabase';
 
 const USAGE = 'Usage: npm run -s convert -- FILE [--to json|csv|tcx|fit] [--output PATH]';
-
-/** npm runs a script in the project's root, and passes the caller's directory as INIT_CWD. */
-function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
-}
 
 function formatJson(details: WorkoutDetail[]): string {
   const workouts = details.map(({ workout, splits, samples }) => ({
@@ -47,8 +44,9 @@ function exportDetails(
   return collectFileContent(createWorkoutFile(details[0], format, checkpoint));
 }
 
-async function convertFile(): Promise<void> {
+async function convertFile(args: string[]): Promise<void> {
   const { values, positionals } = parseArgs({
+    args,
     options: { to: { type: 'string', default: 'json' }, output: { type: 'string' } },
     allowPositionals: true,
   });
@@ -64,13 +62,10 @@ async function convertFile(): Promise<void> {
   const content =
     format === undefined ? formatJson(details) : await exportDetails(details, format, database);
   if (values.output === undefined) {
-    process.stdout.write(content);
+    await pipeline(Readable.from([content]), process.stdout);
   } else {
     await writeFile(resolveArgumentPath(values.output), content);
   }
 }
 
-convertFile().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(convertFile);

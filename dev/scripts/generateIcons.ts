@@ -1,7 +1,9 @@
 // Derives the Android and iOS icons and launch marks from assets/icon.svg.
-// Usage: npx tsx dev/scripts/generateIcons.ts (CHROMIUM_PATH overrides /usr/bin/chromium)
+// Usage: npx tsx dev/scripts/generateIcons.ts
 import { readFileSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
+import { getLaunchOptions } from '../node/chromium';
+import { runScript } from '../node/commandLine';
 
 const ANDROID_DRAWABLES = 'android/app/src/main/res/drawable';
 const IOS_ASSETS = 'ios/Splitline/Images.xcassets';
@@ -31,8 +33,7 @@ function buildVectorDrawable(pathData: string, options: VectorOptions): string {
 }
 
 async function renderPng(svg: string, outputPath: string): Promise<void> {
-  const executablePath = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const viewport = { width: IOS_ICON_PIXELS, height: IOS_ICON_PIXELS };
     const page = await browser.newPage({ viewport });
@@ -65,4 +66,4 @@ async function generateIcons(): Promise<void> {
   await renderPng(svg, `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`);
 }
 
-void generateIcons();
+runScript(generateIcons);

@@ -1,7 +1,8 @@
 // Writes the licence notices that the About screen shows. With --check, fails if they are stale.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { dependencies } from '../../package.json';
+import { writeGeneratedFiles } from '../node/generatedFiles';
 
 const OUTPUT_PATH = 'src/data/generated/licences.json';
 const FONT_PACKAGES: Record<string, string> = {
@@ -34,11 +35,4 @@ const notices = [
   ...Object.entries(FONT_PACKAGES).map(readFontNotice),
   ...Object.keys(dependencies).map(readPackageNotice),
 ];
-const output = `${JSON.stringify(notices, null, 2)}\n`;
-
-if (!process.argv.includes('--check')) {
-  writeFileSync(OUTPUT_PATH, output);
-} else if (readFileSync(OUTPUT_PATH, 'utf8') !== output) {
-  console.error(`${OUTPUT_PATH} is stale. Run: npm run generate:licences`);
-  process.exitCode = 1;
-}
+writeGeneratedFiles({ [OUTPUT_PATH]: `${JSON.stringify(notices, null, 2)}\n` });

@@ -1,9 +1,9 @@
 // Writes the iOS permission texts, the Xcode project's known regions and Android's locale config
 // from src/i18n/locales/. With --check it writes nothing and fails if a file is out of date.
 // Usage: npx tsx dev/scripts/generateNativeStrings.ts [--check]
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { parseArgs } from 'node:util';
+import { writeGeneratedFiles } from '../node/generatedFiles';
 
 const LOCALES_DIRECTORY = 'src/i18n/locales';
 const INFO_PLIST = 'ios/Splitline/Info.plist';
@@ -23,7 +23,7 @@ function readInfoPlistUsage(): string {
 
 function readUsageByLanguage(): Map<string, string> {
   const usageByLanguage = new Map([['en', readInfoPlistUsage()]]);
-  const fileNames = existsSync(LOCALES_DIRECTORY) ? readdirSync(LOCALES_DIRECTORY) : [];
+  const fileNames = readdirSync(LOCALES_DIRECTORY);
   for (const fileName of fileNames.filter(name => name.endsWith('.json')).sort()) {
     const path = `${LOCALES_DIRECTORY}/${fileName}`;
     const usage: unknown = JSON.parse(readFileSync(path, 'utf8')).native?.bluetoothUsage;
@@ -67,23 +67,14 @@ ${languages.map(language => `    <locale android:name="${language}" />`).join('\
 `;
 }
 
-function generateNativeStrings(isCheckOnly: boolean): void {
+function generateNativeStrings(): void {
   const usageByLanguage = readUsageByLanguage();
   const languages = [...usageByLanguage.keys()];
-  const contentByPath = {
+  writeGeneratedFiles({
     [STRING_CATALOG]: buildStringCatalog(usageByLanguage),
     [XCODE_PROJECT]: buildXcodeProject(languages),
     [LOCALE_CONFIG]: buildLocaleConfig(languages),
-  };
-  for (const [path, content] of Object.entries(contentByPath)) {
-    if (!isCheckOnly) {
-      writeFileSync(path, content);
-    } else if (!existsSync(path) || readFileSync(path, 'utf8') !== content) {
-      console.error(`${path} is out of date: run dev/scripts/generateNativeStrings.ts`);
-      process.exitCode = 1;
-    }
-  }
+  });
 }
 
-const { values } = parseArgs({ options: { check: { type: 'boolean', default: false } } });
-generateNativeStrings(values.check);
+generateNativeStrings();
