@@ -1,4 +1,5 @@
 import { createMigratedDatabase, openNodeDatabase } from '../../../dev/node/nodeDatabase';
+import { createFaultyDatabase } from '../../../test/faults/faultyDatabase';
 import { MIGRATIONS } from '../migrations';
 import { NewerSchemaError, prepareDatabase } from '../prepareDatabase';
 
@@ -18,6 +19,27 @@ describe('prepareDatabase', () => {
     expect(await database.executeQuery('SELECT name FROM sqlite_schema')).toEqual([
       { name: 'samples' },
     ]);
+  });
+
+  it('completes the migrations after a stop at any of their statements', async () => {
+    const schemaQuery = 'SELECT sql FROM sqlite_schema ORDER BY name';
+    const reference = openNodeDatabase();
+    await prepareDatabase(reference);
+    const expectedSchema = await reference.executeQuery(schemaQuery);
+    // Each migration ends with a statement that sets the version.
+    const statementCount = MIGRATIONS.flat().length + MIGRATIONS.length;
+
+    for (let stopIndex = 0; stopIndex < statementCount; stopIndex++) {
+      const storage = openNodeDatabase();
+      const database = createFaultyDatabase(storage);
+      const stop = database.stopAfter(stopIndex);
+      void prepareDatabase(database);
+      await stop;
+      await prepareDatabase(storage);
+
+      expect(await storage.executeQuery(schemaQuery)).toEqual(expectedSchema);
+      storage.close();
+    }
   });
 
   it('refuses a database from a newer release', async () => {
