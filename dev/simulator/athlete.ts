@@ -24,7 +24,7 @@ export interface Effort {
   getRandom(): number;
 }
 
-export type StrokeMoment = 'driveEnd' | 'recoveryEnd';
+export type StrokeEvent = 'driveEnd' | 'recoveryEnd';
 
 export function createAthlete(): Athlete {
   return { speedMps: 0, spm: 0, strokeTimeSec: null, strokesSinceStop: 0, heartRate: RESTING_HR };
@@ -51,12 +51,12 @@ function updateHeartRate(athlete: Athlete, effort: Effort, stepSec: number): voi
   athlete.heartRate += ((steadyHr - athlete.heartRate) * stepSec) / HR_TIME_CONSTANT_SEC;
 }
 
-/** Advances `athlete` in place, and returns the moment of the stroke that the step contains. */
+/** Advances `athlete` in place, and returns the stroke event that the step contains. */
 export function advanceAthlete(
   athlete: Athlete,
   effort: Effort,
   stepSec: number,
-): StrokeMoment | null {
+): StrokeEvent | null {
   updateHeartRate(athlete, effort, stepSec);
   if (effort.paceSec === null) {
     athlete.strokeTimeSec = null;

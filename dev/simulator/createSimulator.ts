@@ -58,10 +58,10 @@ export function createSimulator(clock: Clock, options: SimulatorOptions = {}): S
   const simulatedLink = createSimulatedLink({ clock, getSettings, respondToCommand });
 
   let simulatedUntilMs = clock.getMonotonicMs();
-  let cancelTimer = clock.startTimer(catchUp, STEP_MS);
+  let cancelTimer = clock.startTimer(advanceToCurrentTime, STEP_MS);
 
-  function catchUp(): void {
-    cancelTimer = clock.startTimer(catchUp, STEP_MS);
+  function advanceToCurrentTime(): void {
+    cancelTimer = clock.startTimer(advanceToCurrentTime, STEP_MS);
     const nowMs = clock.getMonotonicMs();
     simulatedUntilMs = Math.max(simulatedUntilMs, nowMs - MAX_CATCH_UP_MS);
     while (simulatedUntilMs + STEP_MS <= nowMs) {

@@ -1,7 +1,7 @@
 import { clampValue } from '../../src/domain/arithmetic';
 import type { Athlete } from './athlete';
 import { convertSpeedToWatts, invertPace, type MachineProfile } from './machines';
-import { truncate, type Counters, type WorkoutState } from './workoutState';
+import { truncateToInteger, type Counters, type WorkoutState } from './workoutState';
 
 export interface Notification {
   /** Short id, such as `0031`. */
@@ -28,7 +28,7 @@ interface Averages {
 }
 
 function encodeLittleEndian(value: number, byteCount: number): number[] {
-  const integer = clampValue(truncate(value), 0, 256 ** byteCount - 1);
+  const integer = clampValue(truncateToInteger(value), 0, 256 ** byteCount - 1);
   return Array.from({ length: byteCount }, (_, index) => (integer >> (8 * index)) & 0xff);
 }
 

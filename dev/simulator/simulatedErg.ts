@@ -9,7 +9,7 @@ import { encodeSplit, encodeSummary } from './resultPackets';
 import type { SimulatorSettings } from './settings';
 import { encodeStatusUpdate } from './statusPackets';
 import { encodeStroke } from './strokePackets';
-import { advanceWorkout, STEP_MS, terminateWorkout, type Announcement } from './workoutEngine';
+import { advanceWorkout, STEP_MS, terminateWorkout, type ResultEvent } from './workoutEngine';
 import { createWorkoutState, isRunning, type WorkoutState } from './workoutState';
 
 const STEP_SEC = STEP_MS / 1000;
@@ -87,17 +87,17 @@ export function createSimulatedErg(options: ErgOptions): SimulatedErg {
     );
   }
 
-  function announce(announcements: Announcement[]): void {
+  function scheduleResults(resultEvents: ResultEvent[]): void {
     const source = getSource();
-    for (const announcement of announcements) {
+    for (const resultEvent of resultEvents) {
       delayedResults.push({
-        dueMs: timeMs + RESULT_DELAYS_MS[announcement.type],
+        dueMs: timeMs + RESULT_DELAYS_MS[resultEvent.type],
         notifications:
-          announcement.type === 'split'
-            ? encodeSplit(source, announcement.index)
+          resultEvent.type === 'split'
+            ? encodeSplit(source, resultEvent.index)
             : encodeSummary(source),
       });
-      if (announcement.type === 'summary') {
+      if (resultEvent.type === 'summary') {
         state.rowingDelayMs = null;
       }
     }
@@ -108,18 +108,18 @@ export function createSimulatedErg(options: ErgOptions): SimulatedErg {
     const { athlete, machine, heartRate } = source;
     const paceSec = getPaceSec();
     const effort = { paceSec, isPaceExact: getSettings().isPaceExact, machine, getRandom };
-    const moment = advanceAthlete(athlete, effort, STEP_SEC);
+    const strokeEvent = advanceAthlete(athlete, effort, STEP_SEC);
     const speedMps = paceSec === null ? 0 : athlete.speedMps;
     const caloriesPerHour = computeCaloriesPerHour(convertSpeedToWatts(speedMps, machine));
     const increase = {
       timeSec: STEP_SEC,
       distanceM: speedMps * STEP_SEC,
       calories: paceSec === null ? 0 : (caloriesPerHour * STEP_SEC) / 3600,
-      strokeCount: moment === 'driveEnd' ? 1 : 0,
+      strokeCount: strokeEvent === 'driveEnd' ? 1 : 0,
     };
-    announce(advanceWorkout(state.workout, { increase, heartRate }));
-    if (moment !== null) {
-      encodeStroke(source, moment).forEach(notify);
+    scheduleResults(advanceWorkout(state.workout, { increase, heartRate }));
+    if (strokeEvent !== null) {
+      encodeStroke(source, strokeEvent).forEach(notify);
     }
   }
 
@@ -141,7 +141,7 @@ export function createSimulatedErg(options: ErgOptions): SimulatedErg {
         encodeStatusUpdate(getSource()).forEach(notify);
       }
     },
-    terminate: () => announce(terminateWorkout(state.workout, getSource().heartRate)),
+    terminate: () => scheduleResults(terminateWorkout(state.workout, getSource().heartRate)),
     load: program => {
       // During a workout a real monitor acknowledges the frames but loads an empty workout.
       const loadedProgram = isRunning(state.workout) ? JUST_ROW : program;

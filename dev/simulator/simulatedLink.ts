@@ -132,13 +132,13 @@ export function createSimulatedLink(options: LinkOptions): SimulatedLink {
   }
 
   const startScan: MonitorLink['startScan'] = (onAdvertisement, onError) => {
-    let cancelTimer = clock.startTimer(advertise, ADVERTISING_INTERVAL_MS);
-    function advertise(): void {
+    let cancelTimer = clock.startTimer(sendAdvertisements, ADVERTISING_INTERVAL_MS);
+    function sendAdvertisements(): void {
       if (getSettings().isScanFailing) {
         onError(new Error('The scan could not be started'));
         return;
       }
-      cancelTimer = clock.startTimer(advertise, ADVERTISING_INTERVAL_MS);
+      cancelTimer = clock.startTimer(sendAdvertisements, ADVERTISING_INTERVAL_MS);
       [OTHER_DEVICE, ...listMonitorAdvertisements(getSettings())]
         .filter(({ id }) => id !== activity.connectedMonitorId)
         .forEach(onAdvertisement);

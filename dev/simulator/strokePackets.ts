@@ -1,7 +1,7 @@
 import { computeCaloriesPerHour } from '../../src/domain/pace';
 import { CHARACTERISTIC } from '../../src/services/monitor/pm5/characteristics';
 import { NEWTONS_PER_POUND_FORCE } from '../../src/services/monitor/pm5/fields';
-import { getStrokeDurationSec, type StrokeMoment } from './athlete';
+import { getStrokeDurationSec, type StrokeEvent } from './athlete';
 import { convertSpeedToWatts } from './machines';
 import {
   encodeElapsedTime,
@@ -34,8 +34,8 @@ function encodeForceCurve(peakForceLbf: number, strokeCount: number): Notificati
   });
 }
 
-/** The drive packet is sent at both moments of a stroke; the others only after the drive. */
-export function encodeStroke(source: PacketSource, moment: StrokeMoment): Notification[] {
+/** The drive packet is sent at both events of a stroke; the others only after the drive. */
+export function encodeStroke(source: PacketSource, strokeEvent: StrokeEvent): Notification[] {
   const { workout, athlete, machine, isOldFirmware } = source;
   const { counters } = workout;
   const durationSec = getStrokeDurationSec(athlete);
@@ -58,7 +58,7 @@ export function encodeStroke(source: PacketSource, moment: StrokeMoment): Notifi
       ...encodeUint16(counters.strokeCount),
     ],
   };
-  if (moment === 'recoveryEnd') {
+  if (strokeEvent === 'recoveryEnd') {
     return [drive];
   }
   const power = {

@@ -4,7 +4,7 @@ import {
   addCounters,
   createWorkoutState,
   isRunning,
-  truncate,
+  truncateToInteger,
   truncateCounters,
   ZERO_COUNTERS,
   type Counters,
@@ -26,8 +26,8 @@ interface StepInput {
   heartRate: number;
 }
 
-/** The result packets that a step gives rise to. */
-export type Announcement = { type: 'split'; index: number } | { type: 'summary' };
+/** The result packets that a step causes. */
+export type ResultEvent = { type: 'split'; index: number } | { type: 'summary' };
 
 function enterStage(state: WorkoutState, stage: Stage): void {
   state.stage = stage;
@@ -42,14 +42,14 @@ function getAmount(counters: Counters, type: Goal['type']): number {
 function findCrossing(counters: Counters, increase: Counters, goal: Goal): Counters | null {
   const amount = getAmount(counters, goal.type);
   const stepAmount = getAmount(increase, goal.type);
-  if (truncate(amount) < goal.value || stepAmount === 0) {
+  if (truncateToInteger(amount) < goal.value || stepAmount === 0) {
     return null;
   }
   const crossing = addCounters(counters, increase, (goal.value - amount) / stepAmount);
   return truncateCounters({ ...crossing, strokeCount: counters.strokeCount });
 }
 
-function closeSplit(state: WorkoutState, end: Counters, goal: Goal, workHr: number): Announcement {
+function closeSplit(state: WorkoutState, end: Counters, goal: Goal, workHr: number): ResultEvent {
   const counters = addCounters(end, state.splitStart, -1);
   state.results.push({
     ...counters,
@@ -64,8 +64,8 @@ function closeSplit(state: WorkoutState, end: Counters, goal: Goal, workHr: numb
 }
 
 /** Ends the current step and its rest. Only now does the monitor send the interval's result. */
-function startNextStep(state: WorkoutState): Announcement[] {
-  const split: Announcement = { type: 'split', index: state.results.length - 1 };
+function startNextStep(state: WorkoutState): ResultEvent[] {
+  const split: ResultEvent = { type: 'split', index: state.results.length - 1 };
   if (getStep(state.program, state.stepIndex + 1) === null) {
     enterStage(state, 'finished');
     return [split, { type: 'summary' }];
@@ -76,7 +76,7 @@ function startNextStep(state: WorkoutState): Announcement[] {
   return [split];
 }
 
-function advanceWork(state: WorkoutState, { increase, heartRate }: StepInput): Announcement[] {
+function advanceWork(state: WorkoutState, { increase, heartRate }: StepInput): ResultEvent[] {
   const { split } = state.program;
   const step = getStep(state.program, state.stepIndex);
   // Only Just Row stops its clock when the athlete stops.
@@ -103,14 +103,14 @@ function advanceWork(state: WorkoutState, { increase, heartRate }: StepInput): A
   return splitEnd ? [closeSplit(state, splitEnd, split, heartRate)] : [];
 }
 
-function advanceRest(state: WorkoutState, { increase, heartRate }: StepInput): Announcement[] {
+function advanceRest(state: WorkoutState, { increase, heartRate }: StepInput): ResultEvent[] {
   const result = state.results[state.results.length - 1];
   if (increase.distanceM > 0 || state.stageTimeMs < FLYWHEEL_STOP_MS) {
     state.counters = addCounters(state.counters, { ...increase, calories: 0 });
   } else if (state.stageTimeMs === FLYWHEEL_STOP_MS) {
     state.counters = { ...state.counters, timeSec: result.timeSec };
   }
-  result.restSec = truncate(state.stageTimeMs / 1000);
+  result.restSec = truncateToInteger(state.stageTimeMs / 1000);
   result.restDistanceM += increase.distanceM;
   result.restHr = heartRate;
   const restSec = getStep(state.program, state.stepIndex)?.restSec ?? 0;
@@ -118,7 +118,7 @@ function advanceRest(state: WorkoutState, { increase, heartRate }: StepInput): A
 }
 
 /** Advances `state` in place by `STEP_MS`. */
-export function advanceWorkout(state: WorkoutState, input: StepInput): Announcement[] {
+export function advanceWorkout(state: WorkoutState, input: StepInput): ResultEvent[] {
   state.stageTimeMs += STEP_MS;
   switch (state.stage) {
     case 'waiting':
@@ -144,7 +144,7 @@ export function advanceWorkout(state: WorkoutState, input: StepInput): Announcem
 }
 
 /** Does what the Menu button and the terminate command do. */
-export function terminateWorkout(state: WorkoutState, heartRate: number): Announcement[] {
+export function terminateWorkout(state: WorkoutState, heartRate: number): ResultEvent[] {
   if (state.stage === 'terminated') {
     return [];
   }

@@ -54,7 +54,7 @@ export function createWorkoutState(
 }
 
 /** Rounds down, but not where only floating-point error keeps `value` below an integer. */
-export function truncate(value: number): number {
+export function truncateToInteger(value: number): number {
   return Math.floor(value + FLOAT_TOLERANCE);
 }
 
@@ -72,8 +72,8 @@ export function addCounters(first: Counters, second: Counters, factor: number = 
 export function truncateCounters(counters: Counters): Counters {
   return {
     ...counters,
-    timeSec: truncate(counters.timeSec * 10) / 10,
-    distanceM: truncate(counters.distanceM),
+    timeSec: truncateToInteger(counters.timeSec * 10) / 10,
+    distanceM: truncateToInteger(counters.distanceM),
   };
 }
 

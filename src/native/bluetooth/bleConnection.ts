@@ -13,7 +13,7 @@ function mustKeepAttemptPending(): boolean {
   return Platform.OS === 'ios' && AppState.currentState === 'background';
 }
 
-function limitAttempt<Result>(attempt: Promise<Result>, timeoutMs: number): Promise<Result> {
+function applyAttemptTimeout<Result>(attempt: Promise<Result>, timeoutMs: number): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setInterval(() => {
       if (!mustKeepAttemptPending()) {
@@ -50,14 +50,14 @@ function createConnection(
     manager.onStateChange(state => state !== State.PoweredOn && handleLinkLoss()),
   ];
 
-  function close(): void {
+  function closeConnection(): void {
     isOpen = false;
     subscriptions.forEach(subscription => subscription.remove());
   }
 
   function handleLinkLoss(): void {
     if (isOpen) {
-      close();
+      closeConnection();
       onLinkLost();
     }
   }
@@ -88,7 +88,7 @@ function createConnection(
     disconnect: async () => {
       // After a link loss, `id` may already belong to a newer connection.
       if (isOpen) {
-        close();
+        closeConnection();
         await cancelConnection(manager, id);
       }
     },
@@ -103,7 +103,7 @@ export async function openBleConnection(
 ): Promise<MonitorConnection> {
   try {
     const attempt = manager.connectToDevice(id).then(discoverCharacteristics);
-    const characteristics = await limitAttempt(attempt, options.timeoutMs);
+    const characteristics = await applyAttemptTimeout(attempt, options.timeoutMs);
     return createConnection(manager, id, characteristics, options.onLinkLost);
   } catch (error) {
     await cancelConnection(manager, id);

@@ -29,7 +29,7 @@ function waitForAdapterState(manager: BleManager): Promise<BluetoothState> {
   });
 }
 
-function toAdvertisement(device: Device): Advertisement {
+function convertToAdvertisement(device: Device): Advertisement {
   return {
     id: device.id,
     // iOS caches `name`; `localName` is what the device advertises now.
@@ -106,7 +106,7 @@ export function createBleMonitorLink(): MonitorLink {
           if (error) {
             onError(error);
           } else if (device) {
-            onAdvertisement(toAdvertisement(device));
+            onAdvertisement(convertToAdvertisement(device));
           }
         })
         .catch(onError);

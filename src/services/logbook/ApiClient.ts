@@ -2,7 +2,7 @@ import type { components, operations } from './generated/schema';
 
 type Schemas = components['schemas'];
 
-export type AccountProfile = Schemas['AccountProfile'];
+type AccountProfile = Schemas['AccountProfile'];
 export type ChangePage = Schemas['ChangePage'];
 export type MatchQuery = operations['findResults']['parameters']['query'];
 export type ResultDetail = Schemas['ResultDetail'];

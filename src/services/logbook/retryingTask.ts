@@ -45,10 +45,10 @@ export function createRetryingTask(options: TaskOptions): RetryingTask {
       return;
     }
     if (isRerunRequested) {
-      start();
+      startRun();
     } else if (failure) {
       const delayMs = delaysMs[Math.min(failureCount++, delaysMs.length - 1)];
-      cancelRetry = clock.startTimer(start, delayMs);
+      cancelRetry = clock.startTimer(startRun, delayMs);
       onStatusChange?.(buildWaitingStatus(failure.error, clock.getEpochMs() + delayMs));
     } else {
       failureCount = 0;
@@ -56,7 +56,7 @@ export function createRetryingTask(options: TaskOptions): RetryingTask {
     }
   }
 
-  function start(): void {
+  function startRun(): void {
     isRerunRequested = isRunning;
     if (isRunning || isDisposed) {
       return;
@@ -71,7 +71,7 @@ export function createRetryingTask(options: TaskOptions): RetryingTask {
   }
 
   return {
-    start,
+    start: startRun,
     resetBackoff: () => {
       failureCount = 0;
     },

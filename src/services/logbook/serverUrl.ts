@@ -1,5 +1,5 @@
-export type ServerUrlProblem = 'invalid' | 'insecure';
-export type ParsedServerUrl = { serverUrl: string } | { problem: ServerUrlProblem };
+type ServerUrlProblem = 'invalid' | 'insecure';
+type ParsedServerUrl = { serverUrl: string } | { problem: ServerUrlProblem };
 
 // React Native's URL class neither validates nor normalises, so the address is matched here.
 const ADDRESS_PATTERN =

@@ -10,7 +10,7 @@ import { createSession } from './session';
 import type { TransferContext } from './TransferContext';
 import { uploadDueEntries } from './uploadQueue';
 
-export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 const RECONNECT_DELAYS_MS = [1000, 5000, ...RETRY_DELAYS_MS];
 
 export interface SyncStatus {

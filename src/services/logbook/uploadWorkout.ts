@@ -7,14 +7,14 @@ import { hasOutdatedSamples, isSamePiece } from './resultMatching';
 import type { Session } from './session';
 
 /** About 400 kB, which a slow mobile link sends within the timeout. */
-export const SAMPLES_PER_REQUEST = 2000;
+const SAMPLES_PER_REQUEST = 2000;
 
-export interface UploadOutcome extends RemoteLink {
+interface UploadOutcome extends RemoteLink {
   /** The logbook's version is later or has more data, so it was left unchanged. */
   needsDownload: boolean;
 }
 
-export type UploadableDetail = WorkoutDetail & ResultUpload;
+type UploadableDetail = WorkoutDetail & ResultUpload;
 
 export function isUploadable(detail: WorkoutDetail): detail is UploadableDetail {
   return detail.workout.kind !== 'demo' && detail.workout.state !== 'recording';

@@ -21,16 +21,16 @@ export function startConnectAttempts(options: ConnectAttemptsOptions): CancelTim
   let isActive = true;
   let hasFailed = false;
   let cancelRetry: CancelTimer | null = null;
-  const cancelDeadline = clock.startTimer(expire, deadlineMs - clock.getMonotonicMs());
+  const cancelDeadline = clock.startTimer(handleDeadline, deadlineMs - clock.getMonotonicMs());
 
-  function cancel(): void {
+  function cancelAttempts(): void {
     isActive = false;
     cancelRetry?.();
     cancelDeadline();
   }
 
-  function expire(): void {
-    cancel();
+  function handleDeadline(): void {
+    cancelAttempts();
     options.onExpiry();
   }
 
@@ -39,7 +39,7 @@ export function startConnectAttempts(options: ConnectAttemptsOptions): CancelTim
       session.close();
       return;
     }
-    cancel();
+    cancelAttempts();
     // A pending attempt can wake a suspended app long after the deadline. The period is then
     // over, and the connection counts as a new one.
     if (clock.getMonotonicMs() >= deadlineMs) {
@@ -64,12 +64,12 @@ export function startConnectAttempts(options: ConnectAttemptsOptions): CancelTim
     const startMs = clock.getMonotonicMs();
     // After the phone has suspended the timers, this one can run before the deadline's.
     if (startMs >= deadlineMs) {
-      expire();
+      handleDeadline();
     } else {
       options.openSession().then(handleSuccess, error => handleFailure(error, startMs));
     }
   }
 
   startAttempt();
-  return cancel;
+  return cancelAttempts;
 }

@@ -1,6 +1,6 @@
 import type { Exercise } from '../../domain/exercise';
+import { matchesExercise } from '../monitor/exerciseMatch';
 import type { MonitorStatus } from '../monitor/monitorEvents';
-import { matchesExercise } from './reducer/exerciseMatch';
 
 export interface ArmedExercise {
   exercise: Exercise;

@@ -1,10 +1,10 @@
 import type { Exercise } from '../../domain/exercise';
 import { isPaceOnTarget } from '../../domain/targets';
 import type { Split } from '../../domain/workout';
+import { getExerciseStep } from '../monitor/exerciseMatch';
 import type { MonitorGoal, MonitorStatus } from '../monitor/monitorEvents';
 import { computeAveragePace, convertToGoal, getRestRemainingTenths } from './liveMetrics';
 import type { Guidance, LiveStep } from './LiveState';
-import { getExerciseStep } from './reducer/exerciseMatch';
 import { convertToCounters, getIntervalIndex, ZERO_COUNTERS } from './reducer/totals';
 import type { Counters, WorkoutState } from './reducer/WorkoutState';
 

@@ -66,29 +66,40 @@ interface Recorder {
 /** Recovers what the last launch left open, then turns connection events into stored workouts. */
 export async function createRecorder(options: RecorderOptions): Promise<Recorder> {
   const { database, clock } = options;
-  let open: Recording | null = null;
+  let openRecording: Recording | null = null;
   /** The last closed recording, while the monitor may still be in its piece. */
-  let continuable: Recording | null = null;
-  let unstored: Recording | null = null;
-  let latest: TimedStatus | null = null;
+  let continuableRecording: Recording | null = null;
+  let unstoredRecording: Recording | null = null;
+  let latestStatus: TimedStatus | null = null;
   let precedingStroke: MonitorStroke | null = null;
-  let armed: ArmedExercise | null = null;
+  let armedExercise: ArmedExercise | null = null;
   let lastWriteMs = -Infinity;
   let cancelEndTimer: CancelTimer | null = null;
   const endRequests = new Map<Recording, ((workoutId: string | null) => void)[]>();
-  const queue = createWriteQueue(database, clock, isSaveFailing => publish({ isSaveFailing }));
+  const queue = createWriteQueue(database, clock, isSaveFailing =>
+    publishSnapshot({ isSaveFailing }),
+  );
 
   function getSnapshot(): RecorderSnapshot {
-    const status = latest?.status ?? null;
-    const readyExercise = getMatchingExercise(armed, status);
-    return { recording: open ?? unstored, isClosed: open === null, status, readyExercise };
+    const status = latestStatus?.status ?? null;
+    const readyExercise = getMatchingExercise(armedExercise, status);
+    return {
+      recording: openRecording ?? unstoredRecording,
+      isClosed: openRecording === null,
+      status,
+      readyExercise,
+    };
   }
 
-  function publish(notice: RecorderNotice = {}): void {
+  function publishSnapshot(notice: RecorderNotice = {}): void {
     options.onChange(getSnapshot(), notice);
   }
 
-  function write(recording: Recording, state: WorkoutData['state'], onStored?: () => void): void {
+  function enqueueWrite(
+    recording: Recording,
+    state: WorkoutData['state'],
+    onStored?: () => void,
+  ): void {
     lastWriteMs = clock.getMonotonicMs();
     void queue.enqueue(recording.header.id, () => {
       const context = {
@@ -109,14 +120,16 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
 
   function handleStored(recording: Recording): void {
     const workoutId = recording.stored === null ? null : recording.header.id;
-    unstored = unstored === recording ? null : unstored;
-    publish(workoutId === null || open === recording ? {} : { finishedWorkoutId: workoutId });
+    unstoredRecording = unstoredRecording === recording ? null : unstoredRecording;
+    publishSnapshot(
+      workoutId === null || openRecording === recording ? {} : { finishedWorkoutId: workoutId },
+    );
     endRequests.get(recording)?.forEach(resolve => resolve(workoutId));
     endRequests.delete(recording);
   }
 
   /** `state` applies if neither the monitor nor the athlete has ended the workout. */
-  function close(recording: Recording, state: 'complete' | 'interrupted'): void {
+  function closeRecording(recording: Recording, state: 'complete' | 'interrupted'): void {
     const { end, summary, isReplaced } = recording.state;
     const isEndedOnMonitor = end !== null || summary !== null;
     const isEndedByAthlete = endRequests.has(recording);
@@ -127,24 +140,24 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
     }
     cancelEndTimer?.();
     cancelEndTimer = null;
-    open = null;
-    unstored = recording;
-    continuable = recording.continuation === null ? null : recording;
+    openRecording = null;
+    unstoredRecording = recording;
+    continuableRecording = recording.continuation === null ? null : recording;
     const finalState = isEndedOnMonitor || isEndedByAthlete ? 'complete' : state;
-    write(recording, finalState, () => handleStored(recording));
+    enqueueWrite(recording, finalState, () => handleStored(recording));
   }
 
   function closeIfOpen(recording: Recording): void {
-    if (open === recording) {
-      close(recording, 'complete');
-      publish();
+    if (openRecording === recording) {
+      closeRecording(recording, 'complete');
+      publishSnapshot();
     }
   }
 
   function closeOrWrite(recording: Recording, isWriteUrgent: boolean): void {
     const { state } = recording;
     if (state.isReplaced || isResultFinal(state, getOffsetMs(recording, clock))) {
-      close(recording, 'interrupted');
+      closeRecording(recording, 'interrupted');
       return;
     }
     if (state.end === null) {
@@ -154,14 +167,14 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
       cancelEndTimer ??= clock.startTimer(() => closeIfOpen(recording), RESULT_TIMEOUT_MS);
     }
     if (isWriteUrgent || clock.getMonotonicMs() - lastWriteMs >= WRITE_INTERVAL_MS) {
-      write(recording, 'recording');
+      enqueueWrite(recording, 'recording');
     }
   }
 
-  function forgetContinuable(recording: Recording): void {
+  function discardCheckpoint(recording: Recording): void {
     const { id } = recording.header;
     recording.continuation = null;
-    continuable = null;
+    continuableRecording = null;
     void queue.enqueue(`${id} checkpoint`, () => ({ statements: [buildDeleteCheckpoint(id)] }));
   }
 
@@ -172,62 +185,68 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
     }
     const outcome = tryReopenRecording(recording, status, clock);
     if (outcome === 'otherPiece') {
-      forgetContinuable(recording);
+      discardCheckpoint(recording);
     } else if (outcome === 'reopened') {
-      open = recording;
-      continuable = null;
-      unstored = null;
+      openRecording = recording;
+      continuableRecording = null;
+      unstoredRecording = null;
       closeOrWrite(recording, true);
-      publish({ reopenedWorkoutId: recording.header.id });
+      publishSnapshot({ reopenedWorkoutId: recording.header.id });
     }
     return outcome !== 'otherPiece';
   }
 
   function handleStatusWithoutRecording(previous: TimedStatus | null, current: TimedStatus): void {
     const { status } = current;
-    armed = updateArmedExercise(armed, status);
-    if (status.progress === null || (continuable !== null && continuePiece(continuable, status))) {
+    armedExercise = updateArmedExercise(armedExercise, status);
+    if (
+      status.progress === null ||
+      (continuableRecording !== null && continuePiece(continuableRecording, status))
+    ) {
       return;
     }
     if (isWorkoutStarting(previous, current)) {
-      const exercise = getMatchingExercise(armed, status);
+      const exercise = getMatchingExercise(armedExercise, status);
       const source = options.getSource();
-      open = startRecording({ source, status, exercise, precedingStroke }, clock);
-      armed = null;
-      continuable = null;
-      write(open, 'recording');
+      openRecording = startRecording({ source, status, exercise, precedingStroke }, clock);
+      armedExercise = null;
+      continuableRecording = null;
+      enqueueWrite(openRecording, 'recording');
     }
     precedingStroke = null;
   }
 
   function handleWorkoutEvent(event: WorkoutEvent): void {
-    const previous = latest;
+    const previous = latestStatus;
     if (event.type === 'status') {
-      latest = { status: event.status, receivedAtMs: clock.getMonotonicMs() };
+      latestStatus = { status: event.status, receivedAtMs: clock.getMonotonicMs() };
     } else if (event.type === 'linkLost') {
-      latest = null;
+      latestStatus = null;
     }
-    if (open !== null) {
-      const { lastSample } = open.state;
-      applyEvent(open, event, clock);
-      closeOrWrite(open, open.state.lastSample !== lastSample || event.type === 'linkLost');
-    } else if (event.type === 'status' && latest !== null) {
-      handleStatusWithoutRecording(previous, latest);
+    if (openRecording !== null) {
+      const { lastSample } = openRecording.state;
+      applyEvent(openRecording, event, clock);
+      closeOrWrite(
+        openRecording,
+        openRecording.state.lastSample !== lastSample || event.type === 'linkLost',
+      );
+    } else if (event.type === 'status' && latestStatus !== null) {
+      handleStatusWithoutRecording(previous, latestStatus);
     } else if (event.type === 'stroke') {
       precedingStroke = event.stroke;
     }
   }
 
   function handleDisconnection(reason: DisconnectReason): void {
-    latest = null;
-    armed = null;
-    if (open !== null) {
-      close(open, reason === 'inactivity' ? 'complete' : 'interrupted');
+    latestStatus = null;
+    armedExercise = null;
+    if (openRecording !== null) {
+      closeRecording(openRecording, reason === 'inactivity' ? 'complete' : 'interrupted');
     }
   }
 
-  continuable = await recoverLastLaunch(database, queue, clock, recoveredWorkoutId =>
-    publish({ recoveredWorkoutId }),
+  continuableRecording = await recoverLastLaunch(database, queue, clock, recoveredWorkoutId =>
+    publishSnapshot({ recoveredWorkoutId }),
   );
 
   return {
@@ -238,17 +257,20 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
       } else if (event.type !== 'connected' && event.type !== 'linkRestored') {
         handleWorkoutEvent(event);
       }
-      publish();
+      publishSnapshot();
     },
     armExercise: exercise => {
-      armed = updateArmedExercise({ exercise, isLoaded: false }, latest?.status ?? null);
-      publish();
+      armedExercise = updateArmedExercise(
+        { exercise, isLoaded: false },
+        latestStatus?.status ?? null,
+      );
+      publishSnapshot();
     },
     endWorkout: termination =>
       new Promise(resolve => {
-        const recording = open ?? unstored;
-        armed = null;
-        publish();
+        const recording = openRecording ?? unstoredRecording;
+        armedExercise = null;
+        publishSnapshot();
         const closeWithoutMonitor = (): void => {
           if (recording?.state.end === null) {
             closeIfOpen(recording);
@@ -265,7 +287,7 @@ export async function createRecorder(options: RecorderOptions): Promise<Recorder
         }
       }),
     dispose: () => {
-      open = null;
+      openRecording = null;
       cancelEndTimer?.();
       queue.dispose();
     },

@@ -10,10 +10,10 @@ import {
   getWeightedAverage,
 } from '../../domain/weightedSum';
 import type { MachineType, Split, WorkoutData } from '../../domain/workout';
+import { getExerciseStep } from '../monitor/exerciseMatch';
 import type { MonitorSummaryDetail } from '../monitor/monitorEvents';
 import { closeInterval } from './reducer/closeIntervals';
 import { fitEstimatesToTotals } from './reducer/estimates';
-import { getExerciseStep } from './reducer/exerciseMatch';
 import { filterSpm } from './reducer/plausibility';
 import { buildContinuousSplits } from './reducer/splitRecords';
 import {

@@ -23,7 +23,7 @@ export function createWriteQueue(
   clock: Clock,
   onFailingChange: (isFailing: boolean) => void,
 ): WriteQueue {
-  const waiting = new Map<string, BuildTransaction>();
+  const pendingWrites = new Map<string, BuildTransaction>();
   let lastPass = Promise.resolve();
   let isPassScheduled = false;
   let isFailing = false;
@@ -41,8 +41,8 @@ export function createWriteQueue(
       }
       return false;
     }
-    if (waiting.get(key) === build) {
-      waiting.delete(key);
+    if (pendingWrites.get(key) === build) {
+      pendingWrites.delete(key);
     }
     transaction.onCommit?.();
     return true;
@@ -51,7 +51,7 @@ export function createWriteQueue(
   async function runPass(): Promise<void> {
     isPassScheduled = false;
     let hasFailed = false;
-    for (const [key, build] of waiting) {
+    for (const [key, build] of pendingWrites) {
       hasFailed = !(await attemptWrite(key, build)) || hasFailed;
     }
     cancelRetry?.();
@@ -72,12 +72,12 @@ export function createWriteQueue(
 
   return {
     enqueue: (key, build) => {
-      waiting.set(key, build);
+      pendingWrites.set(key, build);
       return schedulePass();
     },
     dispose: () => {
       isDisposed = true;
-      waiting.clear();
+      pendingWrites.clear();
       cancelRetry?.();
     },
   };

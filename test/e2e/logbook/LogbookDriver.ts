@@ -19,10 +19,7 @@ export class LogbookDriver {
   /** Presses the topmost button whose name starts with `name`. */
   pressButton(name: string): Promise<void> {
     const escapedName = name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
-    return this.page
-      .getByRole('button', { name: new RegExp(`^${escapedName}`) })
-      .last()
-      .click();
+    return this.app.pressButton(new RegExp(`^${escapedName}`));
   }
 
   /** Navigates from Home. */

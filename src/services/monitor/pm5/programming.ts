@@ -1,8 +1,8 @@
-import type { Exercise, Goal } from '../../../domain/exercise';
+import type { Exercise } from '../../../domain/exercise';
 import { findExerciseViolation } from '../../../domain/monitorLimits';
-import type { MachineType, WorkoutStructure } from '../../../domain/workout';
+import type { MachineType } from '../../../domain/workout';
+import { getPieceGoal, matchesExercise } from '../exerciseMatch';
 import { MonitorCommandError } from '../MonitorCommandError';
-import type { MonitorStatus } from '../monitorEvents';
 import type { CommandChannel } from './commandChannel';
 import {
   buildIntervalFrames,
@@ -16,35 +16,16 @@ const IDLE_TIMEOUT_MS = 5_000;
 const VERIFICATION_TIMEOUT_MS = 3_000;
 const MAX_ATTEMPT_COUNT = 2;
 
-interface Program {
-  frames: Uint8Array[];
-  structure: WorkoutStructure;
-  firstGoal: Goal;
-}
-
-function buildProgram(exercise: Exercise, machineType: MachineType): Program {
-  if (exercise.type === 'intervals') {
-    // The monitor would count down a rest after the last interval before it finishes.
-    const steps = exercise.steps.map((step, index) =>
-      index === exercise.steps.length - 1 ? { ...step, restSec: 0 } : step,
-    );
-    const frames = buildIntervalFrames(steps, machineType);
-    return { frames, structure: 'intervals', firstGoal: steps[0] };
+function buildExerciseFrames(exercise: Exercise, machineType: MachineType): Uint8Array[] {
+  if (exercise.type !== 'intervals') {
+    const goal = getPieceGoal(exercise);
+    return [buildPieceFrame(goal, chooseSplitSize(goal))];
   }
-  const goal: Goal =
-    exercise.type === 'piece'
-      ? exercise.goal
-      : { type: 'distance', value: exercise.target.distanceM };
-  const frames = [buildPieceFrame(goal, chooseSplitSize(goal))];
-  return { frames, structure: goal.type, firstGoal: goal };
-}
-
-function isProgramLoaded({ structure, goal }: MonitorStatus, program: Program): boolean {
-  return (
-    structure === program.structure &&
-    goal?.type === program.firstGoal.type &&
-    goal.value === program.firstGoal.value
+  // The monitor would count down a rest after the last interval before it finishes.
+  const steps = exercise.steps.map((step, index) =>
+    index === exercise.steps.length - 1 ? { ...step, restSec: 0 } : step,
   );
+  return buildIntervalFrames(steps, machineType);
 }
 
 /** Resolves to false if every frame was acknowledged but the status shows another workout. */
@@ -61,15 +42,15 @@ async function loadExercise(
     throw new MonitorCommandError('timeout', `No idle status within ${IDLE_TIMEOUT_MS} ms`);
   }
 
-  const program = buildProgram(exercise, idleStatus.machine.type);
-  const stageCount = program.frames.length + 2;
+  const frames = buildExerciseFrames(exercise, idleStatus.machine.type);
+  const stageCount = frames.length + 2;
   onProgress(1 / stageCount);
-  for (const [index, frame] of program.frames.entries()) {
+  for (const [index, frame] of frames.entries()) {
     await channel.sendFrame(frame);
     onProgress((index + 2) / stageCount);
   }
   const loadedStatus = await channel.waitForStatus(
-    status => isProgramLoaded(status, program),
+    status => matchesExercise(exercise, status, 0),
     VERIFICATION_TIMEOUT_MS,
   );
   return loadedStatus !== null;

@@ -54,7 +54,7 @@ export interface MonitorSession {
 
 export async function openSession(options: SessionOptions): Promise<MonitorSession> {
   const { link, monitorId, clock, onPacket, log } = options;
-  const channel = createCommandChannel(clock, chunk => write(CHARACTERISTIC.command, chunk));
+  const channel = createCommandChannel(clock, chunk => writePacket(CHARACTERISTIC.command, chunk));
   const loggedSkips = new Set<string>();
   const decodePacket = createPacketDecoder(({ characteristic, byteCount, reason }) => {
     const key = `0x${characteristic} ${reason}`;
@@ -86,7 +86,7 @@ export async function openSession(options: SessionOptions): Promise<MonitorSessi
     log('commandFailed', String(error));
   }
 
-  function write(characteristic: string, bytes: Uint8Array): Promise<void> {
+  function writePacket(characteristic: string, bytes: Uint8Array): Promise<void> {
     onPacket({ timeMs: clock.getMonotonicMs(), characteristic, bytes, isWrite: true });
     return connection.write(getUuid(characteristic), bytes);
   }
@@ -149,7 +149,7 @@ export async function openSession(options: SessionOptions): Promise<MonitorSessi
         );
       }
       if (hasCharacteristic(CHARACTERISTIC.statusInterval)) {
-        write(CHARACTERISTIC.statusInterval, Uint8Array.of(FASTEST_STATUS_INTERVAL)).catch(
+        writePacket(CHARACTERISTIC.statusInterval, Uint8Array.of(FASTEST_STATUS_INTERVAL)).catch(
           logFailure,
         );
       }

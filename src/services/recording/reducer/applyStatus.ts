@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 import { addReading } from '../../../domain/weightedSum';
+import { matchesExercise } from '../../monitor/exerciseMatch';
 import { closeCountedIntervals, createOpenInterval, type Boundary } from './closeIntervals';
-import { matchesExercise } from './exerciseMatch';
 import { filterCalories, filterReadings, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';
 import { isAthleteStopped } from './sampling';
 import { updateSplitRecord } from './splitRecords';

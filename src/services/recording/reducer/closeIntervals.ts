@@ -4,9 +4,9 @@ import { STEP_TIME_RANGE_SEC } from '../../../domain/monitorLimits';
 import { computePaceTenths } from '../../../domain/pace';
 import type { Progress } from '../../../domain/projection';
 import { EMPTY_WEIGHTED_SUM, getWeightedAverage } from '../../../domain/weightedSum';
+import { getExerciseStep } from '../../monitor/exerciseMatch';
 import type { MonitorGoal, MonitorStatus, StatusProgress } from '../../monitor/monitorEvents';
 import { fitEstimatesToPace, hasUnknownGoal } from './estimates';
-import { getExerciseStep } from './exerciseMatch';
 import { isReachable, isSpeedPossible, MAX_CONTINUOUS_GAP_TENTHS } from './plausibility';
 import { convertToCounters, convertToProgress, getWorkTotals, ZERO_COUNTERS } from './totals';
 import type { ClosedInterval, OpenInterval, Position, WorkoutState } from './WorkoutState';
@@ -58,7 +58,7 @@ export function closeInterval(
   };
 }
 
-/** Returns what was seen of the interval `index`, or else what is known of its programming. */
+/** Returns what was observed of the interval `index`, or else what is known of its programming. */
 function findOpenInterval(state: WorkoutState, index: number, boundary: Boundary): OpenInterval {
   if (state.current !== null && index === state.intervals.length) {
     return state.current;
@@ -79,23 +79,23 @@ function findOpenInterval(state: WorkoutState, index: number, boundary: Boundary
   return createOpenInterval(isGoalOnDisplay ? status.goal : null);
 }
 
-/** Extends what was seen of an interval to `goal`, at `pace500Tenths`. */
+/** Extends what was observed of an interval to `goal`, at `pace500Tenths`. */
 function estimateResult(
   open: OpenInterval,
   goal: MonitorGoal | null,
   pace500Tenths: number,
 ): Progress {
-  const seen = convertToProgress(open);
+  const observed = convertToProgress(open);
   if (goal?.type === 'distance') {
-    const missingTenths = (Math.max(0, goal.value - seen.distanceM) * pace500Tenths) / 500;
-    return { timeTenths: seen.timeTenths + Math.floor(missingTenths), distanceM: goal.value };
+    const missingTenths = (Math.max(0, goal.value - observed.distanceM) * pace500Tenths) / 500;
+    return { timeTenths: observed.timeTenths + Math.floor(missingTenths), distanceM: goal.value };
   }
   if (goal?.type === 'time') {
     const timeTenths = Math.round(goal.value * 10);
-    const missingM = (Math.max(0, timeTenths - seen.timeTenths) * 500) / pace500Tenths;
-    return { timeTenths, distanceM: seen.distanceM + Math.floor(missingM) };
+    const missingM = (Math.max(0, timeTenths - observed.timeTenths) * 500) / pace500Tenths;
+    return { timeTenths, distanceM: observed.distanceM + Math.floor(missingM) };
   }
-  return seen;
+  return observed;
 }
 
 /** Returns the result that the last-split fields give, or null if they cannot be its result. */
@@ -143,13 +143,13 @@ export function closeCountedIntervals(state: WorkoutState, boundary: Boundary): 
     monitorPace ??
     computePaceTenths(totals.elapsedTenths, totals.distanceDm / 10) ??
     FALLBACK_PACE_500_TENTHS;
-  const opens = range(state.intervals.length, next.intervalCount).map(index =>
+  const openIntervals = range(state.intervals.length, next.intervalCount).map(index =>
     findOpenInterval(state, index, boundary),
   );
-  const closed = opens.map((open, index) => {
+  const closed = openIntervals.map((open, index) => {
     const isUnknown = open.goal === null && open.elapsedTenths === 0;
     const estimate = estimateResult(open, isUnknown ? SHORTEST_GOAL : open.goal, pace500Tenths);
-    const isLatestOfType = opens
+    const isLatestOfType = openIntervals
       .slice(index + 1)
       .every(({ goal }) => goal !== null && goal.type !== open.goal?.type);
     const reported = isLatestOfType

@@ -6,7 +6,7 @@ import { addSample } from './sampling';
 import { getWorkTotals, ZERO_COUNTERS } from './totals';
 import type { WorkoutState } from './WorkoutState';
 
-/** A status that contradicts the workout is believed only if none continues it for this long. */
+/** A status that contradicts the workout is accepted only if none continues it for this long. */
 const MISMATCH_TIMEOUT_MS = 2500;
 /** After a longer time without a status, the end of the workout counts as missed. */
 const MAX_SILENCE_MS = 20_000;
