@@ -12,7 +12,7 @@ import {
   type WorkoutData,
   type WorkoutDetail,
 } from '../domain/workout';
-import { selectJsonColumns } from './jsonRows';
+import { JSON_ROWS, selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
 import { WORKOUT_ROW_ID } from './workoutRow';
 
@@ -63,7 +63,7 @@ const EFFORT_COLUMNS = [
 const INSERT_EFFORTS = `INSERT INTO efforts
   (${EFFORT_COLUMNS.join(', ')}, workout_row_id, is_demo, machine_type, started_at)
   SELECT ${selectJsonColumns(EFFORT_COLUMNS.length)}, row_id, kind = 'demo', machine_type, started_at
-  FROM json_each(?) CROSS JOIN workouts ON workouts.id = value ->> ${EFFORT_COLUMNS.length}`;
+  FROM ${JSON_ROWS} CROSS JOIN workouts ON workouts.id = value ->> ${EFFORT_COLUMNS.length}`;
 
 /** Returns the values of `EFFORT_COLUMNS`, and then the workout's id. */
 function encodeEffort(effort: Effort, workoutId: string): SqlValue[] {

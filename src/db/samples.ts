@@ -1,5 +1,5 @@
 import type { Sample } from '../domain/workout';
-import { selectJsonColumns } from './jsonRows';
+import { JSON_ROWS, selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement } from './SqlDatabase';
 import { WORKOUT_ROW_ID } from './workoutRow';
 
@@ -27,7 +27,7 @@ type SampleTuple = [number, number, number, number, number, number, ...Reading[]
 const INSERT_SAMPLES = `INSERT OR REPLACE INTO samples
   (workout_row_id, sample_index, ${COLUMNS.join(', ')})
   SELECT ${WORKOUT_ROW_ID}, ? + key, ${selectJsonColumns(COLUMNS.length)}
-  FROM json_each(?)`;
+  FROM ${JSON_ROWS}`;
 
 function encodeSample(sample: Sample): SampleTuple {
   return [

@@ -126,6 +126,9 @@ export function createEffortFinder(
   return lengthId => {
     const goal = EFFORT_LENGTHS[lengthId];
     const candidates = measuredResults.filter(result => hasLength(result, goal));
+    if (candidates.length === 0 && runs.length === 0) {
+      return null;
+    }
     const isStretch = workout.structure === 'intervals' || candidates.length === 0;
     if (isStretch) {
       candidates.push(...runs.flatMap(run => findFastestStretch(run, goal) ?? []));

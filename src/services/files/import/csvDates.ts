@@ -15,7 +15,6 @@ dayjs.extend(customParseFormat);
 
 // Leading zeros are removed before parsing, so that no format needs a zero-padded variant.
 const DATE_FORMATS = [
-  'YYYY-M-D',
   'YYYY/M/D',
   'YYYY.M.D',
   'D/M/YYYY',
@@ -31,6 +30,7 @@ const DATE_FORMATS = [
   'D-MMM-YY',
   'MMM D, YYYY',
 ];
+const ISO_DATE = /^([1-9]\d{3})-([1-9]|1[0-2])-([1-3]?\d)$/;
 const TIME_OF_DAY = /^(1?\d|2[0-3]):([1-5]?\d)(?::([1-5]?\d))?(?: ([AP])M)?$/;
 const LEADING_ZERO = /(^|\D)0(?=\d)/g;
 const TIME_SUFFIX = /,?[\sT](\d{1,2}:\d.*)$/;
@@ -59,7 +59,17 @@ function parseDate(text: string, format: string): number {
   return dayjs.utc(text, format, true).valueOf();
 }
 
-/** Returns milliseconds since midnight, or NaN. Day.js is too slow for a time in every row. */
+// The Logbook's own date format and the time of day are read without Day.js, whose strict parsing
+// costs more than all the other cells of a row.
+
+/** Returns NaN unless `text` is an existing date as `YYYY-M-D`. */
+function parseIsoDate(text: string): number {
+  const [, year, month, day] = ISO_DATE.exec(text) ?? [];
+  const date = new Date(Date.UTC(Number(year), Number(month) - 1, Number(day)));
+  return date.getUTCDate() === Number(day) ? date.getTime() : NaN;
+}
+
+/** Returns milliseconds since midnight, or NaN. */
 function parseTime(text: string): number {
   const [, hourText, minute, second = 0, halfDay] = TIME_OF_DAY.exec(text.toUpperCase()) ?? [];
   const hour = Number(hourText);
@@ -89,7 +99,10 @@ export async function readDateColumn(
   column: string,
   checkpoint: Checkpoint,
 ): Promise<WallClockTime[]> {
-  let parsers = DATE_FORMATS.map(format => memoizeParser(text => parseDate(text, format)));
+  let parsers = [
+    parseIsoDate,
+    ...DATE_FORMATS.map(format => (text: string) => parseDate(text, format)),
+  ].map(memoizeParser);
 
   const dateCells = await mapInSlices(rows, checkpoint, row => {
     const cell = splitDateCell(row, cells.readText(row, column));

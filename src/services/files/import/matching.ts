@@ -61,7 +61,24 @@ export function createWorkoutIndex(workouts: KnownWorkout[]): WorkoutIndex {
 }
 
 export function convertToKnown({ workout, samples }: WorkoutDetail): KnownWorkout {
-  return { ...workout, sampleCount: samples.length };
+  return {
+    id: workout.id,
+    externalId: workout.externalId,
+    source: workout.source,
+    state: workout.state,
+    machineType: workout.machineType,
+    structure: workout.structure,
+    startedAt: workout.startedAt,
+    utcOffsetMinutes: workout.utcOffsetMinutes,
+    hasTimeOfDay: workout.hasTimeOfDay,
+    includesRest: workout.includesRest,
+    totalTimeTenths: workout.totalTimeTenths,
+    distanceM: workout.distanceM,
+    restTimeTenths: workout.restTimeTenths,
+    restDistanceM: workout.restDistanceM,
+    sampleCount: samples.length,
+    updatedAt: workout.updatedAt,
+  };
 }
 
 /** True if the totals are those of a Logbook stroke file's last rows, not the monitor's. */

@@ -67,8 +67,11 @@ function readLogbookIdentity(
   const durationMs = Math.round((totals.totalTimeTenths + totals.restTimeTenths) / 10) * 1000;
   const externalId = readLogId(cells, row);
   const identity = `season/${row.rowNumber}/${endMs}/${totals.totalTimeTenths}/${totals.distanceM}`;
+  const start = resolveWallClock(clock, hasTimeOfDay ? endMs - durationMs : endMs);
   return {
-    ...resolveWallClock(clock, hasTimeOfDay ? endMs - durationMs : endMs),
+    startedAt: start.startedAt,
+    timeZone: start.timeZone,
+    utcOffsetMinutes: start.utcOffsetMinutes,
     id: externalId === null ? createImportId(identity) : undefined,
     externalId,
     hasTimeOfDay,
@@ -136,17 +139,21 @@ export async function readSeasonCsv(table: CsvTable, context: ReadContext): Prom
     if (totals.distanceM === 0) {
       return 'noDistance';
     }
+    const identity = readIdentity(cells, row, date, totals, context);
     const fields: ImportedFields = {
-      ...readIdentity(cells, row, date, totals, context),
-      ...totals,
       machineType,
       source: 'seasonCsv',
+      totalTimeTenths: totals.totalTimeTenths,
+      distanceM: totals.distanceM,
+      restTimeTenths: totals.restTimeTenths,
       restDistanceM: Math.round(cells.readNumber(row, restDistance) ?? 0),
       avgSpm: cells.readNumber(row, SEASON_COLUMNS.spm),
       strokeCount: cells.readNumber(row, SEASON_COLUMNS.strokeCount),
       calories: cells.readNumber(row, SEASON_COLUMNS.calories),
       avgHr: cells.readNumber(row, SEASON_COLUMNS.avgHr),
       dragFactor: cells.readNumber(row, SEASON_COLUMNS.dragFactor),
+      // Properties that follow a spread make an object several times slower to build.
+      ...identity,
     };
     const workout = createImportedWorkout(fields, context);
     return isPlausibleWorkout(workout) ? workout : 'implausible';
@@ -156,7 +163,7 @@ export async function readSeasonCsv(table: CsvTable, context: ReadContext): Prom
   const skippedRows: SkippedRow[] = [];
   const workoutsById = new Map<string, WorkoutData>();
 
-  function addRow([index, row]: [number, CsvRow]): void {
+  function addRow(row: CsvRow, index: number): void {
     const workout = readRow(row, dates[index]);
     if (typeof workout === 'string') {
       skippedRows.push({ rowNumber: row.rowNumber, reason: workout });
@@ -171,7 +178,7 @@ export async function readSeasonCsv(table: CsvTable, context: ReadContext): Prom
     details.push({ workout, splits: [], samples: [] });
   }
 
-  await mapInSlices([...table.rows.entries()], context.checkpoint, addRow);
+  await mapInSlices(table.rows, context.checkpoint, addRow);
   return {
     format: isHistory ? 'historyCsv' : 'seasonCsv',
     details,
