@@ -11,6 +11,8 @@ export interface ChartHeaderProps {
   value?: string;
   /** Says what `value` is, such as the average. */
   valueLabel?: string;
+  /** Font size of `value`, in dp. */
+  valueSize?: number;
   unit?: string;
 }
 
@@ -18,6 +20,7 @@ export const ChartHeader = memo(function ChartHeaderContent({
   title,
   value,
   valueLabel,
+  valueSize = 26,
   unit,
 }: ChartHeaderProps): ReactElement {
   return (
@@ -30,7 +33,7 @@ export const ChartHeader = memo(function ChartHeaderContent({
           </AppText>
         )}
       </View>
-      {value !== undefined && <NumberText value={value} unit={unit} size={26} />}
+      {value !== undefined && <NumberText value={value} unit={unit} size={valueSize} />}
     </View>
   );
 });

@@ -15,6 +15,7 @@ export interface LineChartProps extends ChartHeaderProps, Omit<ChartBodyProps, '
 export function LineChart({
   value,
   valueLabel,
+  valueSize,
   unit,
   style,
   ...bodyProps
@@ -28,6 +29,7 @@ export function LineChart({
         unit={unit}
         value={value}
         valueLabel={valueLabel}
+        valueSize={valueSize}
         cursorStore={cursorStore}
         formatX={formatX}
         formatY={formatY}

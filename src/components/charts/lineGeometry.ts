@@ -17,7 +17,6 @@ export interface SeriesOptions {
   xRange?: ChartRange;
   /** Draws lower values higher, as for pace. */
   isInverted?: boolean;
-
   /** The least range of the y axis, so that noise in a steady value does not fill the chart. */
   minSpanY?: number;
   /** Keeps this value on the y axis, marks it, and fills the area towards it. */
@@ -62,6 +61,17 @@ export function computeYDomain(
   return [(bottom - padding) * sign, (top + padding) * sign];
 }
 
+/** d3 treats the count as a hint, and the single tick that it can return would not show the scale. */
+function listTicks(yScale: LineGeometry['yScale'], height: number): number[] {
+  const count = clampValue(Math.floor(height / MIN_TICK_SPACING), 2, 4);
+  const ticks = yScale.ticks(count);
+  if (ticks.length > 1) {
+    return ticks;
+  }
+  const finerTicks = yScale.ticks(2 * count);
+  return [finerTicks[0], finerTicks[finerTicks.length - 1]];
+}
+
 /** `options.points` must have at least one value. */
 export function computeLineGeometry(
   options: SeriesOptions,
@@ -94,7 +104,7 @@ export function computeLineGeometry(
     height,
     xScale,
     yScale,
-    yTicks: yScale.ticks(clampValue(Math.floor(height / MIN_TICK_SPACING), 2, 4)),
+    yTicks: listTicks(yScale, height),
     linePath: linePaths.join(''),
     areaPath: areaPaths.join(''),
     lastPoint: plotPoints[plotPoints.length - 1],

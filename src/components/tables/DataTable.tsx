@@ -3,6 +3,7 @@ import { Fragment, useCallback, useMemo, useState, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { NUMBER_METRICS } from '../../theme';
+import { MAX_FONT_SCALE } from '../common/AppText';
 import { Button } from '../common/Button';
 import { sortRows, type Column, type TableSort } from './columns';
 import { ScrollingRows } from './ScrollingRows';
@@ -18,7 +19,8 @@ export interface DataTableProps<Row> {
   getDecoration?(row: Row): RowDecoration;
   /** Reserves the space for `RowDecoration.mark`. */
   hasMarks?: boolean;
-  isLarge?: boolean;
+  /** In dp; the digits are smaller if the columns have no room for it. */
+  maxFontSize?: number;
   /** Fills the parent and scrolls its rows, which are virtualised, under the header. */
   isScrollable?: boolean;
   /** The row in progress of a scrollable table. It is last in any order, and is kept in view. */
@@ -29,7 +31,6 @@ export interface DataTableProps<Row> {
 const MAX_EXPANDED_ROW_COUNT = 16;
 const COLLAPSED_ROW_COUNT = 8;
 const MARK_WIDTH = 20;
-const FONT_SIZES = { regular: 19, large: 23 };
 /** The gutters and card padding around a table. */
 const ESTIMATED_MARGIN = 66;
 
@@ -40,7 +41,7 @@ export function DataTable<Row>({
   getKey,
   getDecoration,
   hasMarks = false,
-  isLarge = false,
+  maxFontSize = 19,
   isScrollable = false,
   currentRow = null,
 }: DataTableProps<Row>): ReactElement {
@@ -67,7 +68,7 @@ export function DataTable<Row>({
   const cellsWidth = (measuredWidth ?? dimensions.width - ESTIMATED_MARGIN) - markWidth;
   const fontSize = Math.min(
     Math.floor(cellsWidth / totalWeight / NUMBER_METRICS.digitWidth),
-    (isLarge ? FONT_SIZES.large : FONT_SIZES.regular) * Math.min(dimensions.fontScale, 1.6),
+    maxFontSize * Math.min(dimensions.fontScale, MAX_FONT_SCALE),
   );
 
   function handleLayout(event: LayoutChangeEvent): void {

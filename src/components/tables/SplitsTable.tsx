@@ -12,7 +12,7 @@ import { DataTable, type DataTableProps } from './DataTable';
 import type { RowDecoration } from './TableRow';
 import { getTargetTone, useSplitColumns } from './useSplitColumns';
 
-interface SplitsTableProps extends Pick<DataTableProps<SplitRow>, 'isLarge' | 'isScrollable'> {
+interface SplitsTableProps extends Pick<DataTableProps<SplitRow>, 'maxFontSize' | 'isScrollable'> {
   splits: readonly Split[];
   machineType: MachineType;
   /** The split in progress, which follows `splits` in a scrollable table. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { getNextSort, type Column } from './columns';
@@ -19,6 +19,7 @@ export function TableHeader<Row>({
   markWidth,
   onSort,
 }: TableHeaderProps<Row>): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const sortedKey = sort.isDescending ? 'sortedDescending' : 'sortedAscending';
   const [numberColumn, ...valueColumns] = columns;
@@ -58,8 +59,15 @@ export function TableHeader<Row>({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Rows scroll under this border. It covers that of the first row.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderBottomWidth: 1,
+    marginBottom: -1,
+    borderColor: colors.border,
+  },
   menuCell: { zIndex: 1 },
   button: {
     minHeight: sizes.touchTarget,
@@ -70,4 +78,4 @@ const styles = StyleSheet.create({
   },
   // Units keep their own case.
   title: { flexShrink: 1, textTransform: 'none', letterSpacing: 0 },
-});
+}));

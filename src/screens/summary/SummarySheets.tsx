@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionMenu, ConfirmDialog, TextEditSheet, useToast } from '../../components';
 import { deleteWorkout, updateWorkoutText } from '../../db/workouts';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Workout } from '../../domain/workout';
+import { getIsoTimestamp } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { WorkoutExportSheet } from '../shared/export/WorkoutExportSheet';
 
@@ -35,12 +36,7 @@ export function SummarySheets({
   }
 
   function saveText(changes: { name?: string; note?: string }): Promise<void> {
-    return updateWorkoutText(
-      database,
-      workout.id,
-      changes,
-      new Date(services.clock.getEpochMs()).toISOString(),
-    );
+    return updateWorkoutText(database, workout.id, changes, getIsoTimestamp(services.clock));
   }
 
   const deletion = useMutation({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { computeYDomain } from '../lineGeometry';
+import { computeLineGeometry, computeYDomain } from '../lineGeometry';
 import { downsampleIntoSegments, findNearestPoint } from '../series';
 
 const BUCKET_COUNT = 10;
@@ -90,4 +90,15 @@ describe('computeYDomain', () => {
     const [bottom] = computeYDomain([30, 40], { baselineY: 0 });
     expect(bottom).toBeLessThanOrEqual(0);
   });
+});
+
+it('gives a low plot at least two y ticks', () => {
+  fc.assert(
+    fc.property(fc.nat(3000), fc.nat(3000), (first, second) => {
+      const points = createPoints([first, second]);
+      const { yTicks } = computeLineGeometry({ points }, { width: 300, height: 50 });
+      expect(new Set(yTicks).size).toBeGreaterThanOrEqual(2);
+    }),
+    RUN_OPTIONS,
+  );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MetricChart, type ChartMetric } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { useSettings } from '../../../stores/StoresContext';
+import { useWindowClass } from '../../../theme';
 import { useLiveSelector } from '../useLiveSelector';
 
 interface LiveChartProps {
@@ -15,10 +16,12 @@ const CHART_FIELDS = {
   rate: 'spm',
   heartRate: 'hr',
 } as const;
+const TABLET_VALUE_SIZE = 48;
 
 export function LiveChart({ metric }: LiveChartProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isTablet } = useWindowClass();
   const maxHr = useSettings(settings => settings.maxHr);
   const zoneThresholdsPct = useSettings(settings => settings.zoneThresholdsPct);
   const field = CHART_FIELDS[metric];
@@ -49,6 +52,7 @@ export function LiveChart({ metric }: LiveChartProps): ReactElement {
       machineType={machineType}
       zoneSettings={{ maxHr, zoneThresholdsPct }}
       value={value}
+      valueSize={isTablet ? TABLET_VALUE_SIZE : undefined}
       valueLabel={
         zoneIndex === null
           ? undefined

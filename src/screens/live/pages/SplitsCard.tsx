@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Chip, SplitsTable } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { spacing } from '../../../theme';
+import { spacing, useWindowClass } from '../../../theme';
 import { useLayouts } from '../useLayouts';
 import { useLiveSelector } from '../useLiveSelector';
 
@@ -12,10 +12,13 @@ interface SplitsCardProps {
   onChangeStep(): void;
 }
 
+const FONT_SIZES = { phone: 23, tablet: 40 };
+
 /** The real intervals of an interval workout, and otherwise splits at the chosen step. */
 export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatGoal } = useFormat();
+  const { isTablet } = useWindowClass();
   const { intervalStep } = useLayouts();
   const { splits, machineType, hasIntervals } = useLiveSelector(state => ({
     splits: state.splits,
@@ -45,7 +48,7 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
         </View>
       ) : (
         <SplitsTable
-          isLarge
+          maxFontSize={isTablet ? FONT_SIZES.tablet : FONT_SIZES.phone}
           isScrollable
           splits={splits}
           machineType={machineType}
