@@ -22,7 +22,7 @@ export class LiveDriver {
     await this.openWorkout();
     await this.page.getByText(this.t('connect.scanning')).waitFor();
     await this.app.advance(1);
-    await this.pressButton(MONITOR_NAME);
+    await this.app.pressButton(MONITOR_NAME);
     await this.app.advance(2);
     await this.page.getByRole('tablist').waitFor();
   }
@@ -37,11 +37,6 @@ export class LiveDriver {
   async row(seconds: number): Promise<void> {
     await this.app.simulator.startRowing();
     await this.app.advance(seconds);
-  }
-
-  /** Presses the last match, which is the one in an open sheet. */
-  pressButton(name: string): Promise<void> {
-    return this.page.getByRole('button', { name }).last().click();
   }
 
   showPage(page: LivePage): Promise<void> {
@@ -59,7 +54,7 @@ export class LiveDriver {
 
   async endWorkout(): Promise<void> {
     await this.page.getByRole('button', { name: this.t('live.end'), exact: true }).click();
-    await this.pressButton(this.t('live.endDialog.confirm'));
+    await this.app.pressButton(this.t('live.endDialog.confirm'));
     await this.app.advance(5);
   }
 }

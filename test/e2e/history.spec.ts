@@ -1,20 +1,16 @@
-import type { Page } from '@playwright/test';
 import { buildDetail } from '../builders';
 import { generateDetail } from '../summaryScenarios';
+import type { AppDriver } from './AppDriver';
 import { expect, test } from './fixtures';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function openWorkout(page: Page, title: string) {
-  await pressButton(page, /^History/);
-  await pressButton(page, title);
+async function openWorkout(app: AppDriver, title: string) {
+  await app.pressButton(/^History/);
+  await app.pressButton(title);
 }
 
 test('a fresh install shows the empty message in History', async ({ app, page }) => {
   await app.launch();
-  await pressButton(page, /^History/);
+  await app.pressButton(/^History/);
 
   await expect(
     page.getByText('No workouts yet — connect a monitor or try demo mode.'),
@@ -28,7 +24,7 @@ test('a workout from Los Angeles shows its own start time in London', async ({ a
     utcOffsetMinutes: -420,
   };
   await app.launch({ workouts: [buildDetail({ name: 'Morning row', ...start })] });
-  await pressButton(page, /^History/);
+  await app.pressButton(/^History/);
 
   await expect(page.getByRole('button', { name: 'Morning row' })).toContainText('10:15');
 });
@@ -36,7 +32,7 @@ test('a workout from Los Angeles shows its own start time in London', async ({ a
 test('scrolling History reaches the oldest of several pages of workouts', async ({ app, page }) => {
   const oldest = buildDetail({ name: 'First ever row', startedAt: '2015-03-01T09:00:00.000Z' });
   await app.launch({ workouts: [oldest], sampleWorkoutCount: 100 });
-  await pressButton(page, /^History/);
+  await app.pressButton(/^History/);
   await page.mouse.move(195, 500);
 
   await expect(async () => {
@@ -47,37 +43,37 @@ test('scrolling History reaches the oldest of several pages of workouts', async 
 
 test('a new name shows in History after going back', async ({ app, page }) => {
   await app.launch({ workouts: [buildDetail({ name: 'Old name' })] });
-  await openWorkout(page, 'Old name');
+  await openWorkout(app, 'Old name');
 
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Rename');
+  await app.pressButton('More actions');
+  await app.pressButton('Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Club trial');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Back');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
 
   await expect(page.getByRole('button', { name: 'Club trial' })).toBeVisible();
 });
 
 test('a note survives a restart', async ({ app, page }) => {
   await app.launch({ workouts: [buildDetail({ name: 'Club trial' })] });
-  await openWorkout(page, 'Club trial');
-  await pressButton(page, 'Add note');
+  await openWorkout(app, 'Club trial');
+  await app.pressButton('Add note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Felt strong');
-  await pressButton(page, 'Save');
+  await app.pressButton('Save');
   await expect(page.getByRole('button', { name: 'Edit note' })).toBeVisible();
 
   await app.restart();
-  await openWorkout(page, 'Club trial');
+  await openWorkout(app, 'Club trial');
 
   await expect(page.getByText('Felt strong')).toBeVisible();
 });
 
 test('deleting a workout returns to History without it', async ({ app, page }) => {
   await app.launch({ workouts: [buildDetail({ name: 'Club trial' })] });
-  await openWorkout(page, 'Club trial');
+  await openWorkout(app, 'Club trial');
 
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Delete');
+  await app.pressButton('More actions');
+  await app.pressButton('Delete');
   await page
     .getByRole('dialog', { name: 'Delete this workout?' })
     .getByRole('button', { name: 'Delete' })
@@ -93,7 +89,7 @@ test('dragging across a chart shows the value at that time', async ({ app, page 
     watts: sample.offsetTenths < 2400 ? 157 : 263,
   }));
   await app.launch({ workouts: [detail] });
-  await openWorkout(page, 'Step test');
+  await openWorkout(app, 'Step test');
   const chart = page.getByRole('img', { name: /^Power chart/ });
 
   await chart.hover({ position: { x: 40, y: 50 } });
@@ -108,13 +104,11 @@ test('the stroke table of a marathon sorts its last stroke to the top', async ({
   const detail = generateDetail('2026-07-15T09:00:00Z', { name: 'Marathon', partsM: [42_195] });
   const strokeCount = detail.samples.filter(sample => sample.isStroke).length;
   await app.launch({ workouts: [detail] });
-  await openWorkout(page, 'Marathon');
-  await pressButton(page, 'Stroke by stroke');
+  await openWorkout(app, 'Marathon');
+  await app.pressButton('Stroke by stroke');
 
-  await page
-    .getByRole('table', { name: 'Stroke by stroke' })
-    .getByRole('button', { name: /^Number/ })
-    .click();
+  await app.pressButton('Sort', { exact: true });
+  await page.getByRole('radio', { name: /^Number/ }).click();
 
   await expect(
     page.getByRole('row', { name: `Number ${strokeCount.toLocaleString('en-GB')},` }),
@@ -123,8 +117,8 @@ test('the stroke table of a marathon sorts its last stroke to the top', async ({
 
 test('pressing outside a sheet closes it', async ({ app, page }) => {
   await app.launch({ workouts: [buildDetail({ name: 'Club trial' })] });
-  await openWorkout(page, 'Club trial');
-  await pressButton(page, 'More actions');
+  await openWorkout(app, 'Club trial');
+  await app.pressButton('More actions');
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await page.mouse.click(195, 300);

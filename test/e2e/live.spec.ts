@@ -57,7 +57,7 @@ test('acceptance check 2: a demo workout updates the tiles and is saved as never
   await app.launch();
   await app.setTimeScale(0);
   await live.openWorkout();
-  await live.pressButton('Demo mode');
+  await app.pressButton('Demo mode');
   await page.getByRole('button', { name: 'Rower', exact: true }).click();
   await app.advance(2);
   await expect(page.getByText('Demo · Free row')).toBeVisible();
@@ -183,10 +183,10 @@ test('acceptance check 12: a large power tile on Custom persists across a restar
   await app.launch();
   await live.connect();
   await live.showPage('custom');
-  await live.pressButton('Add tile');
+  await app.pressButton('Add tile');
   await page.getByRole('radio', { name: 'Large' }).click();
   await page.getByRole('radio', { name: 'Power', exact: true }).click();
-  await live.pressButton('Add tile');
+  await app.pressButton('Add tile');
 
   await app.restart();
   await app.advance(3);
@@ -217,7 +217,7 @@ test('a piece that finishes on the monitor leads to Summary, with Home beneath i
 
   await live.row(40);
   await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();
-  await live.pressButton('Back');
+  await app.pressButton('Back');
 
   await expect(page.getByRole('button', { name: /^Exercises/ })).toBeVisible();
 });

@@ -105,22 +105,13 @@ function findBrokenWords(page: Page): Promise<string[]> {
 }
 
 /**
- * Returns each visible control whose touch area is below 48 dp. Table columns, the days of a week and
- * a programme's weeks share a row that a phone cannot give 48 dp each, so they may be narrower.
+ * Returns each visible control whose touch area is below 48 dp. A table's titles may be narrower:
+ * they are shortcuts to the entries of its sort menu.
  */
 function findSmallControls(page: Page): Promise<string[]> {
   return page.evaluate(minSize => {
-    const minSharedRowWidth = 32;
-    const maxFullWidthRadioCount = 6;
-
-    function isInSharedRow(control: Element): boolean {
-      const radios = control.closest('[role="radiogroup"]')?.querySelectorAll('[role="radio"]');
-      return (
-        control.closest('[role="columnheader"]') !== null ||
-        (radios?.length ?? 0) > maxFullWidthRadioCount
-      );
-    }
-
+    const minTitleWidth = 32;
+    const titleSelector = '[role="columnheader"]:not(:first-child) *';
     const roles = ['button', 'link', 'radio', 'checkbox', 'switch', 'tab'];
     const selector = ['input', 'textarea', ...roles.map(role => `[role="${role}"]`)].join();
     return [...document.querySelectorAll(selector)]
@@ -128,7 +119,7 @@ function findSmallControls(page: Page): Promise<string[]> {
       .flatMap(control => {
         const area = window.preview.measureTouchArea(control);
         const [width, height] = [Math.round(area.width), Math.round(area.height)];
-        const minWidth = isInSharedRow(control) ? minSharedRowWidth : minSize;
+        const minWidth = control.matches(titleSelector) ? minTitleWidth : minSize;
         const name = control.ariaLabel ?? control.textContent;
         return width < minWidth || height < minSize
           ? [`"${name}" has a touch area of ${width} x ${height}`]

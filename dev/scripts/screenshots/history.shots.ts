@@ -9,13 +9,9 @@ import {
   generatePlanWorkout,
 } from '../../../test/summaryScenarios';
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 async function openWorkout(page: Page, t: TFunction, title: string) {
   await openHistory(page, t);
-  await pressButton(page, title);
+  await page.getByRole('button', { name: title }).click();
   await expect(page.getByTestId('summary-distance')).toBeVisible();
 }
 
@@ -84,16 +80,16 @@ test('History, and the Summary of unusual workouts', async ({ app, page, t, capt
     'summary-imported': imported.name,
   };
   for (const [screenName, title] of Object.entries(titlesByScreen)) {
-    await pressButton(page, title);
+    await app.pressButton(title);
     await captureScreen(screenName);
-    await pressButton(page, t('common.actions.back'));
+    await app.pressButton(t('common.actions.back'));
   }
 
   await app.queryDatabase("UPDATE workouts SET state = 'recording' WHERE name = 'Steady row'");
-  await pressButton(page, 'Steady row');
+  await app.pressButton('Steady row');
   await expect(page.getByText(t('summary.notices.recording'))).toBeVisible();
   await captureScreen('summary-reopened');
-  await pressButton(page, t('common.actions.back'));
+  await app.pressButton(t('common.actions.back'));
 
   await page.getByRole('radio', { name: t('common.machines.ski') }).click();
   await captureScreen('history-filter-empty');
@@ -114,15 +110,25 @@ test('Summary of an interval plan', async ({ app, page, t, captureScreen }) => {
   await captureScreen('summary-comparison');
   await scrollToText(page, t('common.metrics.strokeRate'));
   await captureScreen('summary-charts');
-  await pressButton(page, t('summary.strokes.title'));
+  await app.pressButton(t('summary.strokes.title'));
   await captureScreen('strokes');
+  await app.pressButton(t('common.table.sort'), { exact: true });
+  await captureScreen('strokes-sort');
+});
+
+test('Summary of a long workout', async ({ app, page, t, captureScreen }) => {
+  const template = { name: 'Marathon', partsM: [42_195], splitCount: 21 };
+  await app.launch({ workouts: [generateDetail('2027-01-09T07:42:00Z', template)] });
+  await openWorkout(page, t, 'Marathon');
+  await scrollToText(page, t('common.table.splits'));
+  await captureScreen('summary-collapsed');
 });
 
 test('Summary of a ghost race, and its sheets', async ({ app, page, t, captureScreen }) => {
   await app.launch({ workouts: [generateGhostRace('2027-01-09T07:42:00Z', 4750)] });
   await openWorkout(page, t, t('common.titles.ghost'));
 
-  await pressButton(page, t('summary.note.add'));
+  await app.pressButton(t('summary.note.add'));
   await page.getByRole('textbox').fill('Went out too hard and faded in the last quarter.');
   await captureScreen('summary-note');
   await page.getByRole('button', { name: t('common.actions.save'), exact: true }).click();
@@ -130,8 +136,8 @@ test('Summary of a ghost race, and its sheets', async ({ app, page, t, captureSc
   await scrollToText(page, t('summary.ghost.gap'));
   await captureScreen('summary-ghost-gap');
 
-  await pressButton(page, t('common.actions.more'));
+  await app.pressButton(t('common.actions.more'));
   await captureScreen('summary-menu');
-  await pressButton(page, t('common.actions.delete'));
+  await app.pressButton(t('common.actions.delete'));
   await captureScreen('summary-delete');
 });

@@ -40,7 +40,7 @@ test('Live in a piece', async ({ app, live, t, captureScreen }) => {
 
   await app.simulator.update({ isLinkUp: true });
   await app.advance(5);
-  await live.pressButton(t('live.end'));
+  await app.pressButton(t('live.end'));
   await captureScreen('live-end');
 });
 
@@ -79,23 +79,23 @@ test('Live editors', async ({ app, live, page, t, captureScreen }) => {
   await live.connect();
   await live.row(30);
   await live.showPage('all');
-  await live.pressButton(t('common.actions.more'));
+  await app.pressButton(t('common.actions.more'));
   await captureScreen('live-menu');
 
-  await live.pressButton(t('common.metrics.distance'));
+  await app.pressButton(t('common.metrics.distance'));
   await captureScreen('live-edit-tile');
-  await live.pressButton(t('common.actions.done'));
+  await app.pressButton(t('common.actions.done'));
 
   await live.showPage('intervals');
   await page.getByRole('tabpanel').getByRole('button').first().click();
   await captureScreen('live-split-length');
-  await live.pressButton(t('common.actions.done'));
+  await app.pressButton(t('common.actions.done'));
 
   await live.showPage('custom');
   for (const size of ['large', 'small', 'small', 'small', 'large', 'small', 'small'] as const) {
-    await live.pressButton(t('live.editor.addTile'));
+    await app.pressButton(t('live.editor.addTile'));
     await page.getByRole('radio', { name: t(`live.editor.sizes.${size}`) }).click();
-    await live.pressButton(t('live.editor.addTile'));
+    await app.pressButton(t('live.editor.addTile'));
   }
   await captureScreen('live-custom-full');
 });
@@ -105,8 +105,8 @@ test('Live in demo mode, with an empty page', async ({ app, live, page, t, captu
   await page.evaluate(() => localStorage.setItem('app.layouts', '{"tiles":{"custom":[]}}'));
   await app.restart();
   await live.openWorkout();
-  await live.pressButton(t('connect.demo.title'));
-  await live.pressButton(t('common.machines.ski'));
+  await app.pressButton(t('connect.demo.title'));
+  await app.pressButton(t('common.machines.ski'));
   await live.showPage('custom');
   await app.setTimeScale(0);
   await app.advance(10);

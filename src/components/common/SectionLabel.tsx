@@ -12,7 +12,7 @@ interface SectionLabelProps {
 export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Label role="heading" aria-level={2}>
+      <Label role="heading" aria-level={2} style={styles.title}>
         {title}
       </Label>
       {detail !== undefined && (
@@ -25,6 +25,7 @@ export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

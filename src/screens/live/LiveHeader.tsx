@@ -9,7 +9,7 @@ import type { LivePage } from '../../domain/layouts';
 import { useFormat } from '../../i18n/format';
 import type { ConnectionStatus } from '../../services/monitor/connectionTypes';
 import { useStores } from '../../stores/StoresContext';
-import { spacing, type Tone } from '../../theme';
+import { spacing, useWindowClass, type Tone } from '../../theme';
 import type { SetSheet } from './editor/liveSheet';
 import { EndButton } from './EndButton';
 import { useLiveSelector } from './useLiveSelector';
@@ -32,6 +32,7 @@ const CONNECTION_TONES: Record<ConnectionStatus, Tone> = {
 export function LiveHeader({ page, setSheet, children }: LiveHeaderProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useWindowClass();
   const { connection } = useStores();
   const status = useStore(connection, state => state.status);
   const isDemo = useStore(connection, state => state.isDemo);
@@ -52,7 +53,7 @@ export function LiveHeader({ page, setSheet, children }: LiveHeaderProps): React
       </View>
       {children}
       <View style={[styles.actions, children ? styles.balancedActions : null]}>
-        {page !== 'charts' && (
+        {page !== 'charts' && !isNarrow && (
           <IconButton
             icon={Plus}
             label={t('live.editor.addTile')}

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AfterFirstPaint,
   AppText,
   Button,
-  ButtonRow,
   Card,
   IconButton,
   Label,
@@ -23,6 +20,7 @@ import { DetailsCard } from './DetailsCard';
 import { GhostOutcomeCard } from './GhostOutcomeCard';
 import { SampleSections } from './SampleSections';
 import { SplitsCard } from './SplitsCard';
+import { SummaryFooter } from './SummaryFooter';
 import { SummaryHero } from './SummaryHero';
 import { SummarySheets, type SummarySheetName } from './SummarySheets';
 import { WorkoutNotices } from './WorkoutNotices';
@@ -54,15 +52,11 @@ export function WorkoutSummary({ workout, splits }: WorkoutWithSplits): ReactEle
 
   const hasNote = workout.note !== '';
   const footer = (
-    <ButtonRow>
-      <Button
-        label={t(hasNote ? 'summary.note.edit' : 'summary.note.add')}
-        icon={Pencil}
-        variant="secondary"
-        onPress={() => setOpenSheet('note')}
-      />
-      <Button label={t('summary.export')} icon={Share} onPress={() => setOpenSheet('export')} />
-    </ButtonRow>
+    <SummaryFooter
+      hasNote={hasNote}
+      onEditNote={() => setOpenSheet('note')}
+      onExport={() => setOpenSheet('export')}
+    />
   );
   const menuButton = (
     <IconButton

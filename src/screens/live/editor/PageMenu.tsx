@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Chip, ListRow, Sheet } from '../../../components';
 import { TILE_GROUPS, type LivePage } from '../../../domain/layouts';
+import { useWindowClass } from '../../../theme';
 import { useGroupNames, useLayouts } from '../useLayouts';
 import { useLiveSelector } from '../useLiveSelector';
 import { ChipGroup } from './ChipGroup';
@@ -25,6 +27,8 @@ export function PageMenu({ page, setSheet }: PageMenuProps): ReactElement {
   const layouts = useLayouts();
   const groupNames = useGroupNames();
   const getMetricLabel = useMetricLabels();
+  // A narrow header has no room for its button that adds a tile.
+  const { isNarrow } = useWindowClass();
   const isRecording = useLiveSelector(state => state.phase !== 'idle');
 
   function goHome(): void {
@@ -63,6 +67,14 @@ export function PageMenu({ page, setSheet }: PageMenuProps): ReactElement {
         </ChipGroup>
       )}
       <View>
+        {page !== 'charts' && isNarrow && (
+          <ListRow
+            icon={Plus}
+            title={t('live.editor.addTile')}
+            trailing={null}
+            onPress={() => setSheet({ type: 'addTile', page })}
+          />
+        )}
         {page !== 'charts' && (
           <ListRow
             icon={RotateCcw}
