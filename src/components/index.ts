@@ -33,6 +33,7 @@ export { StatusChip } from './common/StatusChip';
 export { Touchable } from './common/Touchable';
 export { WeekdayHeader } from './common/WeekdayHeader';
 export { useBottomInset } from './common/useBottomInset';
+export { useMinTextWidth } from './common/useMinTextWidth';
 export { useReducedMotion } from './common/useReducedMotion';
 export { FieldMessage } from './forms/FieldMessage';
 export { NumberSheet } from './forms/NumberSheet';

@@ -1,6 +1,6 @@
 import { getLocalDate } from '../domain/localTime';
 import type { MachineType, Workout, WorkoutData } from '../domain/workout';
-import { selectJsonColumns } from './jsonRows';
+import { JSON_ROWS, selectJsonColumns } from './jsonRows';
 import type { SqlDatabase, SqlStatement, SqlValue } from './SqlDatabase';
 import { mapWorkout, SELECT_WORKOUTS, WORKOUT_DATA_COLUMNS, type WorkoutRow } from './workoutRow';
 
@@ -21,7 +21,7 @@ function buildAssignments(excludedColumns: string[]): string {
 
 // Without a WHERE clause, SQLite would parse the ON of an upsert as that of a join.
 const INSERT_WORKOUT = `INSERT INTO workouts (${COLUMN_NAMES.join(', ')}, sync_state)
-  SELECT ${selectJsonColumns(COLUMN_NAMES.length + 1)} FROM json_each(?) WHERE true`;
+  SELECT ${selectJsonColumns(COLUMN_NAMES.length + 1)} FROM ${JSON_ROWS} WHERE true`;
 const UPSERT_WORKOUT = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET ${buildAssignments(['id'])}`;
 const UPSERT_RECORDING = `${INSERT_WORKOUT} ON CONFLICT (id) DO UPDATE SET
   ${buildAssignments(['id', 'name', 'note', 'updated_at'])},

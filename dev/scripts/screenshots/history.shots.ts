@@ -11,7 +11,7 @@ import {
 
 async function openWorkout(page: Page, t: TFunction, title: string) {
   await openHistory(page, t);
-  await page.getByRole('button', { name: title }).click();
+  await page.getByRole('button', { name: title }).first().click();
   await expect(page.getByTestId('summary-distance')).toBeVisible();
 }
 
@@ -117,7 +117,7 @@ test('Summary of an interval plan', async ({ app, page, t, captureScreen }) => {
 });
 
 test('Summary of a long workout', async ({ app, page, t, captureScreen }) => {
-  const template = { name: 'Marathon', partsM: [42_195], splitCount: 21 };
+  const template = { name: 'Marathon', partsM: [42_000], splitCount: 21 };
   await app.launch({ workouts: [generateDetail('2027-01-09T07:42:00Z', template)] });
   await openWorkout(page, t, 'Marathon');
   await scrollToText(page, t('common.table.splits'));

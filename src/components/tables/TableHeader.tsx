@@ -12,6 +12,11 @@ interface TableHeaderProps<Row> extends SortProps<Row> {
   markWidth: number;
 }
 
+/** Some languages write a rate as `aps./min`, which is wider than its column. */
+function allowBreakAfterSlash(title: string): string {
+  return title.replace('/', '/\u200b');
+}
+
 /** A title is a shortcut to its column's order. The row numbers have the sort menu for a title. */
 export function TableHeader<Row>({
   columns,
@@ -42,7 +47,7 @@ export function TableHeader<Row>({
             maxFontSizeMultiplier={1.2}
             style={styles.title}
           >
-            {title}
+            {allowBreakAfterSlash(title)}
           </AppText>
         </Touchable>
       </View>

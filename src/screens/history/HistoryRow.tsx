@@ -2,10 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Divider, IconTile, MACHINE_ICONS, NumberText, Touchable } from '../../components';
+import {
+  AppText,
+  Divider,
+  Icon,
+  IconTile,
+  MACHINE_ICONS,
+  NumberText,
+  Touchable,
+} from '../../components';
 import { isEndedEarly } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useWindowClass } from '../../theme';
 import { SyncBadge } from '../logbook/SyncBadge';
 import type { WorkoutItem } from './historyItems';
 
@@ -23,9 +31,12 @@ export const HistoryRow = memo(function HistoryRowContent({
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useWindowClass();
   const navigation = useNavigation();
 
   const isDemo = workout.kind === 'demo';
+  const machineIcon = MACHINE_ICONS[workout.machineType];
+  const machineTone = isDemo ? 'textSecondary' : 'accent';
   const day = format.formatStart(workout, 'weekdayDay');
   const tags = [
     { key: 'common.demo', color: 'textPrimary', applies: isDemo },
@@ -52,16 +63,14 @@ export const HistoryRow = memo(function HistoryRowContent({
         onPress={() => navigation.navigate('Summary', { workoutId: workout.id })}
         style={styles.row}
       >
-        <IconTile
-          icon={MACHINE_ICONS[workout.machineType]}
-          tone={isDemo ? 'textSecondary' : 'accent'}
-        />
+        {!isNarrow && <IconTile icon={machineIcon} tone={machineTone} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {format.formatWorkoutTitle(workout, splits)}
           </AppText>
           <View style={styles.facts}>
-            <AppText variant="caption" color="textSecondary">
+            {isNarrow && <Icon icon={machineIcon} size={18} color={machineTone} />}
+            <AppText variant="caption" color="textSecondary" style={styles.day}>
               {workout.hasTimeOfDay ? `${day} · ${format.formatStart(workout, 'time')}` : day}
             </AppText>
             {workout.syncState !== 'never' && <SyncBadge syncState={workout.syncState} />}
@@ -107,5 +116,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  day: { flexShrink: 1 },
   totals: { alignItems: 'flex-end' },
 }));

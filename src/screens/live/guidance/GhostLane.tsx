@@ -9,20 +9,27 @@ import { roundProgress } from './roundProgress';
 interface GhostLaneProps {
   position: 'userDistanceM' | 'ghostDistanceM';
   name: string;
+  /** In dp; both lanes have the same, so that their tracks line up. */
+  nameWidth: number;
   icon: Glyph;
   tone: 'accent' | 'textSecondary';
 }
 
 const MARKER_SIZE = 24;
 
-export function GhostLane({ position, name, icon, tone }: GhostLaneProps): ReactElement {
+export function GhostLane({ position, name, nameWidth, icon, tone }: GhostLaneProps): ReactElement {
   const { colors } = useTheme();
   const progress = useLiveSelector(({ ghost }) =>
     ghost === null ? 0 : roundProgress(ghost[position] / ghost.raceDistanceM),
   );
   return (
     <View style={styles.lane}>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={{ width: nameWidth }}
+      >
         {name}
       </AppText>
       <View style={styles.track}>
@@ -40,7 +47,6 @@ export function GhostLane({ position, name, icon, tone }: GhostLaneProps): React
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: 64 },
   track: {
     flex: 1,
     height: MARKER_SIZE,

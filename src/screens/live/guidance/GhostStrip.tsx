@@ -2,7 +2,7 @@ import Ghost from 'lucide-react-native/icons/ghost';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Label, MACHINE_ICONS } from '../../../components';
+import { Card, Label, MACHINE_ICONS, useMinTextWidth } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import { useLiveSelector } from '../useLiveSelector';
@@ -13,6 +13,8 @@ interface GhostStripProps {
   /** Lays the strip out in one line. */
   isWide: boolean;
 }
+
+const MIN_NAME_WIDTH = 64;
 
 function getStanding(gapM: number): 'ahead' | 'behind' | 'level' {
   if (gapM === 0) {
@@ -34,6 +36,9 @@ export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
       machineType: state.machineType,
     };
   });
+  const getMinTextWidth = useMinTextWidth('bodyStrong');
+  const names = { user: t('live.ghost.you'), ghost: t('live.ghost.ghost') };
+  const nameWidth = Math.max(MIN_NAME_WIDTH, ...Object.values(names).map(getMinTextWidth));
   const color = standing === 'behind' ? 'danger' : 'success';
   return (
     <Card aria-label={t('common.titles.ghost')} style={[styles.card, isWide && styles.wideCard]}>
@@ -47,13 +52,15 @@ export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
       <View style={[styles.lanes, isWide && styles.column]}>
         <GhostLane
           position="userDistanceM"
-          name={t('live.ghost.you')}
+          name={names.user}
+          nameWidth={nameWidth}
           icon={MACHINE_ICONS[machineType]}
           tone="accent"
         />
         <GhostLane
           position="ghostDistanceM"
-          name={t('live.ghost.ghost')}
+          name={names.ghost}
+          nameWidth={nameWidth}
           icon={Ghost}
           tone="textSecondary"
         />

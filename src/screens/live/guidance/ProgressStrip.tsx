@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Label } from '../../../components';
+import { AppText, Card, FittedText } from '../../../components';
 import { spacing, type Tone } from '../../../theme';
 
 interface ProgressStripProps {
@@ -27,7 +27,9 @@ export function ProgressStrip({
     <Card aria-label={title} style={[styles.card, isWide && styles.wideCard]}>
       <View style={styles.row}>
         <View style={isWide ? styles.fixedText : styles.text}>
-          <Label color={tone}>{title}</Label>
+          <FittedText variant="label" color={tone}>
+            {title}
+          </FittedText>
           {subtitle !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {subtitle}

@@ -4,6 +4,7 @@ import type { SetSheet } from '../editor/liveSheet';
 import { findLegibleHeight } from '../tiles/pageGrid';
 import { TileArea } from '../tiles/TileArea';
 import { TileGridView } from '../tiles/TileGridView';
+import { useDisplay } from '../useDisplay';
 import { useLayouts } from '../useLayouts';
 import { EmptyPage } from './EmptyPage';
 
@@ -14,12 +15,13 @@ interface TilesPageProps {
 
 export function TilesPage({ page, setSheet }: TilesPageProps): ReactElement {
   const tiles = useLayouts().tiles[page];
+  const { textScale } = useDisplay();
   if (tiles.length === 0) {
     return <EmptyPage onAddTile={() => setSheet({ type: 'addTile', page })} />;
   }
   const sizes = tiles.map(tile => tile.size);
   return (
-    <TileArea getMinHeight={size => findLegibleHeight(sizes, size)}>
+    <TileArea getMinHeight={size => findLegibleHeight(sizes, size, textScale)}>
       {size => (
         <TileGridView
           tiles={tiles}

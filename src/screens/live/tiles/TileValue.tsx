@@ -9,7 +9,7 @@ import { useDisplay } from '../useDisplay';
 import type { ValueText } from './quantities';
 import type { Size } from './tileGrid';
 import { TileText } from './TileText';
-import { computeValueFontSize, measureUnitEm } from './valueSize';
+import { fitValue, measureUnitEm } from './valueSize';
 
 interface TileValueProps {
   box: Size;
@@ -40,7 +40,7 @@ export function TileValue({
   const isDimmed = useIsDataStale() || value.text.startsWith(MISSING_VALUE);
   const unitVariant = box.width < MIN_WIDTH_FOR_REGULAR_UNIT ? 'small' : 'unit';
   const unitWidth = measureUnitEm(widestValue.unit) * TEXT_VARIANTS[unitVariant].fontSize;
-  const fontSize = computeValueFontSize(box, {
+  const { fontSize, hasSuffix } = fitValue(box, {
     text: value.text,
     widestText: widestValue.text,
     suffixWidth: value.unit === '' ? 0 : unitWidth * textScale + spacing.xs,
@@ -55,7 +55,7 @@ export function TileValue({
         color={color ?? (isDimmed ? 'textSecondary' : 'textPrimary')}
         style={zoneColor !== undefined && { color: zoneColor }}
       />
-      {value.unit !== '' && (
+      {hasSuffix && (
         <TileText variant={unitVariant} color={unitColor}>
           {value.unit}
         </TileText>

@@ -7,6 +7,8 @@ import {
 /** Generous average advance of a character of each text variant, in dp at a text scale of 1. */
 const CHARACTER_WIDTHS = { label: 8.8, caption: 7.3, small: 6 };
 const MIN_FONT_SIZE = 8;
+/** A word that is fitted exactly can still wrap, because its width is only estimated. */
+const WORD_WIDTH_MARGIN = 1.1;
 
 interface LabelFit {
   variant: keyof typeof CHARACTER_WIDTHS;
@@ -35,7 +37,8 @@ export function fitLabel(
     TEXT_VARIANTS.caption.lineHeight,
     lineCount * TEXT_VARIANTS[variant].lineHeight,
   );
-  const maxFontSize = Math.max(width / estimateLongestWordWidth(label, 1), MIN_FONT_SIZE);
+  const wordWidthEm = estimateLongestWordWidth(label, 1) * WORD_WIDTH_MARGIN;
+  const maxFontSize = Math.max(width / wordWidthEm, MIN_FONT_SIZE);
   const fontSize = Math.min(TEXT_VARIANTS[variant].fontSize * textScale, maxFontSize);
   return { variant, lineCount, fontSize, height: height * textScale };
 }

@@ -21,14 +21,21 @@ export function computePageFrames(sizes: readonly TileSize[], size: Size): Frame
   );
 }
 
-function isLegible({ width, height }: Size): boolean {
-  return height >= MIN_LEGIBLE_HEIGHTS[width <= MAX_NARROW_WIDTH ? 'narrow' : 'regular'];
+function isLegible({ width, height }: Size, textScale: number): boolean {
+  const isNarrow = width <= MAX_NARROW_WIDTH * textScale;
+  return height >= MIN_LEGIBLE_HEIGHTS[isNarrow ? 'narrow' : 'regular'] * textScale;
 }
 
 /** Returns the least height, from that of `size`, at which every tile is legible. */
-export function findLegibleHeight(sizes: readonly TileSize[], size: Size): number {
+export function findLegibleHeight(
+  sizes: readonly TileSize[],
+  size: Size,
+  textScale: number,
+): number {
   let { height } = size;
-  while (!computePageFrames(sizes, { ...size, height }).every(isLegible)) {
+  while (
+    !computePageFrames(sizes, { ...size, height }).every(frame => isLegible(frame, textScale))
+  ) {
     height += HEIGHT_STEP;
   }
   return height;

@@ -19,6 +19,7 @@ const FALLBACK_WIDTH_EM = 0.62;
 /** Short values are sized as if this wide, so that equal tiles have similar digits. */
 const MIN_TEXT_WIDTH_EM = 2.1;
 const MIN_FONT_SIZE = 11;
+const MIN_FONT_SIZE_WITH_SUFFIX = 17;
 
 /** Advance widths of Inter Medium, in em, rounded up. */
 const UNIT_WIDE_LETTER_EM = 1.01;
@@ -57,4 +58,13 @@ export function computeValueFontSize(
     box.height,
   );
   return Math.max(MIN_FONT_SIZE, Math.floor(fontSize));
+}
+
+/** Leaves out a suffix, such as a long translated unit, that would make the digits illegible. */
+export function fitValue(box: Size, extent: ValueExtent): { fontSize: number; hasSuffix: boolean } {
+  const sizeWithSuffix = computeValueFontSize(box, extent);
+  const sizeAlone = computeValueFontSize(box, { ...extent, suffixWidth: 0 });
+  const hasSuffix =
+    extent.suffixWidth > 0 && sizeWithSuffix >= Math.min(sizeAlone, MIN_FONT_SIZE_WITH_SUFFIX);
+  return { fontSize: hasSuffix ? sizeWithSuffix : sizeAlone, hasSuffix };
 }

@@ -7,7 +7,7 @@ const SMALL_PHONE_PAGE = { width: 288, height: 330 };
 test('the default tiles fit a small phone without scrolling', () => {
   const sizes = DEFAULT_LAYOUTS.tiles.essentials.map(tile => tile.size);
 
-  expect(findLegibleHeight(sizes, SMALL_PHONE_PAGE)).toBe(SMALL_PHONE_PAGE.height);
+  expect(findLegibleHeight(sizes, SMALL_PHONE_PAGE, 1)).toBe(SMALL_PHONE_PAGE.height);
 });
 
 test('at the legible height, any tile on any page is taller than a touch target', () => {
@@ -21,7 +21,7 @@ test('at the legible height, any tile on any page is taller than a touch target'
       (sizes, page) => {
         const frames = computePageFrames(sizes, {
           ...page,
-          height: findLegibleHeight(sizes, page),
+          height: findLegibleHeight(sizes, page, 1),
         });
 
         expect(Math.min(...frames.map(frame => frame.height))).toBeGreaterThan(48);

@@ -1,4 +1,4 @@
-import { computeValueFontSize, measureValueEm } from '../valueSize';
+import { computeValueFontSize, fitValue, measureValueEm } from '../valueSize';
 
 const BOX = { width: 146, height: 100 };
 const TIME = { widestText: '88:88', suffixWidth: 0 };
@@ -23,4 +23,14 @@ test('the suffix keeps its width', () => {
 
 test('a low box limits the size to its height', () => {
   expect(computeValueFontSize({ width: 400, height: 30 }, { ...TIME, text: '0:01' })).toBe(30);
+});
+
+it('leaves out a unit that would make the digits illegible', () => {
+  const extent = { text: '24', widestText: '99', suffixWidth: 50 };
+  expect(fitValue({ width: 60, height: 32 }, extent)).toEqual({ fontSize: 28, hasSuffix: false });
+});
+
+it('keeps the unit of a value that is small only because its box is low', () => {
+  const extent = { text: '24', widestText: '99', suffixWidth: 50 };
+  expect(fitValue({ width: 120, height: 14 }, extent)).toEqual({ fontSize: 14, hasSuffix: true });
 });
