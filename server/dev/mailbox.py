@@ -54,6 +54,9 @@ class SmtpHandler(StreamRequestHandler):
 
     def handle(self) -> None:
         self.wfile.write(b"220 Development mailbox\r\n")
+        self.serve_commands()
+
+    def serve_commands(self) -> None:
         for line in self.rfile:
             verb = line[:4].upper()
             if verb == b"QUIT":
