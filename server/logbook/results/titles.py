@@ -17,9 +17,11 @@ def build_intervals_title(result: Result) -> str:
     repeats = [split for split in result.splits if split["role"] == "work" and not split["is_rest"]]
     distances = {split["distance_m"] for split in repeats}
     times = {split["time_tenths"] for split in repeats}
-    if len(repeats) > 1 and len(distances) == 1 and (len(times) > 1 or min(distances) % 50 == 0):
+    is_by_time = len(times) == 1 and min(times) % 10 == 0
+    is_by_distance = len(distances) == 1 and (min(distances) % 50 == 0 or not is_by_time)
+    if len(repeats) > 1 and is_by_distance:
         return f"{len(repeats)} × {format_number(min(distances))} m"
-    if len(repeats) > 1 and len(times) == 1:
+    if len(repeats) > 1 and is_by_time:
         return f"{len(repeats)} × {format_time_goal(min(times))}"
     return "Intervals"
 

@@ -44,6 +44,7 @@ class TestLogbook:
             ({"structure": "calories", "calories": 21}, "21 kcal"),
             ({"structure": "intervals"}, "5 × 400 m"),
             ({"structure": "intervals", "distance_m": 4025, "time_tenths": 9000}, "5 × 3 min"),
+            ({"structure": "intervals", "distance_m": 4025, "time_tenths": 9015}, "5 × 805 m"),
             ({"kind": "ghost"}, "Ghost race"),
             ({"unreachedGoal": {"type": "distance", "value": 5000}}, "5,000 m"),
             ({"unreachedGoal": {"type": "time", "value": 1800}}, "30 min"),
