@@ -70,8 +70,10 @@
 .headline { font-size: clamp(2.25rem, 11.5vw, 3.75rem); }
 .figures { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 12px 8px; }
 .figures.packed { justify-content: start; column-gap: 32px; }
+.totals { display: flex; flex-wrap: wrap; align-items: end; justify-content: space-between; gap: 10px 32px; }
 .figures dt { font-size: 0.8125rem; }
 .figures dd { font-size: clamp(1.375rem, 6.6vw, 1.625rem); }
+.address { display: inline-block; max-width: 100%; }
 .account-email { font-size: clamp(1.25rem, 5vw, 1.625rem); font-weight: 700; line-height: 1.2; letter-spacing: -0.5px; }
 .note { white-space: pre-wrap; }
 

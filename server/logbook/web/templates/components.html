@@ -6,10 +6,10 @@
 <input type="hidden" name="csrf_token" value="{{ get_csrf_token() }}">
 {%- endmacro %}
 
-{# A long address wraps before the at sign. #}
+{# An address that is longer than a line wraps before the at sign. #}
 {% macro address(email) -%}
 {% set local_part, domain = email.rsplit("@", 1) -%}
-<strong>{{ local_part }}<wbr>@{{ domain }}</strong>
+<strong class="address">{{ local_part }}<wbr>@{{ domain }}</strong>
 {%- endmacro %}
 
 {% macro hero(icon_name, heading, tone="") %}

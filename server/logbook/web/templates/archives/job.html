@@ -1,7 +1,12 @@
 {% extends "base.html" %}
 {% from "archives/components.html" import job_heading, job_icon_name %}
 {% block title %}{{ job_heading(job) }}{% endblock %}
-{% block head %}{% if job.is_active %}<meta http-equiv="refresh" content="2">{% endif %}{% endblock %}
+{% block head %}
+{% if job.is_active %}
+<script type="module" src="/static/job.js"></script>
+<noscript><meta http-equiv="refresh" content="2"></noscript>
+{% endif %}
+{% endblock %}
 {% block content %}
 {% call ui.hero(job_icon_name(job), job_heading(job), "danger" if job.status == "failed" else "") %}
   {% if job.is_active %}

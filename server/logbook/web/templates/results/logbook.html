@@ -13,11 +13,13 @@
 
 <header class="card hero stack">
   <h1 class="label">{{ machine_names[machine] ~ " · " if machine }}All time</h1>
-  <p class="number headline">{{ logbook.totals.distance_m | number }}<span class="unit">m</span></p>
-  <dl class="figures packed">
-    {{ ui.figure("Workouts", logbook.totals.result_count | number) }}
-    {{ ui.figure("Time", logbook.totals.time_tenths | duration) }}
-  </dl>
+  <div class="totals">
+    <p class="number headline">{{ logbook.totals.distance_m | number }}<span class="unit">m</span></p>
+    <dl class="figures packed">
+      {{ ui.figure("Workouts", logbook.totals.result_count | number) }}
+      {{ ui.figure("Time", logbook.totals.time_tenths | duration) }}
+    </dl>
+  </div>
 </header>
 
 {% if account.result_count %}
