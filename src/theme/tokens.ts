@@ -8,7 +8,7 @@ export const sizes = {
   button: 50,
   row: 56,
   maxContentWidth: 640,
-  maxSheetWidth: 520,
+  maxDialogWidth: 520,
 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;

@@ -97,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   panel: {
     width: '100%',
-    maxWidth: sizes.maxSheetWidth,
+    maxWidth: sizes.maxContentWidth,
     flexShrink: 1,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
@@ -108,6 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   dialogArea: { justifyContent: 'center' },
   dialog: {
+    maxWidth: sizes.maxDialogWidth,
     paddingBottom: spacing.lg,
     borderBottomStartRadius: radii.sheet,
     borderBottomEndRadius: radii.sheet,

@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   toast: {
     width: '100%',
-    maxWidth: sizes.maxSheetWidth,
+    maxWidth: sizes.maxDialogWidth,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
