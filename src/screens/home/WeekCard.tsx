@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BarChart, Card, Label, NumberText } from '../../components';
+import { listDayVolumes } from '../../db/volumes';
 import { getWeekDays, sumVolumes, sumVolumesByBucket } from '../../domain/volume';
 import { useFormat } from '../../i18n/format';
 import { useStores } from '../../stores/StoresContext';
-import { useDayVolumes } from '../../stores/useDayVolumes';
+import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { useRecentRange } from '../../stores/useRecentRange';
 import { spacing, useWindowClass } from '../../theme';
 import { VolumeCaption } from '../shared/progress/VolumeCaption';
@@ -17,7 +18,9 @@ export function WeekCard(): ReactElement {
   const { isLandscape, isNarrow, isTablet } = useWindowClass();
   const isDemo = useStore(useStores().connection, state => state.isDemo);
   const week = useRecentRange('week', 1);
-  const { data } = useDayVolumes({ machineType: null, isDemo }, week);
+  const { data } = useDatabaseQuery(['weekVolumes', isDemo, week], database =>
+    listDayVolumes(database, { machineType: null, isDemo }, week),
+  );
   const days = sumVolumesByBucket(data ?? [], getWeekDays(week));
   const total = sumVolumes(days);
   const title = t('home.thisWeek');

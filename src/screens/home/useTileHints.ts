@@ -4,9 +4,9 @@ import { getBestEffort } from '../../db/efforts';
 import { listWorkouts } from '../../db/workouts';
 import { getLocalDate } from '../../domain/localTime';
 import { useFormat } from '../../i18n/format';
-import { getToday } from '../../services/platform/Clock';
 import { useStores } from '../../stores/StoresContext';
 import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
+import { useToday } from '../../stores/useToday';
 import { useNextSession } from '../shared/programme/useNextSession';
 
 export function useProgrammeHint(): string | null {
@@ -20,7 +20,7 @@ export function useProgrammeHint(): string | null {
 export function useLastWorkoutHint(): string | null {
   const { t } = useTranslation();
   const { formatDistance, formatRelativeDay } = useFormat();
-  const { clock } = useStores().services;
+  const today = useToday();
   const { data } = useDatabaseQuery(['lastWorkout'], database =>
     listWorkouts(database, { limit: 1 }),
   );
@@ -29,9 +29,7 @@ export function useLastWorkoutHint(): string | null {
     return null;
   }
   const day =
-    workout.kind === 'demo'
-      ? t('common.demo')
-      : formatRelativeDay(getLocalDate(workout), getToday(clock));
+    workout.kind === 'demo' ? t('common.demo') : formatRelativeDay(getLocalDate(workout), today);
   return `${day} · ${formatDistance(workout.distanceM)}`;
 }
 
