@@ -49,8 +49,11 @@ export function needsSystemFont(text: string): boolean {
 
 /** Generous average advance of a Latin character, per unit of font size. */
 const LATIN_CHARACTER_WIDTH = 0.57;
+const NON_LATIN_CHARACTER = /[\u0370-\ud7ff]/;
 /** The width of other characters, in Latin characters. The first match applies. */
 const RELATIVE_WIDTHS = [
+  // Greek and Cyrillic.
+  { pattern: /[\u0370-\u04ff]/, width: 1.12 },
   // Tamil's virama and short vowel signs add little to their consonant.
   { pattern: /[\u0bbf-\u0bc1\u0bcd]/, width: 0 },
   { pattern: /[\u0b80-\u0bff]/, width: 2.1 },
@@ -67,7 +70,7 @@ function getRelativeWidth(character: string): number {
 
 /** Returns the number of Latin characters that are about as wide as `text`. */
 export function measureLatinLength(text: string): number {
-  if (!needsSystemFont(text)) {
+  if (!NON_LATIN_CHARACTER.test(text)) {
     return text.length;
   }
   return [...text].reduce((length, character) => length + getRelativeWidth(character), 0);

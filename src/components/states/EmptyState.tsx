@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
+import { FittedText } from '../common/FittedText';
 import { IconTile } from '../common/IconTile';
 import type { Glyph } from '../icons/Icon';
 
@@ -24,10 +25,10 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <IconTile icon={icon} size={64} tone={tone} />
-      <View style={styles.block}>
-        <AppText variant="heading" align="center">
+      <View style={[styles.block, styles.text]}>
+        <FittedText variant="heading" align="center">
           {title}
-        </AppText>
+        </FittedText>
         {message !== undefined && (
           <AppText color="textSecondary" align="center">
             {message}
@@ -48,5 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   block: { maxWidth: 280, gap: spacing.sm },
+  text: { width: '100%' },
   actions: { minWidth: 220, paddingTop: spacing.sm },
 });

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../components';
+import { FittedText, Icon, Touchable } from '../../components';
 import { THEME_NAMES, type ThemeName } from '../../domain/settings';
 import { createThemedStyles, radii, spacing, ThemeProvider } from '../../theme';
 import { ThemePreview } from './ThemePreview';
@@ -40,13 +40,13 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactElement
                 </View>
               )}
             </View>
-            <AppText
+            <FittedText
               variant="captionStrong"
               align="center"
               color={isSelected ? 'accent' : 'textSecondary'}
             >
               {name}
-            </AppText>
+            </FittedText>
           </Touchable>
         );
       })}
