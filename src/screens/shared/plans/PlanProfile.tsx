@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DirectionView } from '../../../components';
 import type { ExerciseStep } from '../../../domain/exercise';
@@ -60,33 +60,54 @@ function getGap(barCount: number): number {
   return barCount > 21 ? 2 : 3;
 }
 
+interface ProfileBarProps extends Pick<Bar, 'kind' | 'durationSec'> {
+  filledFraction: number;
+  profileHeight: number;
+}
+
+/** Memoised, because Live updates the progress at 10 Hz and only one bar changes. */
+const ProfileBar = memo(function ProfileBar({
+  kind,
+  durationSec,
+  filledFraction,
+  profileHeight,
+}: ProfileBarProps): ReactElement {
+  const { colors } = useTheme();
+  const color = kind === 'work' ? colors.accent : colors.textSecondary;
+  const barStyle = {
+    flexGrow: durationSec,
+    height: Math.max(3, profileHeight * HEIGHT_FRACTIONS[kind]),
+    backgroundColor: tintColor(color, PENDING_OPACITY),
+  };
+  const fillStyle = {
+    width: `${filledFraction * 100}%` as const,
+    backgroundColor: kind === 'work' ? color : tintColor(color, NEUTRAL_OPACITY),
+  };
+  return (
+    <View style={[styles.bar, barStyle]}>
+      <View style={fillStyle} />
+    </View>
+  );
+});
+
 /** Draws each step and rest as a bar whose width is its estimated duration. */
 export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps): ReactElement {
-  const { colors } = useTheme();
-  const bars = buildBars(steps);
+  const bars = useMemo(() => buildBars(steps), [steps]);
   return (
     <DirectionView
       direction="ltr"
       aria-hidden
       style={[styles.row, { height, gap: getGap(bars.length) }]}
     >
-      {bars.map((bar, index) => {
-        const color = bar.kind === 'work' ? colors.accent : colors.textSecondary;
-        const barStyle = {
-          flexGrow: bar.durationSec,
-          height: Math.max(3, height * HEIGHT_FRACTIONS[bar.kind]),
-          backgroundColor: tintColor(color, PENDING_OPACITY),
-        };
-        const fillStyle = {
-          width: `${getFilledFraction(bar, progress) * 100}%` as const,
-          backgroundColor: bar.kind === 'work' ? color : tintColor(color, NEUTRAL_OPACITY),
-        };
-        return (
-          <View key={index} style={[styles.bar, barStyle]}>
-            <View style={fillStyle} />
-          </View>
-        );
-      })}
+      {bars.map((bar, index) => (
+        <ProfileBar
+          key={index}
+          kind={bar.kind}
+          durationSec={bar.durationSec}
+          filledFraction={getFilledFraction(bar, progress)}
+          profileHeight={height}
+        />
+      ))}
     </DirectionView>
   );
 }
