@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-export function pressButton(
-  page: Page,
-  name: string | RegExp,
-  isExact: boolean = false,
-): Promise<void> {
-  return page.getByRole('button', { name, exact: isExact }).last().click();
-}
-
 /** The full stop ends the tile's title, which another tile's hint may contain. */
 export function openHistory(page: Page, t: TFunction): Promise<void> {
   return page.getByRole('button', { name: `${t('home.history')}.` }).click();

@@ -5,15 +5,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Button,
-  HeroCard,
-  ListCard,
-  ListRow,
-  SectionLabel,
-  Sheet,
-} from '../../components';
+import { AppText, Button, ListCard, ListRow, SectionLabel, Sheet } from '../../components';
 import { countFinishedWorkouts } from '../../db/workouts';
 import { useFormat } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -24,6 +16,7 @@ import { useDatabaseQuery } from '../../stores/useDatabaseQuery';
 import { spacing } from '../../theme';
 import { ExportFailureBanner } from '../shared/export/ExportFailureBanner';
 import { useFileExport } from '../shared/export/useFileExport';
+import { ImportHero } from '../shared/fileTasks/ImportHero';
 import { TaskProgress } from '../shared/fileTasks/TaskProgress';
 import { TwoPaneScreen } from '../shared/TwoPaneScreen';
 import { RestoreSheet } from './RestoreSheet';
@@ -53,18 +46,14 @@ export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactElement {
   }
 
   const importCard = (
-    <HeroCard>
-      <AppText variant="title" role="heading" aria-level={2}>
-        {t('files.data.importTitle')}
-      </AppText>
-      <AppText>{t('files.data.importMessage')}</AppText>
+    <ImportHero message={t('files.data.importMessage')}>
       <Button
         icon={Download}
         label={t('files.import.title')}
         onPress={() => navigation.navigate('Import')}
         style={styles.importButton}
       />
-    </HeroCard>
+    </ImportHero>
   );
 
   return (

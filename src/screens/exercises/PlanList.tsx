@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, ListCard, ListRow, SectionLabel, SegmentedControl } from '../../components';
 import type { Plan, PlanType } from '../../domain/plan';
-import { spacing } from '../../theme';
+import { spacing, useWindowClass } from '../../theme';
 import type { PlanSource } from '../shared/planEditing/PlanLoader';
 import type { PaneListProps } from '../shared/TwoPaneScreen';
 import { SavedPlanCard } from './SavedPlanCard';
@@ -22,6 +22,7 @@ interface PlanListProps extends PaneListProps {
 }
 
 const PLAN_TYPES = ['intervals', 'ghost'] as const;
+const PLAN_ICONS = { intervals: Timer, ghost: Ghost };
 
 /** The saved plans of one type, followed by its starter plans. */
 export function PlanList({
@@ -33,6 +34,7 @@ export function PlanList({
   contentContainerStyle,
 }: PlanListProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   return (
     <FlashList
       data={plans.filter(plan => plan.content.type === type)}
@@ -56,7 +58,7 @@ export function PlanList({
         <View style={styles.item}>
           <ListCard>
             <ListRow
-              icon={type === 'intervals' ? Timer : Ghost}
+              icon={isNarrow ? undefined : PLAN_ICONS[type]}
               title={t(`plans.empty.${type}.title`)}
               subtitle={t(`plans.empty.${type}.message`)}
               trailing={<Icon icon={Plus} color="accent" />}

@@ -4,20 +4,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Banner,
-  Button,
-  ButtonRow,
-  Card,
-  HeroCard,
-  IconTile,
-  Screen,
-} from '../../components';
+import { Banner, Button, ButtonRow, Card, IconTile, Screen } from '../../components';
 import type { ScreenProps } from '../../navigation/routes';
 import { countActions } from '../../services/files/import/importPlan';
 import { spacing } from '../../theme';
 import { describeFileError } from '../shared/fileTasks/describeFileError';
+import { ImportHero } from '../shared/fileTasks/ImportHero';
 import { TaskProgress } from '../shared/fileTasks/TaskProgress';
 import { TwoPaneListScreen, TwoPaneScreen, useHasTwoPanes } from '../shared/TwoPaneScreen';
 import { FileFormats } from './FileFormats';
@@ -61,12 +53,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     const introduction = (
       <>
         {failureBanner}
-        <HeroCard>
-          <AppText variant="title" role="heading" aria-level={2}>
-            {t('files.data.importTitle')}
-          </AppText>
-          <AppText>{t('files.import.intro')}</AppText>
-        </HeroCard>
+        <ImportHero message={t('files.import.intro')} />
       </>
     );
     return (

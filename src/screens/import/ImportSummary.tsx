@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, HeroCard } from '../../components';
+import { AppText, FittedText, HeroCard } from '../../components';
 import type { ActionCounts } from '../../services/files/import/importPlan';
 import { CountFigures } from '../shared/fileTasks/CountFigures';
 import { useHasTwoPanes } from '../shared/TwoPaneScreen';
@@ -16,9 +16,9 @@ export function ImportSummary({ title, counts }: ImportSummaryProps): ReactEleme
   const isEmpty = counts.add + counts.enrich + counts.skip === 0;
   return (
     <HeroCard>
-      <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
+      <FittedText variant="heading" role="heading" aria-level={2} aria-live="polite">
         {title}
-      </AppText>
+      </FittedText>
       {isEmpty && areFilesBelow ? (
         <AppText>{t('files.import.seeBelow')}</AppText>
       ) : (

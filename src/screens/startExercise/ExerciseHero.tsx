@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FittedText, HeroCard, Label } from '../../components';
 import type { Exercise } from '../../domain/exercise';
 import { useFormat } from '../../i18n/format';
+import { useWindowClass } from '../../theme';
 import { GhostTrack } from '../shared/plans/GhostTrack';
 import { PlanProfile } from '../shared/plans/PlanProfile';
 import { usePlanText } from '../shared/plans/usePlanText';
@@ -15,6 +16,7 @@ export function ExerciseHero({ exercise }: ExerciseHeroProps): ReactElement {
   const { t } = useTranslation();
   const { formatGoal } = useFormat();
   const { formatTitle } = usePlanText();
+  const { isNarrow } = useWindowClass();
 
   function getTitle(): string {
     switch (exercise.type) {
@@ -32,7 +34,7 @@ export function ExerciseHero({ exercise }: ExerciseHeroProps): ReactElement {
       <Label color="textPrimary">
         {t(exercise.type === 'piece' ? 'plans.piece.title' : `common.titles.${exercise.type}`)}
       </Label>
-      <FittedText variant="display">{getTitle()}</FittedText>
+      <FittedText variant={isNarrow ? 'title' : 'display'}>{getTitle()}</FittedText>
       {exercise.type === 'intervals' && <PlanProfile steps={exercise.steps} />}
       {exercise.type === 'ghost' && <GhostTrack target={exercise.target} trace={exercise.trace} />}
     </HeroCard>

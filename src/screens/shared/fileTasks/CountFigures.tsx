@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FigureStrip } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { AppText, FigureStrip, NumberText } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { useWindowClass, type Tone } from '../../../theme';
+import { spacing, useWindowClass, type Tone } from '../../../theme';
 
 export const COUNTED_ACTIONS = ['add', 'enrich', 'skip'] as const;
 
@@ -12,7 +13,10 @@ interface CountFiguresProps {
 }
 
 /** How many workouts of an import or a restore are new, gain detail, or are stored already. */
-export function CountFigures({ counts, labelColor }: CountFiguresProps): ReactElement {
+export function CountFigures({
+  counts,
+  labelColor = 'textSecondary',
+}: CountFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { isNarrow } = useWindowClass();
@@ -20,12 +24,30 @@ export function CountFigures({ counts, labelColor }: CountFiguresProps): ReactEl
     label: t(`files.counts.${action}`),
     value: formatNumber(counts[action]),
   }));
+  if (!isNarrow) {
+    return <FigureStrip figures={figures} columnCount={3} size={32} labelColor={labelColor} />;
+  }
   return (
-    <FigureStrip
-      figures={figures}
-      columnCount={figures.length}
-      size={isNarrow ? 26 : 32}
-      labelColor={labelColor}
-    />
+    <View>
+      {figures.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label} ${value}`}
+          style={styles.row}
+        >
+          <AppText variant="caption" color={labelColor} style={styles.label}>
+            {label}
+          </AppText>
+          <NumberText value={value} />
+        </View>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1 },
+});
