@@ -26,6 +26,7 @@ test('Exercises and the import of a plan', async ({ app, page, plans, t, capture
   await plans.press(t('plans.new'));
   await plans.press(t('common.actions.save'));
   await page.getByText(t('plans.savedToast')).waitFor({ state: 'hidden' });
+  await page.getByText(t('plans.piece.title')).scrollIntoViewIfNeeded();
   await captureScreen('exercises');
   await plans.press(t('plans.moreNamed', { name: JSON.parse(PLAN_TEXT).name }));
   await captureScreen('exercises-menu');

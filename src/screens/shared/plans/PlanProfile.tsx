@@ -65,8 +65,7 @@ interface ProfileBarProps extends Pick<Bar, 'kind' | 'durationSec'> {
   profileHeight: number;
 }
 
-/** Memoised, because Live updates the progress at 10 Hz and only one bar changes. */
-const ProfileBar = memo(function ProfileBar({
+function ProfileBar({
   kind,
   durationSec,
   filledFraction,
@@ -88,7 +87,10 @@ const ProfileBar = memo(function ProfileBar({
       <View style={fillStyle} />
     </View>
   );
-});
+}
+
+/** Live updates the progress at 10 Hz, which changes only one bar. */
+const MemoisedProfileBar = memo(ProfileBar);
 
 /** Draws each step and rest as a bar whose width is its estimated duration. */
 export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps): ReactElement {
@@ -100,7 +102,7 @@ export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps):
       style={[styles.row, { height, gap: getGap(bars.length) }]}
     >
       {bars.map((bar, index) => (
-        <ProfileBar
+        <MemoisedProfileBar
           key={index}
           kind={bar.kind}
           durationSec={bar.durationSec}
