@@ -76,6 +76,9 @@ export function measureLatinLength(text: string): number {
   return [...text].reduce((length, character) => length + getRelativeWidth(character), 0);
 }
 
+/** A word that gets exactly its estimated width can still wrap; this factor prevents that. */
+export const WORD_WIDTH_MARGIN = 1.1;
+
 /** Text cannot be measured before layout, so this counts characters. The result is in dp. */
 export function estimateLongestWordWidth(text: string, fontSize: number): number {
   const longestLength = Math.max(...text.split(WORD_BOUNDARY).map(measureLatinLength));

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing, useWindowClass, type Tone } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NUMBER_METRICS, spacing, useWindowClass, type Tone } from '../../theme';
+import { WORD_WIDTH_MARGIN } from '../../theme/typography';
 import { AppText } from './AppText';
+import { MAX_NUMBER_FONT_SCALE } from './Digits';
 import { NumberText } from './NumberText';
 import { useMinTextWidth } from './useMinTextWidth';
 
@@ -33,10 +35,20 @@ export function FigureStrip({
   const isTwoByTwo = figures.length === 4 && (columnCount === 3 || isNarrow);
   const gridColumnCount = isTwoByTwo ? 2 : columnCount;
   const getMinTextWidth = useMinTextWidth('caption');
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_NUMBER_FONT_SCALE);
   const cellStyle =
     gridColumnCount === undefined
       ? styles.flexibleCell
       : { width: `${Math.floor(100 / gridColumnCount)}%` as const };
+
+  function getMinCellWidth({ label, value, unit }: Figure): number {
+    const digitsWidth = value.length * NUMBER_METRICS.digitWidth * size * fontScale;
+    const unitWidth = unit === undefined ? 0 : spacing.xs + getMinTextWidth(unit);
+    return (
+      Math.max(getMinTextWidth(label) * WORD_WIDTH_MARGIN, digitsWidth + unitWidth) + spacing.sm
+    );
+  }
+
   return (
     <View style={styles.strip}>
       {figures.map(({ label, value, unit, tone, caption }) => (
@@ -48,7 +60,7 @@ export function FigureStrip({
           style={[
             styles.cell,
             cellStyle,
-            gridColumnCount !== undefined && { minWidth: getMinTextWidth(label) + spacing.sm },
+            gridColumnCount !== undefined && { minWidth: getMinCellWidth({ label, value, unit }) },
           ]}
         >
           <AppText variant="caption" color={labelColor}>

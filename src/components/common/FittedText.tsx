@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { TEXT_VARIANTS } from '../../theme/typography';
+import { TEXT_VARIANTS, WORD_WIDTH_MARGIN } from '../../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 import { useMinTextWidth } from './useMinTextWidth';
 
@@ -18,7 +18,8 @@ export function FittedText({
 }: FittedTextProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const getMinTextWidth = useMinTextWidth(variant);
-  const shrinkFactor = Math.max(width / getMinTextWidth(children), MIN_SHRINK_FACTOR);
+  const wordWidth = getMinTextWidth(children) * WORD_WIDTH_MARGIN;
+  const shrinkFactor = Math.max(width / wordWidth, MIN_SHRINK_FACTOR);
   const shrunkFont = { fontSize: TEXT_VARIANTS[variant].fontSize * shrinkFactor, letterSpacing: 0 };
   return (
     <AppText

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing, useWindowClass } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { getNextSort, type Column } from './columns';
@@ -26,6 +26,7 @@ export function TableHeader<Row>({
 }: TableHeaderProps<Row>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const sortedKey = sort.isDescending ? 'sortedDescending' : 'sortedAscending';
   const [numberColumn, ...valueColumns] = columns;
 
@@ -44,7 +45,7 @@ export function TableHeader<Row>({
             variant="label"
             color={isSorted ? 'accent' : 'textSecondary'}
             align="end"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={isNarrow ? 1 : 1.2}
             style={styles.title}
           >
             {allowBreakAfterSlash(title)}

@@ -2,13 +2,12 @@ import {
   estimateLongestWordWidth,
   measureLatinLength,
   TEXT_VARIANTS,
+  WORD_WIDTH_MARGIN,
 } from '../../../theme/typography';
 
 /** Generous average advance of a character of each text variant, in dp at a text scale of 1. */
 const CHARACTER_WIDTHS = { label: 8.8, caption: 7.3, small: 6 };
 const MIN_FONT_SIZE = 8;
-/** A word that is fitted exactly can still wrap, because its width is only estimated. */
-const WORD_WIDTH_MARGIN = 1.1;
 
 interface LabelFit {
   variant: keyof typeof CHARACTER_WIDTHS;
