@@ -113,21 +113,41 @@ export function listEfforts(
   );
 }
 
-/** Returns the best effort at each length that has one, in the order of `EFFORT_LENGTH_IDS`. */
-export async function listBestEfforts(
+interface WorkoutBest {
+  effort: StoredEffort;
+  /** The second-best effort at the same length. */
+  runnerUp: StoredEffort | null;
+}
+
+/** Returns the best two efforts at each length that has one, in the order of `EFFORT_LENGTH_IDS`. */
+async function listBests(
   database: SqlDatabase,
   { isDemo, machineType }: EffortScope,
-): Promise<StoredEffort[]> {
+): Promise<WorkoutBest[]> {
   const efforts = await queryEfforts(
     database,
     `WHERE (workout_row_id, length_id) IN (
-      SELECT (SELECT workout_row_id FROM efforts
+      SELECT leaders.workout_row_id, leaders.length_id
+      FROM json_each(?) AS lengths CROSS JOIN efforts AS leaders
+      WHERE leaders.length_id = lengths.value AND leaders.workout_row_id IN (
+        SELECT workout_row_id FROM efforts
         WHERE is_demo = ? AND machine_type = ? AND length_id = lengths.value
-        ORDER BY ${ORDER_CLAUSES.best} LIMIT 1), lengths.value
-      FROM json_each(?) AS lengths)`,
-    [Number(isDemo), machineType, JSON.stringify(EFFORT_LENGTH_IDS)],
+        ORDER BY ${ORDER_CLAUSES.best} LIMIT 2))
+      ORDER BY ${ORDER_CLAUSES.best}, workout_row_id`,
+    [JSON.stringify(EFFORT_LENGTH_IDS), Number(isDemo), machineType],
   );
-  return EFFORT_LENGTH_IDS.flatMap(lengthId => efforts.filter(best => best.lengthId === lengthId));
+  return EFFORT_LENGTH_IDS.flatMap(lengthId => {
+    const [effort, runnerUp = null] = efforts.filter(other => other.lengthId === lengthId);
+    return effort ? [{ effort, runnerUp }] : [];
+  });
+}
+
+/** Returns the best effort at each length that has one, in the order of `EFFORT_LENGTH_IDS`. */
+export async function listBestEfforts(
+  database: SqlDatabase,
+  scope: EffortScope,
+): Promise<StoredEffort[]> {
+  return (await listBests(database, scope)).map(best => best.effort);
 }
 
 /** Returns the athlete's real best at one length. */
@@ -141,37 +161,18 @@ export async function getBestEffort(
   return best ?? null;
 }
 
-interface WorkoutBest {
-  effort: StoredEffort;
-  /** The second-best effort at the same length. */
-  runnerUp: StoredEffort | null;
-}
-
-/** Omits a stretch without a runner-up: a first workout is the best at every length inside it. */
-async function selectNotableBests(
-  database: SqlDatabase,
-  scope: EffortScope,
-  efforts: StoredEffort[],
-): Promise<WorkoutBest[]> {
-  const bests = await Promise.all(
-    efforts.map(async effort => {
-      const options = { ...scope, lengthId: effort.lengthId, order: 'best', limit: 2 } as const;
-      const [, runnerUp] = await listEfforts(database, options);
-      return { effort, runnerUp: runnerUp ?? null };
-    }),
-  );
-  return bests.filter(({ effort, runnerUp }) => !effort.isStretch || runnerUp !== null);
+/** A stretch needs a runner-up, because a first workout is the best at every length inside it. */
+function isNotableBest({ effort, runnerUp }: WorkoutBest): boolean {
+  return !effort.isStretch || runnerUp !== null;
 }
 
 /** Returns the ids of the real workouts for which `listWorkoutBests` is not empty. */
 export async function listBestWorkoutIds(database: SqlDatabase): Promise<string[]> {
   const bests = await Promise.all(
-    MACHINE_TYPES.map(async machineType => {
-      const scope = { machineType, isDemo: false };
-      return selectNotableBests(database, scope, await listBestEfforts(database, scope));
-    }),
+    MACHINE_TYPES.map(machineType => listBests(database, { machineType, isDemo: false })),
   );
-  return [...new Set(bests.flat().map(best => best.effort.workoutId))];
+  const notableBests = bests.flat().filter(isNotableBest);
+  return [...new Set(notableBests.map(best => best.effort.workoutId))];
 }
 
 /** Returns the notable personal bests that `workout` holds. */
@@ -180,7 +181,6 @@ export async function listWorkoutBests(
   workout: WorkoutData,
 ): Promise<WorkoutBest[]> {
   const scope = { machineType: workout.machineType, isDemo: workout.kind === 'demo' };
-  const bests = await listBestEfforts(database, scope);
-  const ownBests = bests.filter(effort => effort.workoutId === workout.id);
-  return selectNotableBests(database, scope, ownBests);
+  const bests = await listBests(database, scope);
+  return bests.filter(best => best.effort.workoutId === workout.id && isNotableBest(best));
 }

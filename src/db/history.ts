@@ -1,5 +1,5 @@
 import type { Split, Workout } from '../domain/workout';
-import { getSplits } from './splits';
+import { getSplits, getSplitsByWorkout } from './splits';
 import type { SqlDatabase } from './SqlDatabase';
 import { getWorkout, listWorkouts, queryWorkouts, type WorkoutListOptions } from './workouts';
 
@@ -22,12 +22,12 @@ export async function listHistoryPage(
   options: WorkoutListOptions,
 ): Promise<WorkoutWithSplits[]> {
   const workouts = await listWorkouts(database, options);
-  return Promise.all(
-    workouts.map(async workout => {
-      const needsSplits = workout.name === '' && workout.structure === 'intervals';
-      return { workout, splits: needsSplits ? await getSplits(database, workout.id) : [] };
-    }),
-  );
+  const unnamedIntervalIds = workouts
+    .filter(({ name, structure }) => name === '' && structure === 'intervals')
+    .map(({ id }) => id);
+  const splitsByWorkout =
+    unnamedIntervalIds.length > 0 ? await getSplitsByWorkout(database, unnamedIntervalIds) : null;
+  return workouts.map(workout => ({ workout, splits: splitsByWorkout?.get(workout.id) ?? [] }));
 }
 
 /** Returns the last complete workout of the same plan and machine. Demo and real ones never pair. */
