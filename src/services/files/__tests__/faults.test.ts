@@ -166,36 +166,37 @@ describe('a mutated file is refused with a cause, or stored with possible values
   );
 });
 
-/** Runs `operate` until the app stops after `statementCount` statements, then `verify` anew. */
-function assertAfterEachStop(
-  maxStatementCount: number,
+/** Stops the app at a random statement of `operate`, and runs `verify` after the restart. */
+async function assertAfterEachStop(
   operate: (phone: FileTestPhone) => Promise<unknown>,
   verify: (restartedPhone: FileTestPhone) => Promise<void>,
 ) {
-  const statementCounts = fc.noBias(fc.nat(maxStatementCount));
-  const property = fc.asyncProperty(statementCounts, async statementCount => {
+  const reference = createFaultyDatabase(await createMigratedDatabase());
+  await operate(new FileTestPhone(reference));
+  const stopIndexes = fc.noBias(fc.nat(reference.getStatementCount() - 1));
+  const property = fc.asyncProperty(stopIndexes, async stopIndex => {
     const database = await createMigratedDatabase();
     const faultyDatabase = createFaultyDatabase(database);
-    const stop = faultyDatabase.stopAfter(statementCount);
-    await Promise.race([stop, operate(new FileTestPhone(faultyDatabase))]);
+    const stop = faultyDatabase.stopAfter(stopIndex);
+    void operate(new FileTestPhone(faultyDatabase));
+    await stop;
     await verify(new FileTestPhone(database));
     database.close();
   });
-  return fc.assert(property, { seed: SEED, numRuns: STOP_RUN_COUNT });
+  await fc.assert(property, { seed: SEED, numRuns: STOP_RUN_COUNT });
 }
 
 describe('a stop at a random point', () => {
-  it(
-    'of an import leaves the file stored whole or not at all',
-    () => {
-      const content = buildSeasonCsv(Array.from({ length: 20 }, () => ({})));
-
-      return assertAfterEachStop(
-        50,
+  it.each([
+    ['season CSV', buildSeasonCsv(Array.from({ length: 20 }, () => ({})))],
+    ['TCX', buildLogbookTcx(START, LAPS)],
+  ])(
+    'of a %s import stores nothing',
+    (_format, content) =>
+      assertAfterEachStop(
         phone => phone.importFile(content),
-        async phone => expect([0, 20]).toContain((await phone.listDetails()).length),
-      );
-    },
+        async phone => expect(await phone.listDetails()).toEqual([]),
+      ),
     getFaultTimeoutMs(STOP_RUN_COUNT),
   );
 
@@ -210,7 +211,6 @@ describe('a stop at a random point', () => {
       const content = await source.saveBackup();
 
       await assertAfterEachStop(
-        800,
         phone => phone.restoreBackup(content),
         async phone => {
           const partial = await phone.listDetails();
