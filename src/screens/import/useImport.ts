@@ -27,7 +27,6 @@ export interface Selection extends ReadFiles {
 
 interface ImportFlow {
   selection: Selection | null;
-  plans: FilePlan[];
   activity: { name: 'reading' | 'importing'; progress: number } | null;
   /** Why the last step failed as a whole; null if it did not. */
   failure: unknown;
@@ -112,7 +111,6 @@ export function useImport(): ImportFlow {
 
   return {
     selection,
-    plans: selection?.plans ?? [],
     activity: activityName && { name: activityName, progress: task.progress ?? 1 },
     failure,
     chooseFiles,

@@ -7,7 +7,7 @@ import {
   type MachineType,
   type WorkoutDetail,
 } from '../../../domain/workout';
-import { mapInSlices } from '../checkpoint';
+import { mapInSlices, type Checkpoint } from '../checkpoint';
 import { REST_PHASE, STROKE_COLUMNS, STROKE_DETAIL_COLUMNS } from '../csvColumns';
 import { FileError } from '../FileError';
 import { createLap, type Lap, type TrackPoint } from '../laps';
@@ -132,7 +132,11 @@ async function readLogbookStrokes(
 }
 
 /** Each row of the app's own file repeats the totals of its split and of the rest after it. */
-function buildExportedLaps(cells: CsvCells, strokes: Stroke[]): Lap[] {
+async function buildExportedLaps(
+  cells: CsvCells,
+  strokes: Stroke[],
+  checkpoint: Checkpoint,
+): Promise<Lap[]> {
   const columns = STROKE_DETAIL_COLUMNS;
   let workTenths = 0;
   let workDm = 0;
@@ -140,7 +144,8 @@ function buildExportedLaps(cells: CsvCells, strokes: Stroke[]): Lap[] {
     cells.requireNumber(row, columns.splitNumber),
   );
 
-  return strokesBySplit.flatMap(([, splitStrokes]) => {
+  const laps: Lap[] = [];
+  for (const [, splitStrokes] of strokesBySplit) {
     const [{ row: firstRow }] = splitStrokes;
     const work = createLap({
       timeTenths: convertToTenths(cells.requireNumber(firstRow, columns.splitTime)),
@@ -151,7 +156,7 @@ function buildExportedLaps(cells: CsvCells, strokes: Stroke[]): Lap[] {
       timeTenths: convertToTenths(cells.readNumber(firstRow, columns.restTime) ?? 0),
       distanceM: cells.readNumber(firstRow, columns.restDistance) ?? 0,
     });
-    for (const { row, number, point } of splitStrokes) {
+    await mapInSlices(splitStrokes, checkpoint, ({ row, number, point }) => {
       const phase = cells.readKeyword(row, columns.phase, [...SPLIT_ROLES, REST_PHASE]) ?? 'work';
       if (phase !== REST_PHASE) {
         work.role = phase;
@@ -164,11 +169,12 @@ function buildExportedLaps(cells: CsvCells, strokes: Stroke[]): Lap[] {
         distanceDm: point.distanceDm - workDm,
         isStroke: number !== null,
       });
-    }
+    });
     workTenths += work.timeTenths;
     workDm += convertToTenths(work.distanceM);
-    return [work, rest];
-  });
+    laps.push(work, rest);
+  }
+  return laps;
 }
 
 async function readExportedStrokes(
@@ -188,7 +194,7 @@ async function readExportedStrokes(
     readStroke(cells, row, machineType),
   );
   return buildLapWorkout(
-    buildExportedLaps(cells, strokes),
+    await buildExportedLaps(cells, strokes, context.checkpoint),
     {
       ...resolveExportedStart(cells, firstRow, date, context.clock),
       source: 'strokeCsv',
