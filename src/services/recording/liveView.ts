@@ -121,12 +121,16 @@ function keepIfEqual<Value>(previous: Value, next: Value): Value {
   return shallow(previous, next) ? previous : next;
 }
 
-function keepEqualItems<Item>(previous: Item[], next: Item[]): Item[] {
-  if (previous === next) {
-    return previous;
-  }
-  const items = next.map((item, index) => keepIfEqual(previous[index], item));
-  return keepIfEqual(previous, items);
+/**
+ * From a split's end until the next sample, each packet closes that split again. The splits before
+ * it keep their identity, so the comparison does not grow with the workout.
+ */
+function keepIfSameSplits(previous: Split[], next: Split[]): Split[] {
+  const isSame =
+    previous.length === next.length &&
+    previous.at(-2) === next.at(-2) &&
+    shallow(previous.at(-1), next.at(-1));
+  return isSame ? previous : next;
 }
 
 /** Returns what Live displays. A part that equals that of `previous` keeps its identity. */
@@ -143,7 +147,7 @@ export function buildLiveView(
     ...view,
     goal: keepIfEqual(previous.goal, view.goal),
     zoneSeconds: keepIfEqual(previous.zoneSeconds, view.zoneSeconds),
-    splits: keepEqualItems(previous.splits, view.splits),
+    splits: keepIfSameSplits(previous.splits, view.splits),
     currentSplit: keepIfEqual(previous.currentSplit, view.currentSplit),
   };
 }
