@@ -28,6 +28,24 @@
   src: url('../../assets/fonts/BarlowSemiCondensed-SemiBold.ttf');
 }
 
+/*
+ * Roboto is in react-native-web's system font list. Without these faces, Chromium on Linux falls back
+ * to Noto Sans Grantha for some Tamil words, and that font has only a few of their letters.
+ */
+@font-face {
+  font-family: 'Roboto';
+  font-weight: 100 500;
+  src: local('NotoSansTamil-Regular');
+  unicode-range: U+0B80-0BFF;
+}
+
+@font-face {
+  font-family: 'Roboto';
+  font-weight: 600 900;
+  src: local('NotoSansTamil-Bold');
+  unicode-range: U+0B80-0BFF;
+}
+
 html,
 body,
 #root {
