@@ -82,14 +82,14 @@ test('History, and the Summary of unusual workouts', async ({ app, page, t, capt
   for (const [screenName, title] of Object.entries(titlesByScreen)) {
     await app.pressButton(title);
     await captureScreen(screenName);
-    await app.pressButton(t('common.actions.back'));
+    await app.pressButton(t('common.actions.back'), { exact: true });
   }
 
   await app.queryDatabase("UPDATE workouts SET state = 'recording' WHERE name = 'Steady row'");
   await app.pressButton('Steady row');
   await expect(page.getByText(t('summary.notices.recording'))).toBeVisible();
   await captureScreen('summary-reopened');
-  await app.pressButton(t('common.actions.back'));
+  await app.pressButton(t('common.actions.back'), { exact: true });
 
   await page.getByRole('radio', { name: t('common.machines.ski') }).click();
   await captureScreen('history-filter-empty');

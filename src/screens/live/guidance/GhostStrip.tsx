@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Label, MACHINE_ICONS, useMinTextWidth } from '../../../components';
 import { useFormat } from '../../../i18n/format';
 import { spacing } from '../../../theme';
+import { useDisplay } from '../useDisplay';
 import { useLiveSelector } from '../useLiveSelector';
 import { GhostGap } from './GhostGap';
 import { GhostLane } from './GhostLane';
@@ -36,9 +37,13 @@ export function GhostStrip({ isWide }: GhostStripProps): ReactElement {
       machineType: state.machineType,
     };
   });
+  const { textScale } = useDisplay();
   const getMinTextWidth = useMinTextWidth('bodyStrong');
   const names = { user: t('live.ghost.you'), ghost: t('live.ghost.ghost') };
-  const nameWidth = Math.max(MIN_NAME_WIDTH, ...Object.values(names).map(getMinTextWidth));
+  const nameWidth = Math.max(
+    MIN_NAME_WIDTH * textScale,
+    ...Object.values(names).map(getMinTextWidth),
+  );
   const color = standing === 'behind' ? 'danger' : 'success';
   return (
     <Card aria-label={t('common.titles.ghost')} style={[styles.card, isWide && styles.wideCard]}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, NumberText } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { getTintedSurface, spacing, useTheme } from '../../../theme';
+import { getTintedSurface, spacing, useTheme, useWindowClass } from '../../../theme';
 import { TileCard } from '../tiles/TileCard';
 import type { TileProps } from '../tiles/TileSurface';
 import { TileText } from '../tiles/TileText';
@@ -26,6 +26,7 @@ export function RestTile(tileProps: TileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { textScale } = useDisplay();
+  const { isNarrow } = useWindowClass();
   const format = useFormat();
   const { countdown, pace } = useQuantities();
   const rest = useLiveSelector(({ guidance, machineType }) => {
@@ -40,6 +41,7 @@ export function RestTile(tileProps: TileProps): ReactElement {
   });
   const verdict = rest.isTargetMet === null ? null : VERDICTS[rest.isTargetMet ? 'met' : 'missed'];
   const resultSize = RESULT_FONT_SIZE * textScale;
+  const captionVariant = isNarrow ? 'small' : 'caption';
   const description = [
     `${t('common.roles.rest')}, ${rest.remaining}`,
     `${t('live.guidance.lastResult')} ${rest.lastPace}`,
@@ -52,7 +54,7 @@ export function RestTile(tileProps: TileProps): ReactElement {
   const results = (
     <View style={styles.results}>
       <View style={styles.result}>
-        <TileText>{t('live.guidance.lastResult')}</TileText>
+        <TileText variant={captionVariant}>{t('live.guidance.lastResult')}</TileText>
         <View style={styles.lastPace}>
           <NumberText value={rest.lastPace} size={resultSize} color={verdict?.color} />
           {verdict && <Icon icon={verdict.icon} color={verdict.color} />}
@@ -60,7 +62,7 @@ export function RestTile(tileProps: TileProps): ReactElement {
       </View>
       {rest.nextTarget !== null && (
         <View style={styles.result}>
-          <TileText>{t('live.guidance.nextTarget')}</TileText>
+          <TileText variant={captionVariant}>{t('live.guidance.nextTarget')}</TileText>
           <NumberText value={rest.nextTarget} size={resultSize} />
         </View>
       )}

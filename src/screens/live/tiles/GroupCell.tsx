@@ -36,7 +36,7 @@ export function GroupCell({ tile, ...tileProps }: GroupCellProps): ReactElement 
     ? [zoneLabel ?? shortLabel, value.unit]
     : [shortLabel, zoneLabel, width >= MIN_WIDTH_FOR_LABEL_UNIT ? labelUnit : undefined];
   const label = labelParts.filter(part => part !== undefined).join(' ');
-  const fit = fitLabel(label, tileProps.frame.width, 'caption', textScale);
+  const fit = fitLabel(label, tileProps.frame.width - spacing.xs, 'caption', textScale);
   const box = { width, height: tileProps.frame.height - fit.height };
   const valueBox = {
     width,

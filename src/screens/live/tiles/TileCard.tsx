@@ -103,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stale: { backgroundColor: colors.background },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
-  labelUnit: { flex: 1 },
+  labelUnit: { flexGrow: 1, flexShrink: 0 },
   body: { flex: 1, justifyContent: 'flex-end' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   footer: { justifyContent: 'flex-end' },
