@@ -4,6 +4,7 @@ import { createI18n } from '../i18n/createI18n';
 import { resolveLocale } from '../i18n/resolveLocale';
 import type { Services } from '../services/Services';
 import { createStores, type Stores } from './createStores';
+import { createSettingsStore } from './settingsStore';
 
 export type Startup =
   | { status: 'ready'; stores: Stores }
@@ -13,13 +14,22 @@ export type Startup =
 // in the background. The stores outlive the tree, and a new tree takes them over.
 const startupsByServices = new WeakMap<Services, Promise<Startup>>();
 
+/** Returns null also if the settings cannot be read, which may be why the start-up failed. */
+function readChosenLocale({ keyValueStore }: Services): Promise<string | null> {
+  return createSettingsStore(keyValueStore).then(
+    settings => settings.getState().locale,
+    () => null,
+  );
+}
+
 async function runStartup(services: Services): Promise<Startup> {
   try {
     return { status: 'ready', stores: await createStores(services) };
   } catch (error) {
     console.warn('Start-up failed', error);
     startupsByServices.delete(services);
-    const { language } = resolveLocale(null, services.deviceLocale.getLanguageTags());
+    const chosenTag = await readChosenLocale(services);
+    const { language } = resolveLocale(chosenTag, services.deviceLocale.getLanguageTags());
     const cause = error instanceof NewerSchemaError ? 'newerData' : 'storage';
     return { status: 'failed', cause, i18n: await createI18n(language) };
   }

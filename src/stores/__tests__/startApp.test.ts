@@ -18,4 +18,12 @@ describe('startApp', () => {
     expect(await startApp(services)).toMatchObject({ status: 'failed', cause: 'storage' });
     expect(await startApp(services)).toMatchObject({ status: 'ready' });
   });
+
+  it('reports a failure in the chosen language', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+    const openDatabase = () => Promise.reject(new Error('unable to open database file'));
+    const services = await createTestServices({ openDatabase });
+    await services.keyValueStore.setItem('settings', JSON.stringify({ locale: 'de' }));
+    expect((await startApp(services)).i18n.language).toBe('de');
+  });
 });
