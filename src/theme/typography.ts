@@ -49,31 +49,28 @@ export function needsSystemFont(text: string): boolean {
 
 /** Generous average advance of a Latin character, per unit of font size. */
 const LATIN_CHARACTER_WIDTH = 0.57;
-const NON_LATIN_CHARACTER = /[\u0370-\ud7ff]/;
-/** The width of other characters, in Latin characters. The first match applies. */
+/** Characters of another width, which is given in average Latin characters. No two sets overlap. */
 const RELATIVE_WIDTHS = [
+  { pattern: /[mwMW]/g, width: 1.5 },
   // Greek and Cyrillic.
-  { pattern: /[\u0370-\u04ff]/, width: 1.12 },
-  // Tamil's virama and short vowel signs add little to their consonant.
-  { pattern: /[\u0bbf-\u0bc1\u0bcd]/, width: 0 },
-  { pattern: /[\u0b80-\u0bff]/, width: 2.1 },
-  // The other Indic scripts, and then CJK and Hangul.
-  { pattern: /[\u0900-\u0dff]/, width: 1.4 },
-  { pattern: /[\u2e80-\ud7ff]/, width: 1.9 },
+  { pattern: /[\u0370-\u04ff]/g, width: 1.12 },
+  // Devanagari and Bengali.
+  { pattern: /[\u0900-\u09ff]/g, width: 1.4 },
+  // Tamil, whose virama and short vowel signs add little to their consonant.
+  { pattern: /[\u0b80-\u0bbe\u0bc2-\u0bcc]/g, width: 2.1 },
+  { pattern: /[\u0bbf-\u0bc1\u0bcd]/g, width: 0 },
+  // CJK and Hangul.
+  { pattern: /[\u2e80-\ud7ff]/g, width: 1.9 },
 ];
 /** White space, hyphens, and the scripts in which a line may end after any character. */
 const WORD_BOUNDARY = /[\s\-\u00ad\u0e00-\u0e7f\u2e80-\ud7ff]/;
 
-function getRelativeWidth(character: string): number {
-  return RELATIVE_WIDTHS.find(({ pattern }) => pattern.test(character))?.width ?? 1;
-}
-
 /** Returns the number of Latin characters that are about as wide as `text`. */
 export function measureLatinLength(text: string): number {
-  if (!NON_LATIN_CHARACTER.test(text)) {
-    return text.length;
-  }
-  return [...text].reduce((length, character) => length + getRelativeWidth(character), 0);
+  return RELATIVE_WIDTHS.reduce(
+    (length, { pattern, width }) => length + (text.match(pattern)?.length ?? 0) * (width - 1),
+    text.length,
+  );
 }
 
 /** A word that gets exactly its estimated width can still wrap; this factor prevents that. */

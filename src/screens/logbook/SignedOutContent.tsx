@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, HeroCard, Icon, IconTile, ListCard } from '../../components';
+import { AppText, FittedText, HeroCard, Icon, IconTile, ListCard } from '../../components';
 import { spacing, useWindowClass } from '../../theme';
 import { HeroLayout } from '../shared/HeroLayout';
 import { ServerRow } from './ServerRow';
@@ -30,9 +30,9 @@ export function SignedOutContent({ action, onEditServer }: SignedOutContentProps
     <HeroCard style={[styles.hero, isSpacious && styles.spaciousHero]}>
       <IconTile icon={CloudUpload} size={isSpacious ? 72 : 44} isSolid />
       <View style={styles.heading}>
-        <AppText variant={isSpacious ? 'display' : 'title'} role="heading" aria-level={2}>
+        <FittedText variant={isSpacious ? 'display' : 'title'} role="heading" aria-level={2}>
           {t('logbook.intro.title')}
-        </AppText>
+        </FittedText>
         <AppText variant="caption">{t('logbook.intro.message')}</AppText>
       </View>
       {BENEFITS.map(({ name, icon }) => (

@@ -5,7 +5,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, FigureStrip, HeroCard, IconTile } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  FigureStrip,
+  FittedText,
+  HeroCard,
+  IconTile,
+} from '../../components';
 import type { LogbookAccount } from '../../db/logbookAccount';
 import type { SyncCounts } from '../../db/syncQueue';
 import { useFormat } from '../../i18n/format';
@@ -57,7 +65,7 @@ export function SyncStatusCard({ account, counts }: SyncStatusCardProps): ReactE
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} size={48} isSolid={tone === 'accent'} />
         <View accessible role="status" aria-live="polite" style={styles.text}>
-          <AppText variant="heading">{title}</AppText>
+          <FittedText variant="heading">{title}</FittedText>
           <AppText variant="caption">{message}</AppText>
         </View>
       </View>
