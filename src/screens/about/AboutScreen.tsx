@@ -6,6 +6,7 @@ import {
   AppText,
   Card,
   CardHeader,
+  DirectionView,
   HeroCard,
   Icon,
   ListCard,
@@ -65,9 +66,11 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         title={notice.name}
         onClose={() => setIsNoticeVisible(false)}
       >
-        <AppText variant="caption" color="textSecondary">
-          {notice.text}
-        </AppText>
+        <DirectionView direction="ltr">
+          <AppText variant="caption" color="textSecondary">
+            {notice.text}
+          </AppText>
+        </DirectionView>
       </Sheet>
     </Screen>
   );
