@@ -88,7 +88,7 @@ test('sync problems', async ({ app, context, page, phone, server, t, captureScre
   await phone.returnToHome();
   await phone.pressButton(t('home.history'));
   await captureScreen('history-not-synced');
-  await phone.pressButton(name);
+  await app.pressButton(name);
   await page.getByRole('button', { name: t('logbook.syncNow') }).scrollIntoViewIfNeeded();
   await captureScreen('summary-sync-rejected');
 
