@@ -6,7 +6,7 @@ import { AppText, FittedText, HeroCard, IconButton, Label } from '../../componen
 import type { ProgrammeProgress } from '../../db/programmeProgress';
 import { listWeeks } from '../../domain/programme';
 import { useFormat } from '../../i18n/format';
-import { createThemedStyles, radii, spacing, tintColor } from '../../theme';
+import { createThemedStyles, radii, spacing, tintColor, useWindowClass } from '../../theme';
 
 interface ProgrammeHeroProps {
   progress: ProgrammeProgress;
@@ -24,6 +24,7 @@ export function ProgrammeHero({
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
+  const { isNarrow } = useWindowClass();
   const { programme, time2000Tenths, sessions } = progress;
   const doneIds = sessions
     .filter(({ workout }) => workout !== null)
@@ -36,7 +37,9 @@ export function ProgrammeHero({
           <Label color="textPrimary">
             {t('programme.weekOf', { number: weekNumber, total: programme.weekCount })}
           </Label>
-          <FittedText variant="display">{t(`programme.names.${programme.id}`)}</FittedText>
+          <FittedText variant={isNarrow ? 'title' : 'display'}>
+            {t(`programme.names.${programme.id}`)}
+          </FittedText>
           <AppText variant="caption">
             {time2000Tenths === null
               ? t('programme.paces.none')

@@ -65,7 +65,8 @@ interface ProfileBarProps extends Pick<Bar, 'kind' | 'durationSec'> {
   profileHeight: number;
 }
 
-function ProfileBar({
+/** Memoized, because Live updates the progress at 10 Hz and only one bar changes. */
+const ProfileBar = memo(function ProfileBarContent({
   kind,
   durationSec,
   filledFraction,
@@ -87,10 +88,7 @@ function ProfileBar({
       <View style={fillStyle} />
     </View>
   );
-}
-
-/** Live updates the progress at 10 Hz, which changes only one bar. */
-const MemoisedProfileBar = memo(ProfileBar);
+});
 
 /** Draws each step and rest as a bar whose width is its estimated duration. */
 export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps): ReactElement {
@@ -102,7 +100,7 @@ export function PlanProfile({ steps, progress, height = 48 }: PlanProfileProps):
       style={[styles.row, { height, gap: getGap(bars.length) }]}
     >
       {bars.map((bar, index) => (
-        <MemoisedProfileBar
+        <ProfileBar
           key={index}
           kind={bar.kind}
           durationSec={bar.durationSec}
