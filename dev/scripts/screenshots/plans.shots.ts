@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { buildDetail } from '../../../test/builders';
 import { test } from '../../../test/e2e/fixtures';
+import { waitForStableLayout } from '../../../test/e2e/viewports';
 
 const PLAN_TEXT = readFileSync('test/fixtures/plan-v1.json', 'utf8');
 
@@ -95,6 +96,9 @@ test('the ghost editor and starting an exercise', async ({
   await captureScreen('start-timeout');
 
   await plans.press(t('common.actions.retry'));
+  // The link must drop after sending has begun; before, the screen reports no connection.
+  await page.getByRole('progressbar').waitFor();
+  await waitForStableLayout(page);
   await app.simulator.update({ isLinkUp: false });
   await app.advance(2);
   await page.getByText(t('plans.start.failures.linkLost.title')).waitFor();

@@ -17,6 +17,8 @@ import { FileList } from './FileList';
 import { ImportSummary } from './ImportSummary';
 import { useImport } from './useImport';
 
+const PROGRESS_CARD_MAX_WIDTH = 440;
+
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
   const hasTwoPanes = useHasTwoPanes();
@@ -126,6 +128,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  progressCard: { marginVertical: 'auto', padding: spacing.xl, gap: spacing.lg },
+  progressCard: {
+    width: '100%',
+    maxWidth: PROGRESS_CARD_MAX_WIDTH,
+    margin: 'auto',
+    padding: spacing.xl,
+    gap: spacing.lg,
+  },
   progressIcon: { alignSelf: 'center' },
 });
