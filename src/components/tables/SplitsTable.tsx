@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { appendSplitRow, createSplitRows, type SplitRow } from '../../domain/splitRows';
+import { appendSplitRow, type SplitRow } from '../../domain/splitRows';
 import type { MachineType, Split } from '../../domain/workout';
 import { useFormat, type Formatter } from '../../i18n/format';
 import { AppText } from '../common/AppText';
@@ -11,6 +11,7 @@ import { Icon } from '../icons/Icon';
 import { DataTable, type DataTableProps } from './DataTable';
 import type { RowDecoration } from './TableRow';
 import { getTargetTone, useSplitColumns } from './useSplitColumns';
+import { useSplitRows } from './useSplitRows';
 
 interface SplitsTableProps extends Pick<DataTableProps<SplitRow>, 'maxFontSize' | 'isScrollable'> {
   splits: readonly Split[];
@@ -74,8 +75,7 @@ export function SplitsTable({
 }: SplitsTableProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  // The closed rows keep their identity, so that a packet renders only the row in progress.
-  const closedRows = useMemo(() => createSplitRows(splits), [splits]);
+  const closedRows = useSplitRows(splits);
   const rows = useMemo(
     () => (currentSplit ? appendSplitRow(closedRows, currentSplit) : closedRows),
     [closedRows, currentSplit],

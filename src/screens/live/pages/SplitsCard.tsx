@@ -2,30 +2,26 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Chip, SplitsTable } from '../../../components';
+import { AppText, Card, Chip } from '../../../components';
 import { useFormat } from '../../../i18n/format';
-import { spacing, useWindowClass } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useLayouts } from '../useLayouts';
 import { useLiveSelector } from '../useLiveSelector';
+import { LiveSplitsTable } from './LiveSplitsTable';
 
 interface SplitsCardProps {
   onChangeStep(): void;
 }
 
-const FONT_SIZES = { phone: 23, tablet: 40 };
-
 /** The real intervals of an interval workout, and otherwise splits at the chosen step. */
 export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatGoal } = useFormat();
-  const { isTablet } = useWindowClass();
   const { intervalStep } = useLayouts();
-  const { splits, machineType, hasIntervals } = useLiveSelector(state => ({
-    splits: state.splits,
-    machineType: state.machineType,
+  const { isEmpty, hasIntervals } = useLiveSelector(state => ({
+    isEmpty: state.splits.length === 0 && state.currentSplit === null,
     hasIntervals: state.structure === 'intervals',
   }));
-  const currentSplit = useLiveSelector(state => state.currentSplit);
   return (
     <Card style={styles.card}>
       {!hasIntervals && (
@@ -40,20 +36,14 @@ export function SplitsCard({ onChangeStep }: SplitsCardProps): ReactElement {
           />
         </View>
       )}
-      {splits.length === 0 && currentSplit === null ? (
+      {isEmpty ? (
         <View style={styles.empty}>
           <AppText color="textSecondary" align="center">
             {t('live.splits.empty')}
           </AppText>
         </View>
       ) : (
-        <SplitsTable
-          maxFontSize={isTablet ? FONT_SIZES.tablet : FONT_SIZES.phone}
-          isScrollable
-          splits={splits}
-          machineType={machineType}
-          currentSplit={currentSplit}
-        />
+        <LiveSplitsTable />
       )}
     </Card>
   );
