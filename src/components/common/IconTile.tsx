@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tintColor, useTheme, type Tone } from '../../theme';
-import { Icon, type Glyph } from '../icons/Icon';
+import type { Glyph } from '../icons/Icon';
 
 interface IconTileProps {
   icon: Glyph;
@@ -11,7 +11,7 @@ interface IconTileProps {
 }
 
 export function IconTile({
-  icon,
+  icon: GlyphComponent,
   size = 44,
   tone = 'accent',
   isSolid = false,
@@ -20,12 +20,13 @@ export function IconTile({
   const backgroundColor = isSolid ? colors[tone] : tintColor(colors[tone]);
   return (
     <View
+      aria-hidden
       style={[
         styles.tile,
         { width: size, height: size, borderRadius: size * 0.3, backgroundColor },
       ]}
     >
-      <Icon icon={icon} size={Math.round(size * 0.56)} color={isSolid ? 'onAccent' : tone} />
+      <GlyphComponent size={Math.round(size * 0.56)} color={colors[isSolid ? 'onAccent' : tone]} />
     </View>
   );
 }

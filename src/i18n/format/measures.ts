@@ -30,10 +30,10 @@ export function createMeasureFormatter(
   paceUnit: PaceUnit,
   t: TFunction,
 ): MeasureFormatter {
+  const metreUnit = t('common.units.m');
+
   function formatDistance(distanceM: number | null): string {
-    return distanceM === null
-      ? MISSING_VALUE
-      : joinUnit(formatNumber(distanceM), t('common.units.m'));
+    return distanceM === null ? MISSING_VALUE : joinUnit(formatNumber(distanceM), metreUnit);
   }
 
   function getDisplayPaceDistanceM(machineType: MachineType): number {

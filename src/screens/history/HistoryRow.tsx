@@ -2,15 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AppText,
-  Divider,
-  Icon,
-  IconTile,
-  MACHINE_ICONS,
-  NumberText,
-  Touchable,
-} from '../../components';
+import { AppText, Icon, IconTile, MACHINE_ICONS, NumberText, Touchable } from '../../components';
 import { isEndedEarly } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
 import { createThemedStyles, radii, spacing, useWindowClass } from '../../theme';
@@ -57,11 +49,10 @@ export const HistoryRow = memo(function HistoryRowContent({
     <View
       style={[styles.cell, isFirstInMonth && styles.firstCell, isLastInMonth && styles.lastCell]}
     >
-      {!isFirstInMonth && <Divider />}
       <Touchable
         accessibilityHint={format.getMachineName(workout.machineType)}
         onPress={() => navigation.navigate('Summary', { workoutId: workout.id })}
-        style={styles.row}
+        style={[styles.row, !isFirstInMonth && styles.dividedRow]}
       >
         {!isNarrow && <IconTile icon={machineIcon} tone={machineTone} />}
         <View style={styles.text}>
@@ -114,6 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomEndRadius: radii.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  dividedRow: { borderTopWidth: 1, borderColor: colors.border },
   text: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   day: { flexShrink: 1 },

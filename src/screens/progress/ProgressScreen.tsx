@@ -3,7 +3,15 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner, Button, EmptyState, QueryState, Screen, SegmentedControl } from '../../components';
+import {
+  AfterFirstPaint,
+  Banner,
+  Button,
+  EmptyState,
+  QueryState,
+  Screen,
+  SegmentedControl,
+} from '../../components';
 import { getProgress } from '../../db/progress';
 import { MACHINE_TYPES } from '../../domain/workout';
 import { useFormat } from '../../i18n/format';
@@ -58,12 +66,14 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactEl
               <VolumeCard months={months} recentDays={recentDays} />
               <LifetimeCard months={months} machineType={machineType} />
               <BestsList scope={scope} bests={bests} />
-              <CalendarCard
-                scope={scope}
-                firstMonth={months[0].startDate}
-                recentDays={recentDays}
-              />
-              <WeeklyZonesCard recentDays={recentDays} />
+              <AfterFirstPaint>
+                <CalendarCard
+                  scope={scope}
+                  firstMonth={months[0].startDate}
+                  recentDays={recentDays}
+                />
+                <WeeklyZonesCard recentDays={recentDays} />
+              </AfterFirstPaint>
             </>
           )
         }
