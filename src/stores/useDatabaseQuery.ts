@@ -35,12 +35,12 @@ export function useDatabaseQuery<Data>(
   read: (database: SqlDatabase) => Promise<Data>,
   { enabled = true, ...options }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
-  const { database } = useStores();
+  const { database, queryClient } = useStores();
   const isEnabledInFocus = useEnabledInFocus();
-  return useQuery({
-    queryKey,
-    queryFn: () => read(database),
-    enabled: enabled && isEnabledInFocus,
-    ...options,
-  });
+  const queryOptions = { queryKey, queryFn: () => read(database), ...options };
+  // `useQuery` starts after the commit. SQLite has its own thread, and can work during the render.
+  if (enabled && queryClient.getQueryState(queryKey) === undefined) {
+    void queryClient.prefetchQuery(queryOptions);
+  }
+  return useQuery({ ...queryOptions, enabled: enabled && isEnabledInFocus });
 }

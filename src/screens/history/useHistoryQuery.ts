@@ -1,5 +1,7 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
+  usePrefetchInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -15,19 +17,19 @@ function selectItems(data: InfiniteData<WorkoutWithSplits[]>): HistoryItem[] {
   return createHistoryItems(data.pages.flat());
 }
 
-/** Pages by keyset. Like `useDatabaseQuery`, it reads nothing while another screen is in front. */
+/** Pages by keyset, and reads at the same times as `useDatabaseQuery`. */
 export function useHistoryQuery(
   machineType: MachineType | null,
 ): UseInfiniteQueryResult<HistoryItem[]> {
   const { database } = useStores();
-  return useInfiniteQuery({
+  const options = infiniteQueryOptions({
     queryKey: ['history', machineType],
     queryFn: ({ pageParam }) =>
       listHistoryPage(database, { limit: HISTORY_PAGE_SIZE, machineType, after: pageParam }),
     initialPageParam: null as Workout | null,
     getNextPageParam: page =>
       page.length < HISTORY_PAGE_SIZE ? null : page[page.length - 1].workout,
-    select: selectItems,
-    enabled: useEnabledInFocus(),
   });
+  usePrefetchInfiniteQuery(options);
+  return useInfiniteQuery({ ...options, select: selectItems, enabled: useEnabledInFocus() });
 }
