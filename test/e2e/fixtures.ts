@@ -44,8 +44,17 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
   screenshotDirectory: [null, { option: true }],
 
   app: async ({ page, theme, language }, provide) => {
-    const uncaughtErrors: string[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
+    const pageErrors: string[] = [];
+    page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+    // React logs an error that a boundary catches. Chromium also logs each failed request.
+    page.on('console', message => {
+      if (
+        message.type() === 'error' &&
+        !/^(Failed to load resource|WebSocket)/.test(message.text())
+      ) {
+        pageErrors.push(message.text());
+      }
+    });
     await applyViewport(page, 'phone');
     await provide(
       new AppDriver(page, {
@@ -53,7 +62,7 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
         ...(language !== 'en' && { locale: language }),
       }),
     );
-    expect(uncaughtErrors).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 
   live: ({ page, app, t }, provide) => provide(new LiveDriver(page, app, t)),

@@ -43,7 +43,7 @@ export function useStrokeColumns(
       createColumn(
         'time',
         [t('common.metrics.time')],
-        5.5,
+        6,
         ({ sample }) => sample.elapsedTenths,
         format.formatClock,
       ),

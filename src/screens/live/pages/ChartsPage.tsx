@@ -14,9 +14,10 @@ const LANDSCAPE_ROWS: ChartMetric[][] = [
 const MIN_ROW_HEIGHT = 106;
 
 export function ChartsPage(): ReactElement {
-  const rows = useDisplay().isLandscape ? LANDSCAPE_ROWS : PORTRAIT_ROWS;
+  const { isLandscape, textScale } = useDisplay();
+  const rows = isLandscape ? LANDSCAPE_ROWS : PORTRAIT_ROWS;
   return (
-    <TileArea getMinHeight={() => rows.length * MIN_ROW_HEIGHT}>
+    <TileArea getMinHeight={() => rows.length * MIN_ROW_HEIGHT * textScale}>
       {() => (
         <View style={styles.rows}>
           {rows.map(metrics => (
