@@ -101,7 +101,8 @@ export const ChartBody = memo(function ChartBodyContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
+  // A header of several lines must not leave the plot less than its insets.
+  row: { minHeight: 24, flexDirection: 'row' },
   plot: { flex: 1, justifyContent: 'center' },
   yAxis: { width: Y_AXIS_WIDTH },
   xAxis: {

@@ -88,8 +88,7 @@ export function computeLineGeometry(
     plotPoints.map(point => point.y),
     options,
   );
-  const plotBottom = Math.max(height - PLOT_INSET, PLOT_INSET);
-  const yScale = scaleLinear(yDomain, [plotBottom, PLOT_INSET]).clamp(true);
+  const yScale = scaleLinear(yDomain, [height - PLOT_INSET, PLOT_INSET]).clamp(true);
 
   const getX = (point: PlotPoint): number => xScale(point.x);
   const getY = (point: PlotPoint): number => yScale(point.y);
