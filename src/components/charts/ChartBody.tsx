@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useWindowClass } from '../../theme';
 import { AppText } from '../common/AppText';
 import { DirectionView } from '../common/DirectionView';
@@ -59,6 +59,13 @@ export const ChartBody = memo(function ChartBodyContent({
     [points, xRange, isInverted, minSpanY, baselineY, size, isEmpty],
   );
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen measures 0.
+    if (layout.height > 0) {
+      setSize(layout);
+    }
+  }
+
   const description = isEmpty
     ? t('common.chart.empty')
     : t('common.chart.range', { label: title, min: formatY(minY), max: formatY(maxY) });
@@ -68,7 +75,7 @@ export const ChartBody = memo(function ChartBodyContent({
   return (
     <DirectionView direction="ltr" accessible role="img" aria-label={description} style={fillStyle}>
       <View style={[styles.row, fillStyle, { height }]}>
-        <View onLayout={event => setSize(event.nativeEvent.layout)} style={styles.plot}>
+        <View onLayout={handleLayout} style={styles.plot}>
           {geometry && <LinePlot {...plotProps} geometry={geometry} baselineY={baselineY} />}
           {geometry && isInspectable && (
             <ChartCursor geometry={geometry} points={points} cursorStore={cursorStore} />
