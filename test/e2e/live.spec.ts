@@ -24,6 +24,8 @@ function listPlayedSounds(page: Page) {
 
 /** Kills the renderer, so that no unload handler runs, and launches the app in a new page. */
 async function killAndRelaunch(page: Page) {
+  // The simulated monitor dies with the page, but a real one would lose none of its state.
+  await page.evaluate(() => window.preview.simulator.saveSnapshot());
   const session = await page.context().newCDPSession(page);
   // The command never gets a response: it rejects once the page is gone.
   const command = expect(session.send('Page.crash')).rejects.toThrow();

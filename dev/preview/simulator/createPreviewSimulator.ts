@@ -20,6 +20,8 @@ interface Snapshot {
  */
 export interface PreviewSimulator extends Simulator {
   createDemoMonitor: Services['createDemoMonitor'];
+  /** Stores the monitor's state now; a timer also does, but it can lag behind a fast clock. */
+  saveSnapshot(): void;
 }
 
 function loadSnapshot(): Partial<Snapshot> {
@@ -57,6 +59,7 @@ export function createPreviewSimulator(clock: Clock): PreviewSimulator {
 
   return {
     link: real.link,
+    saveSnapshot,
     getSettings: real.getSettings,
     getLinkActivity: real.getLinkActivity,
     getErgState: () => getActive().getErgState(),
