@@ -18,6 +18,8 @@ export interface AppOptions {
 }
 
 interface AppFixtures {
+  /** The page's uncaught and logged errors. The test fails unless it ends with none. */
+  pageErrors: string[];
   app: AppDriver;
   live: LiveDriver;
   plans: PlansDriver;
@@ -43,18 +45,24 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
   viewportNames: [VIEWPORT_NAMES, { option: true }],
   screenshotDirectory: [null, { option: true }],
 
+  pageErrors: [
+    async ({ page }, provide) => {
+      const errors: string[] = [];
+      page.on('pageerror', error => errors.push(error.stack ?? error.message));
+      // React logs an error that a boundary catches. Chromium also logs each failed request.
+      page.on('console', message => {
+        const isRequestFailure = /^(Failed to load resource|WebSocket)/.test(message.text());
+        if (message.type() === 'error' && !isRequestFailure) {
+          errors.push(message.text());
+        }
+      });
+      await provide(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
   app: async ({ page, theme, language }, provide) => {
-    const pageErrors: string[] = [];
-    page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
-    // React logs an error that a boundary catches. Chromium also logs each failed request.
-    page.on('console', message => {
-      if (
-        message.type() === 'error' &&
-        !/^(Failed to load resource|WebSocket)/.test(message.text())
-      ) {
-        pageErrors.push(message.text());
-      }
-    });
     await applyViewport(page, 'phone');
     await provide(
       new AppDriver(page, {
@@ -62,7 +70,6 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
         ...(language !== 'en' && { locale: language }),
       }),
     );
-    expect(pageErrors).toEqual([]);
   },
 
   live: ({ page, app, t }, provide) => provide(new LiveDriver(page, app, t)),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openDataScreen, openHistory } from '../../../test/e2e/fileActions';
-import { test } from '../../../test/e2e/fixtures';
+import { expect, test } from '../../../test/e2e/fixtures';
 import { waitForStableLayout } from '../../../test/e2e/viewports';
 
 /** Leaves each later query of the workouts table unanswered. */
@@ -29,7 +29,7 @@ test('load error', async ({ app, page, t, captureScreen }) => {
   await captureScreen('history-load-error');
 });
 
-test('render error', async ({ app, page, t, captureScreen }) => {
+test('render error', async ({ app, page, t, captureScreen, pageErrors }) => {
   await app.launch({ sampleWorkoutCount: 1 });
   // Home formats dates too, so it has to finish rendering before the formatter is removed.
   await waitForStableLayout(page);
@@ -39,6 +39,7 @@ test('render error', async ({ app, page, t, captureScreen }) => {
   await openHistory(page, t);
   await page.getByRole('button', { name: t('common.actions.retry') }).waitFor();
   await captureScreen('render-error');
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('format is not a function')]);
 });
 
 test('export progress', async ({ app, page, t, captureScreen }) => {
